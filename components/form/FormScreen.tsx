@@ -1,0 +1,78 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { type FieldValues, useFormState } from 'react-hook-form';
+
+import { FormContent } from '@/components/form/FormContent';
+import { FormError } from '@/components/form/FormError';
+import { Button, type ButtonVariant } from '@/components/ui/Button';
+import { QueryBanner } from '@/components/ui/QueryBanner';
+import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { Stack } from '@/components/ui/Stack';
+import { CONTROL_HEIGHT } from '@/constants/theme';
+import type { AppForm } from '@/hooks/useAppForm';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import type { QueryResult } from '@/hooks/useQueryState';
+
+interface FormScreenProps<TValues extends FieldValues, TOutput> {
+  header: ReactNode;
+  form: AppForm<TValues, TOutput>;
+  submitLabel: string;
+  submitVariant?: ButtonVariant;
+  submitDisabled?: boolean;
+  /** Replaces `form.submit` as the button's action, e.g. to advance a wizard. */
+  onSubmitPress?: () => void;
+  /** Content under the submit button. */
+  footer?: ReactNode;
+  /** Set to false where leaving loses nothing of value, such as on sign-in. */
+  confirmDiscard?: boolean;
+  /** Set to false while a child, such as the signature pad, handles drags. */
+  scrollEnabled?: boolean;
+  /** A change remounts the content at the top, e.g. on each step of a wizard. */
+  contentKey?: string | number;
+  /** The query that supplied the default values, for the offline banner. */
+  query?: QueryResult<unknown>;
+  children: ReactNode;
+}
+
+export function FormScreen<TValues extends FieldValues, TOutput>({
+  header,
+  form,
+  submitLabel,
+  submitVariant = 'form',
+  submitDisabled,
+  onSubmitPress,
+  footer,
+  confirmDiscard = true,
+  scrollEnabled,
+  contentKey,
+  query,
+  children,
+}: FormScreenProps<TValues, TOutput>): ReactElement {
+  const { isDirty } = useFormState({ control: form.control });
+  const [footerHeight, setFooterHeight] = useState(CONTROL_HEIGHT);
+
+  useDiscardGuard(confirmDiscard && isDirty && !form.isSubmitting, form.getIsSubmitting);
+
+  return (
+    <ScreenFrame
+      header={header}
+      footer={
+        <Stack gap="sm" onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+          <FormError form={form} />
+          <Button
+            label={submitLabel}
+            variant={submitVariant}
+            busy={form.isSubmitting}
+            disabled={submitDisabled}
+            onPress={onSubmitPress ?? form.submit}
+          />
+          {footer}
+        </Stack>
+      }
+    >
+      {query && <QueryBanner query={query} />}
+      <FormContent key={contentKey} footerHeight={footerHeight} scrollEnabled={scrollEnabled}>
+        {children}
+      </FormContent>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import { ListContent, type ListContentProps } from '@/components/ui/ListContent';
+import { ScreenFrame, type ScreenFrameProps } from '@/components/ui/ScreenFrame';
+
+/** A `ScreenFrame` around a `ListContent`. */
+export function ListScreen<TData, TItem>({
+  header,
+  tabStrip,
+  footer,
+  ...contentProps
+}: ScreenFrameProps & ListContentProps<TData, TItem>): ReactElement {
+  return (
+    <ScreenFrame header={header} tabStrip={tabStrip} footer={footer}>
+      <ListContent {...contentProps} />
+    </ScreenFrame>
+  );
+}

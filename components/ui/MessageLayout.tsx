@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { LinkButton } from '@/components/ui/LinkButton';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import type { LabeledAction } from '@/components/ui/types';
+import { SPACING } from '@/constants/theme';
+
+export interface MessageLayoutProps {
+  artwork: ReactNode;
+  title: string;
+  message?: string;
+  action?: LabeledAction;
+  secondaryAction?: LabeledAction;
+  /** For a section of a screen: does not grow to center itself in the free space. */
+  compact?: boolean;
+  children?: ReactNode;
+}
+
+/** The layout shared by `EmptyState`, `ErrorState` and `Confirmation`. */
+export function MessageLayout({
+  artwork,
+  title,
+  message,
+  action,
+  secondaryAction,
+  compact = false,
+  children,
+}: MessageLayoutProps): ReactElement {
+  return (
+    <Stack
+      gap={compact ? 'sm' : 'lg'}
+      align="center"
+      justify="center"
+      style={[styles.container, !compact && styles.expanded]}
+    >
+      {artwork}
+      <Stack gap="xs" style={styles.text}>
+        <Text role="heading" variant={compact ? 'section' : 'headline'} align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text tone="secondary" align="center">
+            {message}
+          </Text>
+        ) : null}
+      </Stack>
+      {children ? <Stack style={styles.details}>{children}</Stack> : null}
+      {(action ?? secondaryAction) && (
+        <Stack gap="xs" style={styles.actions}>
+          {action && <Button {...action} compact={compact} />}
+          {secondaryAction && <LinkButton {...secondaryAction} />}
+        </Stack>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingVertical: SPACING.md },
+  expanded: { flexGrow: 1 },
+  text: { width: '100%', maxWidth: 320 },
+  details: { alignSelf: 'stretch' },
+  actions: { minWidth: 200, maxWidth: '100%', marginTop: SPACING.xs },
+});

@@ -1,0 +1,97 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Inline } from '@/components/ui/Inline';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { Tone } from '@/constants/colors';
+import type { IconName } from '@/constants/icons';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useAppTheme } from '@/hooks/useAppTheme';
+
+interface RowProps {
+  title: string;
+  subtitle?: string | null;
+  titleTone?: Tone;
+  /** Shorthand for an icon as `leading`. */
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Non-interactive content on the right, such as an amount over a badge. */
+  trailing?: ReactNode;
+  /** Controls on the right. They are siblings of the pressable area, so screen readers reach them. */
+  actions?: ReactNode;
+  onPress?: () => void;
+  /** Defaults to true for a pressable row without `trailing` or `actions`. */
+  showChevron?: boolean;
+  disabled?: boolean;
+  'aria-label'?: string;
+  testID?: string;
+  /** Content under the subtitle, such as badges. */
+  children?: ReactNode;
+}
+
+export function Row({
+  title,
+  subtitle,
+  titleTone,
+  icon,
+  leading,
+  trailing,
+  actions,
+  showChevron,
+  testID,
+  children,
+  ...touchableProps
+}: RowProps): ReactElement {
+  const { colors } = useAppTheme();
+  const hasChevron = showChevron ?? (Boolean(touchableProps.onPress) && !trailing && !actions);
+
+  return (
+    <View testID={testID} style={[styles.row, { backgroundColor: colors.surfaceVariant }]}>
+      <Touchable style={styles.content} {...touchableProps}>
+        {icon && <Icon name={icon} tone={titleTone ?? 'primary'} />}
+        {leading}
+        <Stack fill gap="xxs">
+          <Text variant="bodyBold" tone={titleTone} numberOfLines={3}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" tone="secondary">
+              {subtitle}
+            </Text>
+          ) : null}
+          {Children.toArray(children).length > 0 && (
+            <Inline wrap gap="xs">
+              {children}
+            </Inline>
+          )}
+        </Stack>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+        {hasChevron && <Icon name="chevron-right" size={22} tone="secondary" />}
+      </Touchable>
+      {actions ? (
+        <Inline gap="xs" style={styles.actions}>
+          {actions}
+        </Inline>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', borderRadius: RADIUS.control },
+  content: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 10,
+    borderRadius: RADIUS.control,
+  },
+  trailing: { maxWidth: '55%', alignItems: 'flex-end', gap: SPACING.xxs },
+  actions: { paddingRight: SPACING.sm },
+});

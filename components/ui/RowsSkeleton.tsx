@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
+import { Stack } from '@/components/ui/Stack';
+import { RADIUS } from '@/constants/theme';
+
+interface RowsSkeletonProps {
+  count?: number;
+  showAvatar?: boolean;
+}
+
+export function RowsSkeleton({ count = 6, showAvatar = true }: RowsSkeletonProps): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Stack gap="sm">
+        {Array.from({ length: count }, (_, index) => (
+          <Card key={index} variant="filled" style={styles.row}>
+            {showAvatar && <Skeleton width={40} height={40} radius={RADIUS.full} />}
+            <Stack fill gap="sm">
+              <Skeleton width="60%" />
+              <Skeleton width="35%" height={10} />
+            </Stack>
+          </Card>
+        ))}
+      </Stack>
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { height: 61, flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.control },
+});

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import { ScreenFrame, type ScreenFrameProps } from '@/components/ui/ScreenFrame';
+import { ScrollContent, type ScrollContentProps } from '@/components/ui/ScrollContent';
+
+/** A `ScreenFrame` around a `ScrollContent`. */
+export function Screen<TData>({
+  header,
+  tabStrip,
+  footer,
+  ...contentProps
+}: ScreenFrameProps & ScrollContentProps<TData>): ReactElement {
+  return (
+    <ScreenFrame header={header} tabStrip={tabStrip} footer={footer}>
+      <ScrollContent {...contentProps} />
+    </ScreenFrame>
+  );
+}

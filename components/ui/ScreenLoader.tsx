@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import type { QueryContentProps } from '@/components/ui/QueryContent';
+import { Screen } from '@/components/ui/Screen';
+import { useQueryState } from '@/hooks/useQueryState';
+
+interface ScreenLoaderProps<TData> extends QueryContentProps<TData> {
+  /** Displayed with the skeleton and with the error. */
+  header: ReactNode;
+}
+
+/** Loads `query` before rendering a whole screen, such as a form whose default values it holds. */
+export function ScreenLoader<TData>({
+  header,
+  query,
+  skeleton,
+  children,
+}: ScreenLoaderProps<TData>): ReactNode {
+  const state = useQueryState(query);
+  if (state.status === 'success') return children(state.data);
+
+  return (
+    <Screen header={header} query={query} skeleton={skeleton}>
+      {() => null}
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Inline } from '@/components/ui/Inline';
+import { LinkButton } from '@/components/ui/LinkButton';
+import { Text } from '@/components/ui/Text';
+import type { LabeledAction } from '@/components/ui/types';
+import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
+
+interface SectionHeaderProps {
+  title: string;
+  action?: LabeledAction;
+}
+
+export function SectionHeader({ title, action }: SectionHeaderProps): ReactElement {
+  return (
+    <Inline gap="md" style={styles.header}>
+      <Text role="heading" variant="section" style={styles.title}>
+        {title}
+      </Text>
+      {action && <LinkButton {...action} style={styles.action} />}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin keeps the title closer to its section than to the previous one.
+  header: { minHeight: MIN_TOUCH_TARGET, marginBottom: -SPACING.sm },
+  title: { flex: 1 },
+  action: { maxWidth: '55%' },
+});

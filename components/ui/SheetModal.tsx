@@ -1,0 +1,69 @@
+import { BottomSheetModal } from '@gorhom/bottom-sheet';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { type ReactElement, use, useEffect, useRef } from 'react';
+import { BackHandler, Keyboard } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SheetBackdrop } from '@/components/ui/SheetBackdrop';
+import { SheetContainer } from '@/components/ui/SheetContainer';
+import { SheetContent, type SheetContentProps } from '@/components/ui/SheetContent';
+import { SPACING } from '@/constants/theme';
+
+/** Presented while mounted. On unmount the library animates it closed with its last content. */
+export function SheetModal(props: SheetContentProps): ReactElement {
+  const { onDismiss } = props;
+  const insets = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
+  const route = use(NavigationRouteContext);
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onDismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onDismiss]);
+
+  // The sheet renders above the navigator and would otherwise cover the next screen.
+  useEffect(() => navigation?.addListener('blur', () => onDismiss()), [navigation, onDismiss]);
+
+  function handleDismiss(): void {
+    // The library also reports the closing animation that follows an unmount; by then the parent
+    // may have opened another sheet with the same state.
+    if (modalRef.current) onDismiss();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      topInset={insets.top + SPACING.xl}
+      enableOverDrag={false}
+      // Leaves horizontal drags to sliders and chip rows.
+      activeOffsetY={[-10, 10]}
+      failOffsetX={[-10, 10]}
+      containerComponent={SheetContainer}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={null}
+      handleComponent={null}
+      // By default the sheet is a single accessibility element, which hides its children.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      {/* The portal host is outside the navigation container. */}
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          <SheetContent {...props} />
+        </NavigationRouteContext>
+      </NavigationContext>
+    </BottomSheetModal>
+  );
+}

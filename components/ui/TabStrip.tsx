@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { CountBadge } from '@/components/ui/CountBadge';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
+import { useAppTheme } from '@/hooks/useAppTheme';
+
+interface TabStripProps<TValue extends string> {
+  tabs: readonly { value: TValue; label: string; badgeCount?: number }[];
+  value: TValue;
+  onChange: (value: NoInfer<TValue>) => void;
+}
+
+/** Fills the width, and scrolls when the labels do not fit. */
+export function TabStrip<TValue extends string>({
+  tabs,
+  value,
+  onChange,
+}: TabStripProps<TValue>): ReactElement {
+  const { colors } = useAppTheme();
+
+  return (
+    <View style={{ backgroundColor: colors.darkSurface }}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        alwaysBounceHorizontal={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrollContent}
+      >
+        <View role="tablist" style={styles.tabList}>
+          {tabs.map((tab) => {
+            const isSelected = tab.value === value;
+            return (
+              <Touchable
+                key={tab.value}
+                role="tab"
+                aria-label={tab.badgeCount ? `${tab.label}, ${tab.badgeCount}` : tab.label}
+                aria-selected={isSelected}
+                onPress={() => onChange(tab.value)}
+                style={styles.tab}
+              >
+                <Text variant="label" tone={isSelected ? 'onDark' : 'onDarkSecondary'}>
+                  {tab.label}
+                </Text>
+                <CountBadge count={tab.badgeCount ?? 0} />
+                {isSelected && (
+                  <View style={[styles.indicator, { backgroundColor: colors.accent }]} />
+                )}
+              </Touchable>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1 },
+  tabList: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: 10 },
+  tab: {
+    flexGrow: 1,
+    minHeight: MIN_TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: SPACING.sm,
+  },
+  indicator: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 4 },
+});

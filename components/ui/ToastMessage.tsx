@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { SHADOW, SPACING } from '@/constants/theme';
+
+interface ToastMessageProps {
+  tone: 'success' | 'error';
+  message: string;
+  isVisible: boolean;
+}
+
+export function ToastMessage({ tone, message, isVisible }: ToastMessageProps): ReactElement | null {
+  return isVisible ? <Banner tone={tone} message={message} style={styles.toast} /> : null;
+}
+
+const styles = StyleSheet.create({
+  toast: { alignSelf: 'stretch', marginHorizontal: SPACING.md, boxShadow: SHADOW.floating },
+});

@@ -1,0 +1,14 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+function subscribeToOnlineState(onChange: () => void): () => void {
+  return onlineManager.subscribe(onChange);
+}
+
+function getOnlineState(): boolean {
+  return onlineManager.isOnline();
+}
+
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(subscribeToOnlineState, getOnlineState);
+}
