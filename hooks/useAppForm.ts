@@ -20,6 +20,8 @@ interface AppFormOptions<TValues extends FieldValues, TOutput> {
    * the form dirty, e.g. after a declined confirmation.
    */
   onSubmit: (values: TOutput) => unknown;
+  /** When fields are first validated. A wizard that calls `trigger` per step uses `onChange`. */
+  mode?: 'onSubmit' | 'onChange';
   /** Maps a request path to a form field where the names differ: `{ amountMinor: 'amount' }`. */
   serverFieldNames?: Record<string, NoInfer<FieldPath<TValues>>>;
 }
@@ -42,9 +44,14 @@ export function useAppForm<TValues extends FieldValues, TOutput>({
   schema,
   defaultValues,
   onSubmit,
+  mode = 'onSubmit',
   serverFieldNames,
 }: AppFormOptions<TValues, TOutput>): AppForm<TValues, TOutput> {
-  const form = useForm<TValues, unknown, TOutput>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm<TValues, unknown, TOutput>({
+    resolver: zodResolver(schema),
+    defaultValues,
+    mode,
+  });
   const isSubmittingRef = useRef(false);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [submitError, setSubmitError] = useState<string>();

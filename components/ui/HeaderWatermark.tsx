@@ -6,7 +6,7 @@ import { FONT_FAMILY } from '@/constants/fonts';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 const WIDTH = 600;
-const HEIGHT = 120;
+const HEIGHT = 132;
 
 interface HeaderWatermarkProps {
   text: string;

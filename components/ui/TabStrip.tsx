@@ -1,11 +1,13 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
+
+const NARROW_WINDOW_WIDTH = 360;
 
 interface TabStripProps<TValue extends string> {
   tabs: readonly { value: TValue; label: string; badgeCount?: number }[];
@@ -20,10 +22,19 @@ export function TabStrip<TValue extends string>({
   onChange,
 }: TabStripProps<TValue>): ReactElement {
   const { colors } = useAppTheme();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isSelectionInSecondHalf = tabs.findIndex((tab) => tab.value === value) >= tabs.length / 2;
+
+  useEffect(() => {
+    if (isSelectionInSecondHalf) scrollViewRef.current?.scrollToEnd();
+    else scrollViewRef.current?.scrollTo({ x: 0 });
+  }, [isSelectionInSecondHalf]);
 
   return (
     <View style={{ backgroundColor: colors.darkSurface }}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         alwaysBounceHorizontal={false}
@@ -42,7 +53,11 @@ export function TabStrip<TValue extends string>({
                 onPress={() => onChange(tab.value)}
                 style={styles.tab}
               >
-                <Text variant="label" tone={isSelected ? 'onDark' : 'onDarkSecondary'}>
+                <Text
+                  variant="label"
+                  style={isNarrow && styles.narrowLabel}
+                  tone={isSelected ? 'onDark' : 'onDarkSecondary'}
+                >
                   {tab.label}
                 </Text>
                 <CountBadge count={tab.badgeCount ?? 0} />
@@ -70,5 +85,6 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: SPACING.sm,
   },
+  narrowLabel: { fontSize: 14 },
   indicator: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 4 },
 });
