@@ -41,7 +41,7 @@ export function TabStrip<TValue extends string>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}
       >
-        <View role="tablist" style={styles.tabList}>
+        <View role="tablist" style={[styles.tabList, isNarrow && styles.narrowTabList]}>
           {tabs.map((tab) => {
             const isSelected = tab.value === value;
             return (
@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: SPACING.sm,
   },
+  narrowTabList: { paddingHorizontal: SPACING.xs },
   narrowLabel: { fontSize: 14 },
   indicator: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 4 },
 });
