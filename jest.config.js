@@ -1,0 +1,43 @@
+const ES_MODULE_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  '@?expo',
+  '@sentry/react-native',
+  '@gorhom',
+  'react-error-boundary',
+  'supercluster',
+  'kdbush',
+  'rettime',
+  'until-async',
+  '@open-draft',
+  'msw/node_modules',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/tests'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/$1',
+      // Jest has no XMLHttpRequest, so axios and msw meet on Node's HTTP module.
+      '^axios$': require.resolve('axios'),
+      '^msw/node$': '<rootDir>/node_modules/msw/lib/node/index.js',
+    },
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+    clearMocks: true,
+  };
+}
+
+// The phone is in another zone than every club, which exposes code that depends on the device's.
+process.env.TZ = 'America/New_York';
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  testTimeout: 90_000,
+};
