@@ -1,0 +1,4 @@
+import type { SeedContext, SeedData } from './types.js';
+
+// STUB
+export async function seedSessions(_context: SeedContext, _seed: SeedData): Promise<void> {}

@@ -1,0 +1,9 @@
+const en = {
+  errors: {},
+};
+
+const uk: typeof en = {
+  errors: {},
+};
+
+export const notifications = { en, uk };

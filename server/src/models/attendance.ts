@@ -1,0 +1,36 @@
+import { sql } from 'drizzle-orm';
+import { index, pgEnum, pgTable, primaryKey, timestamp, uuid } from 'drizzle-orm/pg-core';
+
+import { INSTANT } from './columns.js';
+import { memberships } from './memberships.js';
+import { passes } from './passes.js';
+import { sessions } from './sessions.js';
+import { users } from './users.js';
+
+export const attendanceMarkEnum = pgEnum('attendance_mark', ['present', 'absent', 'excused']);
+
+export const attendance = pgTable(
+  'attendance',
+  {
+    sessionId: uuid()
+      .notNull()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    membershipId: uuid()
+      .notNull()
+      .references(() => memberships.id, { onDelete: 'cascade' }),
+    mark: attendanceMarkEnum().notNull(),
+    markedBy: uuid().references(() => users.id, { onDelete: 'set null' }),
+    markedAt: timestamp(INSTANT).notNull(),
+    /** The pass that covers this visit. */
+    passId: uuid().references(() => passes.id, { onDelete: 'set null' }),
+  },
+  (table) => [
+    primaryKey({ columns: [table.sessionId, table.membershipId] }),
+    index('attendance_membership_idx').on(table.membershipId),
+    index('attendance_pass_idx')
+      .on(table.passId)
+      .where(sql`${table.passId} is not null`),
+  ],
+);
+
+export type AttendanceRow = typeof attendance.$inferSelect;

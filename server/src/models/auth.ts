@@ -1,0 +1,38 @@
+import { index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+
+import { createdAt, id, INSTANT } from './columns.js';
+import { users } from './users.js';
+
+/** One sign-in on one device. Deleting the row revokes its access, refresh and push tokens. */
+export const logins = pgTable(
+  'logins',
+  {
+    id,
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    createdAt,
+  },
+  (table) => [index('logins_user_idx').on(table.userId)],
+);
+
+export const refreshTokens = pgTable(
+  'refresh_tokens',
+  {
+    tokenHash: text().primaryKey(),
+    loginId: uuid()
+      .notNull()
+      .references(() => logins.id, { onDelete: 'cascade' }),
+    predecessorHash: text(),
+    expiresAt: timestamp(INSTANT).notNull(),
+  },
+  (table) => [index('refresh_tokens_login_idx').on(table.loginId)],
+);
+
+export const oneTimeCodes = pgTable('one_time_codes', {
+  email: text().primaryKey(),
+  codeHash: text().notNull(),
+  attemptCount: integer().notNull().default(0),
+  expiresAt: timestamp(INSTANT).notNull(),
+  createdAt,
+});

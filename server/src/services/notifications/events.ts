@@ -1,0 +1,28 @@
+/**
+ * Something that happened, named by ids only. Recipients and texts are derived from the rows, so a
+ * deleted person's name is in no notification.
+ */
+export type DomainEvent =
+  | {
+      type: 'application_received' | 'application_accepted' | 'application_rejected';
+      applicationId: string;
+    }
+  | {
+      type: 'session_cancelled' | 'session_moved' | 'session_restored' | 'session_added';
+      sessionId: string;
+    }
+  | {
+      type: 'session_range_cancelled';
+      clubId: string;
+      sessionIds: string[];
+      startDate: string;
+      endDate: string;
+    }
+  | { type: 'group_schedule_changed' | 'vacancy_opened'; groupId: string }
+  | { type: 'lesson_cancelled' | 'lesson_moved'; lessonId: string }
+  | { type: 'charge_created'; chargeId: string }
+  | { type: 'payment_recorded'; paymentId: string }
+  | { type: 'pass_visits_low'; passId: string }
+  | { type: 'progress_note_added'; progressNoteId: string }
+  | { type: 'member_left' | 'student_claimed'; membershipId: string }
+  | { type: 'club_deleted'; clubId: string };

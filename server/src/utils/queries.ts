@@ -1,0 +1,41 @@
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import pg from 'pg';
+
+import type { Database } from '../config/database.js';
+
+/** Returns the row of a statement that always yields one, such as an insert with `returning`. */
+export function getSingleRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined || rows.length > 1) {
+    throw new Error(`Expected 1 row, received rowCount=${rows.length}`);
+  }
+  return row;
+}
+
+/**
+ * Builds a query once per pool or transaction. With Drizzle's `prepare(name)` and placeholders,
+ * neither Drizzle nor PostgreSQL compiles a frequent read again on each request.
+ */
+export function definePreparedQuery<Query>(
+  buildQuery: (database: Database) => Query,
+): (database: Database) => Query {
+  const queriesByDatabase = new WeakMap<Database, Query>();
+  return (database) => {
+    const query = queriesByDatabase.get(database) ?? buildQuery(database);
+    queriesByDatabase.set(database, query);
+    return query;
+  };
+}
+
+/** A sort key in Ukrainian alphabetical order, whatever the database's locale. */
+export function collateUkrainian(column: SQLWrapper): SQL {
+  return sql`${column} collate "uk-x-icu"`;
+}
+
+export function isConstraintViolation(error: unknown, constraintName: string): boolean {
+  return (
+    error instanceof Error &&
+    error.cause instanceof pg.DatabaseError &&
+    error.cause.constraint === constraintName
+  );
+}

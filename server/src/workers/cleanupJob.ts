@@ -1,0 +1,4 @@
+import type { ScheduledJob } from './scheduledJob.js';
+
+// STUB
+export const cleanupJob: ScheduledJob = { name: 'cleanup', run: async () => {} };
