@@ -1,0 +1,4 @@
+import type { NotificationAdapter } from './types/notifications';
+
+// STUB
+export const nativeNotifications: NotificationAdapter = {};

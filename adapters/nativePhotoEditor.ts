@@ -1,0 +1,4 @@
+import type { PhotoEditor } from './types/photoEditor';
+
+// STUB
+export const nativePhotoEditor: PhotoEditor = {};

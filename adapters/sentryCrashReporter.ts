@@ -1,0 +1,4 @@
+import type { CrashReporter } from './types/crashReporter';
+
+// STUB
+export const sentryCrashReporter: CrashReporter = {};

@@ -1,0 +1,4 @@
+// STUB
+export interface MapViewProps {
+  children?: unknown;
+}

@@ -1,0 +1,4 @@
+// STUB
+export interface PagerProps {
+  children?: unknown;
+}

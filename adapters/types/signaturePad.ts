@@ -1,0 +1,4 @@
+// STUB
+export interface SignaturePadProps {
+  children?: unknown;
+}

@@ -1,0 +1,34 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+
+import { ApiError } from './errors';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    mutationMeta: {
+      /** For a mutation that changes nothing on the server or updates the cache itself. */
+      skipsInvalidation?: boolean;
+    };
+  }
+}
+
+/** The retry of an offline failure stays paused until the app is online again. */
+function shouldRetryQuery(failureCount: number, error: Error): boolean {
+  return failureCount === 0 && error instanceof ApiError && error.kind === 'offline';
+}
+
+export function createQueryClient(): QueryClient {
+  const queryClient: QueryClient = new QueryClient({
+    defaultOptions: {
+      queries: { retry: shouldRetryQuery },
+      // A write made offline fails at once instead of waiting, so that its form can say so.
+      mutations: { networkMode: 'always' },
+    },
+    // One write changes figures on many screens, so every write marks every query stale.
+    mutationCache: new MutationCache({
+      onSuccess: (_data, _variables, _result, mutation) => {
+        if (!mutation.meta?.skipsInvalidation) void queryClient.invalidateQueries();
+      },
+    }),
+  });
+  return queryClient;
+}

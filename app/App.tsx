@@ -1,0 +1,41 @@
+import { useFonts } from 'expo-font';
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
+
+import type { NativeAdapters } from '@/adapters/types';
+import { startConnectivityMonitor } from '@/api/connectivity';
+import { DesignProvider } from '@/components/ui/DesignProvider';
+import { FONT_ASSETS } from '@/constants/fonts';
+import { AccountQueryProvider } from '@/context/AccountQueryProvider';
+import { AdaptersContext } from '@/context/adapters';
+import { useAreTokensLoaded, useUserId } from '@/context/auth';
+
+import { AttendanceSync } from './attendance/AttendanceSync';
+import { RootNavigator } from './navigation/RootNavigator';
+import { NotificationSync } from './notifications/NotificationSync';
+
+interface AppProps extends PropsWithChildren {
+  adapters: NativeAdapters;
+}
+
+/** `children` render above the screens, inside every provider. */
+export function App({ adapters, children }: AppProps): ReactElement | null {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const areTokensLoaded = useAreTokensLoaded();
+  const userId = useUserId();
+
+  useEffect(() => startConnectivityMonitor(), []);
+
+  if (!areTokensLoaded || !(areFontsLoaded || fontError)) return null;
+  return (
+    <AdaptersContext value={adapters}>
+      <AccountQueryProvider key={userId}>
+        <DesignProvider>
+          <RootNavigator />
+          {userId && <AttendanceSync />}
+          {userId && <NotificationSync />}
+          {children}
+        </DesignProvider>
+      </AccountQueryProvider>
+    </AdaptersContext>
+  );
+}

@@ -1,0 +1,4 @@
+// STUB: mounted while signed in
+export function AttendanceSync(): null {
+  return null;
+}

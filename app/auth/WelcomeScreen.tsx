@@ -1,0 +1,4 @@
+// STUB
+export function WelcomeScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STUB
+export function MyClassesScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STUB
+export function DiscoverScreen(): null {
+  return null;
+}

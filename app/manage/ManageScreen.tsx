@@ -1,0 +1,4 @@
+// STUB
+export function ManageScreen(): null {
+  return null;
+}

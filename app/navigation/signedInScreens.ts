@@ -1,0 +1,25 @@
+import { HomeTabs } from './HomeTabs';
+import { ATTENDANCE_SCREENS } from '../attendance/screens';
+import { CLUB_SCREENS } from '../clubs/screens';
+import { ENROLLMENT_SCREENS } from '../enrollment/screens';
+import { LESSON_SCREENS } from '../lessons/screens';
+import { MEMBER_SCREENS } from '../members/screens';
+import { NOTIFICATION_SCREENS } from '../notifications/screens';
+import { PAYMENT_SCREENS } from '../payments/screens';
+import { PROFILE_SCREENS } from '../profile/screens';
+import { SCHEDULE_SCREENS } from '../schedule/screens';
+import { SPREADSHEET_SCREENS } from '../spreadsheets/screens';
+
+export const SIGNED_IN_SCREENS = {
+  Home: HomeTabs,
+  ...ATTENDANCE_SCREENS,
+  ...CLUB_SCREENS,
+  ...ENROLLMENT_SCREENS,
+  ...LESSON_SCREENS,
+  ...MEMBER_SCREENS,
+  ...NOTIFICATION_SCREENS,
+  ...PAYMENT_SCREENS,
+  ...PROFILE_SCREENS,
+  ...SCHEDULE_SCREENS,
+  ...SPREADSHEET_SCREENS,
+};

@@ -1,0 +1,4 @@
+// STUB
+export function PaymentsScreen(): null {
+  return null;
+}

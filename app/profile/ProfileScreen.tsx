@@ -1,0 +1,4 @@
+// STUB
+export function ProfileScreen(): null {
+  return null;
+}

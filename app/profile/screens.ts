@@ -1,0 +1,6 @@
+export type ProfileParamList = {
+  ChildEditor: { participantId?: string };
+};
+
+// STUB
+export const PROFILE_SCREENS = {};

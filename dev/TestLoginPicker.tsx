@@ -1,0 +1,4 @@
+// STUB
+export function TestLoginPicker(): null {
+  return null;
+}

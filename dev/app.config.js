@@ -1,0 +1,13 @@
+const { name, slug, scheme, version, userInterfaceStyle, experiments } = require('../app.config');
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  userInterfaceStyle,
+  experiments,
+  platforms: ['ios', 'android', 'web'],
+  web: { output: 'single', favicon: '../assets/favicon.png' },
+};

@@ -1,0 +1,4 @@
+import type { CrashReporter } from '@/adapters/types/crashReporter';
+
+// STUB
+export const webCrashReporter: CrashReporter = {};

@@ -1,0 +1,4 @@
+import type { NotificationAdapter } from '@/adapters/types/notifications';
+
+// STUB
+export const webNotifications: NotificationAdapter = {};

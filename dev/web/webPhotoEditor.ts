@@ -1,0 +1,4 @@
+import type { PhotoEditor } from '@/adapters/types/photoEditor';
+
+// STUB
+export const webPhotoEditor: PhotoEditor = {};

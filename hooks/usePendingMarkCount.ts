@@ -1,0 +1,5 @@
+// STUB
+/** Returns how many of the signed-in account's attendance marks are waiting to be sent. */
+export function usePendingMarkCount(): number {
+  return 0;
+}
