@@ -63,6 +63,12 @@ CREATE TABLE "refresh_tokens" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "calendar_subscriptions" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "calendar_subscriptions_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
 CREATE TABLE "club_coaches" (
 	"club_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -184,6 +190,16 @@ CREATE TABLE "schedule_slots" (
 	"weekday" integer NOT NULL,
 	"start_time" text NOT NULL,
 	"duration_min" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "holidays" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"club_id" uuid NOT NULL,
+	"group_id" uuid,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "individual_lessons" (
@@ -324,6 +340,11 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "session_horizons" (
+	"group_id" uuid PRIMARY KEY NOT NULL,
+	"end_date" date NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"club_id" uuid NOT NULL,
@@ -335,7 +356,8 @@ CREATE TABLE "sessions" (
 	"original_starts_at" timestamp (3) with time zone,
 	"duration_min" integer NOT NULL,
 	"status" "session_status" DEFAULT 'planned' NOT NULL,
-	"cancel_reason" text
+	"cancel_reason" text,
+	"holiday_id" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -363,6 +385,7 @@ ALTER TABLE "attendance" ADD CONSTRAINT "attendance_marked_by_users_id_fk" FOREI
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_pass_id_passes_id_fk" FOREIGN KEY ("pass_id") REFERENCES "public"."passes"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "logins" ADD CONSTRAINT "logins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_login_id_logins_id_fk" FOREIGN KEY ("login_id") REFERENCES "public"."logins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_subscriptions" ADD CONSTRAINT "calendar_subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "club_coaches" ADD CONSTRAINT "club_coaches_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "club_coaches" ADD CONSTRAINT "club_coaches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "club_photos" ADD CONSTRAINT "club_photos_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -385,6 +408,8 @@ ALTER TABLE "groups" ADD CONSTRAINT "groups_club_id_clubs_id_fk" FOREIGN KEY ("c
 ALTER TABLE "pass_types" ADD CONSTRAINT "pass_types_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pass_types" ADD CONSTRAINT "pass_types_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_slots" ADD CONSTRAINT "schedule_slots_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "holidays" ADD CONSTRAINT "holidays_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "holidays" ADD CONSTRAINT "holidays_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "individual_lessons" ADD CONSTRAINT "individual_lessons_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "individual_lessons" ADD CONSTRAINT "individual_lessons_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "individual_lessons" ADD CONSTRAINT "individual_lessons_package_id_individual_packages_id_fk" FOREIGN KEY ("package_id") REFERENCES "public"."individual_packages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -418,9 +443,11 @@ ALTER TABLE "passes" ADD CONSTRAINT "passes_created_by_users_id_fk" FOREIGN KEY 
 ALTER TABLE "progress_notes" ADD CONSTRAINT "progress_notes_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress_notes" ADD CONSTRAINT "progress_notes_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress_notes" ADD CONSTRAINT "progress_notes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_horizons" ADD CONSTRAINT "session_horizons_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_slot_id_schedule_slots_id_fk" FOREIGN KEY ("slot_id") REFERENCES "public"."schedule_slots"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_holiday_id_holidays_id_fk" FOREIGN KEY ("holiday_id") REFERENCES "public"."holidays"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "applications_club_idx" ON "applications" USING btree ("club_id","status","sequence_number");--> statement-breakpoint
 CREATE INDEX "applications_participant_idx" ON "applications" USING btree ("participant_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "applications_pending_key" ON "applications" USING btree ("group_id","participant_id") WHERE "applications"."status" = 'pending';--> statement-breakpoint
@@ -445,6 +472,8 @@ CREATE INDEX "groups_club_idx" ON "groups" USING btree ("club_id");--> statement
 CREATE INDEX "pass_types_club_idx" ON "pass_types" USING btree ("club_id");--> statement-breakpoint
 CREATE INDEX "pass_types_group_idx" ON "pass_types" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "schedule_slots_group_idx" ON "schedule_slots" USING btree ("group_id");--> statement-breakpoint
+CREATE INDEX "holidays_club_idx" ON "holidays" USING btree ("club_id","end_date");--> statement-breakpoint
+CREATE INDEX "holidays_group_idx" ON "holidays" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "individual_lessons_club_date_idx" ON "individual_lessons" USING btree ("club_id","date");--> statement-breakpoint
 CREATE INDEX "individual_lessons_membership_date_idx" ON "individual_lessons" USING btree ("membership_id","date");--> statement-breakpoint
 CREATE INDEX "individual_lessons_package_idx" ON "individual_lessons" USING btree ("package_id");--> statement-breakpoint
@@ -473,4 +502,5 @@ CREATE INDEX "passes_membership_idx" ON "passes" USING btree ("membership_id","v
 CREATE INDEX "progress_notes_membership_idx" ON "progress_notes" USING btree ("membership_id","sequence_number");--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_slot_date_key" ON "sessions" USING btree ("slot_id","slot_date");--> statement-breakpoint
 CREATE INDEX "sessions_club_date_idx" ON "sessions" USING btree ("club_id","date");--> statement-breakpoint
-CREATE INDEX "sessions_group_date_idx" ON "sessions" USING btree ("group_id","date");
+CREATE INDEX "sessions_group_date_idx" ON "sessions" USING btree ("group_id","date");--> statement-breakpoint
+CREATE INDEX "sessions_holiday_idx" ON "sessions" USING btree ("holiday_id") WHERE "sessions"."holiday_id" is not null;

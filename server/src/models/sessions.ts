@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   date,
   index,
@@ -13,6 +14,7 @@ import {
 import { clubs } from './clubs.js';
 import { id, INSTANT } from './columns.js';
 import { groups, scheduleSlots } from './groups.js';
+import { holidays } from './holidays.js';
 
 export const sessionStatusEnum = pgEnum('session_status', ['planned', 'held', 'cancelled']);
 
@@ -38,12 +40,25 @@ export const sessions = pgTable(
     durationMin: integer().notNull(),
     status: sessionStatusEnum().notNull().default('planned'),
     cancelReason: text(),
+    /** The holiday that cancelled the session. */
+    holidayId: uuid().references(() => holidays.id, { onDelete: 'set null' }),
   },
   (table) => [
     uniqueIndex('sessions_slot_date_key').on(table.slotId, table.slotDate),
     index('sessions_club_date_idx').on(table.clubId, table.date),
     index('sessions_group_date_idx').on(table.groupId, table.date),
+    index('sessions_holiday_idx')
+      .on(table.holidayId)
+      .where(sql`${table.holidayId} is not null`),
   ],
 );
+
+/** The last date that a group's sessions are generated for. */
+export const sessionHorizons = pgTable('session_horizons', {
+  groupId: uuid()
+    .primaryKey()
+    .references(() => groups.id, { onDelete: 'cascade' }),
+  endDate: date().notNull(),
+});
 
 export type SessionRow = typeof sessions.$inferSelect;

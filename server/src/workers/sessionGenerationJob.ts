@@ -1,7 +1,7 @@
 import type { ScheduledJob } from './scheduledJob.js';
+import { extendSessionHorizons } from '../services/schedule/sessionGeneration.js';
 
-// STUB
 export const sessionGenerationJob: ScheduledJob = {
   name: 'session-generation',
-  run: async () => {},
+  run: extendSessionHorizons,
 };
