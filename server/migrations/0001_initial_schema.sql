@@ -113,6 +113,11 @@ CREATE TABLE "clubs" (
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "billing_cursors" (
+	"membership_id" uuid PRIMARY KEY NOT NULL,
+	"next_month" date NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "charges" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "charges_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -129,6 +134,9 @@ CREATE TABLE "charges" (
 	"pass_id" uuid,
 	"package_id" uuid,
 	"lesson_id" uuid,
+	"batch_id" uuid,
+	"is_waived" boolean DEFAULT false NOT NULL,
+	"cancelled_by" uuid,
 	"created_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "charges_paid_range" CHECK ("charges"."paid_minor" between 0 and "charges"."amount_minor")
@@ -391,12 +399,14 @@ ALTER TABLE "club_coaches" ADD CONSTRAINT "club_coaches_user_id_users_id_fk" FOR
 ALTER TABLE "club_photos" ADD CONSTRAINT "club_photos_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "club_rules" ADD CONSTRAINT "club_rules_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clubs" ADD CONSTRAINT "clubs_owner_user_id_users_id_fk" FOREIGN KEY ("owner_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "billing_cursors" ADD CONSTRAINT "billing_cursors_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_pass_id_passes_id_fk" FOREIGN KEY ("pass_id") REFERENCES "public"."passes"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_package_id_individual_packages_id_fk" FOREIGN KEY ("package_id") REFERENCES "public"."individual_packages"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_lesson_id_individual_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."individual_lessons"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charges" ADD CONSTRAINT "charges_cancelled_by_users_id_fk" FOREIGN KEY ("cancelled_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_allocations" ADD CONSTRAINT "payment_allocations_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_allocations" ADD CONSTRAINT "payment_allocations_charge_id_charges_id_fk" FOREIGN KEY ("charge_id") REFERENCES "public"."charges"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -465,6 +475,8 @@ CREATE INDEX "charges_session_idx" ON "charges" USING btree ("session_id") WHERE
 CREATE INDEX "charges_pass_idx" ON "charges" USING btree ("pass_id") WHERE "charges"."pass_id" is not null;--> statement-breakpoint
 CREATE INDEX "charges_package_idx" ON "charges" USING btree ("package_id") WHERE "charges"."package_id" is not null;--> statement-breakpoint
 CREATE INDEX "charges_lesson_idx" ON "charges" USING btree ("lesson_id") WHERE "charges"."lesson_id" is not null;--> statement-breakpoint
+CREATE INDEX "charges_batch_idx" ON "charges" USING btree ("batch_id") WHERE "charges"."batch_id" is not null;--> statement-breakpoint
+CREATE INDEX "charges_cancelled_by_idx" ON "charges" USING btree ("cancelled_by") WHERE "charges"."cancelled_by" is not null;--> statement-breakpoint
 CREATE INDEX "payment_allocations_charge_idx" ON "payment_allocations" USING btree ("charge_id");--> statement-breakpoint
 CREATE INDEX "payments_membership_idx" ON "payments" USING btree ("membership_id");--> statement-breakpoint
 CREATE INDEX "payments_club_date_idx" ON "payments" USING btree ("club_id","payment_date");--> statement-breakpoint

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   check,
   date,
   index,
@@ -58,6 +59,11 @@ export const charges = pgTable(
     passId: uuid().references(() => passes.id, { onDelete: 'set null' }),
     packageId: uuid().references(() => individualPackages.id, { onDelete: 'set null' }),
     lessonId: uuid().references(() => individualLessons.id, { onDelete: 'set null' }),
+    /** Shared by the charges that one request added to a whole group. */
+    batchId: uuid(),
+    /** True when a coach cancelled the charge directly. A waived visit is not billed again. */
+    isWaived: boolean().notNull().default(false),
+    cancelledBy: uuid().references(() => users.id, { onDelete: 'set null' }),
     createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
     createdAt,
   },
@@ -77,6 +83,12 @@ export const charges = pgTable(
     index('charges_lesson_idx')
       .on(table.lessonId)
       .where(sql`${table.lessonId} is not null`),
+    index('charges_batch_idx')
+      .on(table.batchId)
+      .where(sql`${table.batchId} is not null`),
+    index('charges_cancelled_by_idx')
+      .on(table.cancelledBy)
+      .where(sql`${table.cancelledBy} is not null`),
     check('charges_paid_range', sql`${table.paidMinor} between 0 and ${table.amountMinor}`),
   ],
 );
@@ -125,6 +137,18 @@ export const paymentAllocations = pgTable(
     check('payment_allocations_amount_positive', sql`${table.amountMinor} > 0`),
   ],
 );
+
+/**
+ * The monthly job's progress for one membership. A processed month is never examined again, so a
+ * later change of price or billing mode cannot bill it retroactively.
+ */
+export const billingCursors = pgTable('billing_cursors', {
+  membershipId: uuid()
+    .primaryKey()
+    .references(() => memberships.id, { onDelete: 'cascade' }),
+  /** The first day of the earliest unprocessed month. */
+  nextMonth: date().notNull(),
+});
 
 export type ChargeRow = typeof charges.$inferSelect;
 export type PaymentRow = typeof payments.$inferSelect;

@@ -1,4 +1,7 @@
 import type { ScheduledJob } from './scheduledJob.js';
+import { createMonthlyCharges } from '../services/finance/monthlyCharges.js';
 
-// STUB
-export const monthlyChargeJob: ScheduledJob = { name: 'monthly-charges', run: async () => {} };
+export const monthlyChargeJob: ScheduledJob = {
+  name: 'monthly-charges',
+  run: createMonthlyCharges,
+};

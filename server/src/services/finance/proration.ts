@@ -1,5 +1,17 @@
+import { and, eq, gte, lt, max, min, ne } from 'drizzle-orm';
+import { range } from 'es-toolkit';
+import moment from 'moment-timezone';
+
+import { addCharges } from './ledger.js';
+import { getMonthlyDueDate } from './monthlyCharges.js';
 import type { AppContext, UserContext } from '../../config/context.js';
+import { type ChargeRow, charges } from '../../models/finance.js';
+import { groups, scheduleSlots } from '../../models/groups.js';
 import type { MembershipRow } from '../../models/memberships.js';
+import { sessions } from '../../models/sessions.js';
+import { addDays, addMonths, countDaysBetween, getMonthStart } from '../../utils/dates.js';
+import { getSingleRow } from '../../utils/queries.js';
+import { getClubSettings } from '../clubSettings.js';
 
 export interface ProratedCharge {
   amountMinor: number;
@@ -7,17 +19,124 @@ export interface ProratedCharge {
   totalSessionCount: number;
 }
 
-// STUB
-/** Returns the charge to offer for the month of `startDate`, or null when there is none to offer. `membership` is set on a resume. */
-export async function calculateProratedCharge(
-  _context: AppContext,
-  _input: { groupId: string; startDate: string; membership?: MembershipRow },
-): Promise<ProratedCharge | null> {
-  return null;
+/** Lists the slot occurrences among `dates` that precede or follow the group's generated sessions. */
+async function listUngeneratedSessionDates(
+  { database }: AppContext,
+  groupId: string,
+  dates: string[],
+): Promise<string[]> {
+  const slots = await database
+    .select()
+    .from(scheduleSlots)
+    .where(eq(scheduleSlots.groupId, groupId));
+  const { firstDate, lastDate } = getSingleRow(
+    await database
+      .select({ firstDate: min(sessions.slotDate), lastDate: max(sessions.slotDate) })
+      .from(sessions)
+      .where(eq(sessions.groupId, groupId)),
+  );
+  const ungeneratedDates = dates.filter(
+    (date) => !firstDate || !lastDate || date < firstDate || date > lastDate,
+  );
+  return slots.flatMap((slot) =>
+    ungeneratedDates.filter((date) => moment.utc(date).isoWeekday() === slot.weekday),
+  );
 }
 
-/** Creates the membership's one monthly charge for the month of `startDate`. */
+/** Lists one date for each of the group's non-cancelled sessions in `month`. */
+async function listSessionDates(
+  context: AppContext,
+  groupId: string,
+  month: string,
+): Promise<string[]> {
+  const nextMonth = addMonths(month, 1);
+  const storedSessions = await context.database
+    .select({ date: sessions.date })
+    .from(sessions)
+    .where(
+      and(
+        eq(sessions.groupId, groupId),
+        gte(sessions.date, month),
+        lt(sessions.date, nextMonth),
+        ne(sessions.status, 'cancelled'),
+      ),
+    );
+  const monthDates = range(countDaysBetween(month, nextMonth)).map((index) =>
+    addDays(month, index),
+  );
+  return [
+    ...storedSessions.map((session) => session.date),
+    ...(await listUngeneratedSessionDates(context, groupId, monthDates)),
+  ];
+}
+
+export async function findMonthlyCharge(
+  { database }: AppContext,
+  membershipId: string,
+  billingMonth: string,
+): Promise<ChargeRow | undefined> {
+  const [charge] = await database
+    .select()
+    .from(charges)
+    .where(and(eq(charges.membershipId, membershipId), eq(charges.billingMonth, billingMonth)));
+  return charge;
+}
+
+/** Returns the charge to offer for the month of `startDate`, or null when there is none to offer. `membership` is set on a resume. */
+export async function calculateProratedCharge(
+  context: AppContext,
+  {
+    groupId,
+    startDate,
+    membership,
+  }: { groupId: string; startDate: string; membership?: MembershipRow },
+): Promise<ProratedCharge | null> {
+  const group = getSingleRow(
+    await context.database.select().from(groups).where(eq(groups.id, groupId)),
+  );
+  const priceMinor = membership?.personalPriceMinor ?? group.priceMinor;
+  if (group.priceUnit !== 'month' || priceMinor === 0 || membership?.billingMode === 'pass')
+    return null;
+
+  const billingMonth = getMonthStart(startDate);
+  const { today } = await getClubSettings(context, group.clubId);
+  const isBilledByMonthlyJob = startDate === billingMonth && billingMonth >= getMonthStart(today);
+  if (isBilledByMonthlyJob) return null;
+  if (membership && (await findMonthlyCharge(context, membership.id, billingMonth))) return null;
+
+  const sessionDates = await listSessionDates(context, groupId, billingMonth);
+  const remainingSessionCount = sessionDates.filter((date) => date >= startDate).length;
+  if (remainingSessionCount === 0) return null;
+  return {
+    amountMinor: Math.round((priceMinor * remainingSessionCount) / sessionDates.length),
+    remainingSessionCount,
+    totalSessionCount: sessionDates.length,
+  };
+}
+
+/** Creates the membership's one monthly charge for the month of `startDate`. It never starts overdue. */
 export async function addProratedCharge(
-  _context: UserContext,
-  _input: { membership: MembershipRow; startDate: string; amountMinor: number },
-): Promise<void> {}
+  context: UserContext,
+  {
+    membership,
+    startDate,
+    amountMinor,
+  }: { membership: MembershipRow; startDate: string; amountMinor: number },
+): Promise<void> {
+  const { today } = await getClubSettings(context, membership.clubId);
+  const billingMonth = getMonthStart(startDate);
+  const dueDate = [getMonthlyDueDate(billingMonth), startDate, today].reduce((latestDate, date) =>
+    date > latestDate ? date : latestDate,
+  );
+  await addCharges(context, [
+    {
+      clubId: membership.clubId,
+      membershipId: membership.id,
+      chargeType: 'monthly',
+      amountMinor,
+      billingMonth,
+      dueDate,
+      createdBy: context.userId,
+    },
+  ]);
+}
