@@ -8,6 +8,7 @@ CREATE TYPE "public"."charge_type" AS ENUM('manual', 'monthly', 'visit', 'pass',
 CREATE TYPE "public"."payment_method" AS ENUM('cash', 'transfer', 'other');--> statement-breakpoint
 CREATE TYPE "public"."group_type" AS ENUM('group', 'individual');--> statement-breakpoint
 CREATE TYPE "public"."price_unit" AS ENUM('month', 'visit');--> statement-breakpoint
+CREATE TYPE "public"."invitation_kind" AS ENUM('student', 'guardian', 'coach');--> statement-breakpoint
 CREATE TYPE "public"."lesson_status" AS ENUM('planned', 'held', 'missed', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."pay_mode" AS ENUM('upfront', 'perLesson');--> statement-breakpoint
 CREATE TYPE "public"."billing_mode" AS ENUM('groupPrice', 'pass');--> statement-breakpoint
@@ -208,6 +209,20 @@ CREATE TABLE "holidays" (
 	"end_date" date NOT NULL,
 	"reason" text,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invitations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" "invitation_kind" NOT NULL,
+	"code_hash" text NOT NULL,
+	"club_id" uuid,
+	"participant_id" uuid,
+	"created_by" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "invitations_codeHash_unique" UNIQUE("code_hash"),
+	CONSTRAINT "invitations_club" CHECK (("invitations"."club_id" is null) = ("invitations"."kind" = 'guardian')),
+	CONSTRAINT "invitations_participant" CHECK (("invitations"."participant_id" is null) = ("invitations"."kind" = 'coach'))
 );
 --> statement-breakpoint
 CREATE TABLE "individual_lessons" (
@@ -420,6 +435,9 @@ ALTER TABLE "pass_types" ADD CONSTRAINT "pass_types_group_id_groups_id_fk" FOREI
 ALTER TABLE "schedule_slots" ADD CONSTRAINT "schedule_slots_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holidays" ADD CONSTRAINT "holidays_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holidays" ADD CONSTRAINT "holidays_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_participant_id_participants_id_fk" FOREIGN KEY ("participant_id") REFERENCES "public"."participants"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "individual_lessons" ADD CONSTRAINT "individual_lessons_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "individual_lessons" ADD CONSTRAINT "individual_lessons_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "individual_lessons" ADD CONSTRAINT "individual_lessons_package_id_individual_packages_id_fk" FOREIGN KEY ("package_id") REFERENCES "public"."individual_packages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -460,6 +478,9 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_slot_id_schedule_slots_id_fk" FO
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_holiday_id_holidays_id_fk" FOREIGN KEY ("holiday_id") REFERENCES "public"."holidays"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "applications_club_idx" ON "applications" USING btree ("club_id","status","sequence_number");--> statement-breakpoint
 CREATE INDEX "applications_participant_idx" ON "applications" USING btree ("participant_id");--> statement-breakpoint
+CREATE INDEX "applications_group_idx" ON "applications" USING btree ("group_id","status","sequence_number");--> statement-breakpoint
+CREATE INDEX "applications_membership_idx" ON "applications" USING btree ("membership_id");--> statement-breakpoint
+CREATE INDEX "applications_signature_idx" ON "applications" USING btree ("signature_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "applications_pending_key" ON "applications" USING btree ("group_id","participant_id") WHERE "applications"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "attendance_membership_idx" ON "attendance" USING btree ("membership_id");--> statement-breakpoint
 CREATE INDEX "attendance_pass_idx" ON "attendance" USING btree ("pass_id") WHERE "attendance"."pass_id" is not null;--> statement-breakpoint
@@ -486,6 +507,9 @@ CREATE INDEX "pass_types_group_idx" ON "pass_types" USING btree ("group_id");-->
 CREATE INDEX "schedule_slots_group_idx" ON "schedule_slots" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "holidays_club_idx" ON "holidays" USING btree ("club_id","end_date");--> statement-breakpoint
 CREATE INDEX "holidays_group_idx" ON "holidays" USING btree ("group_id");--> statement-breakpoint
+CREATE INDEX "invitations_club_idx" ON "invitations" USING btree ("club_id");--> statement-breakpoint
+CREATE INDEX "invitations_participant_idx" ON "invitations" USING btree ("participant_id");--> statement-breakpoint
+CREATE INDEX "invitations_creator_idx" ON "invitations" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "individual_lessons_club_date_idx" ON "individual_lessons" USING btree ("club_id","date");--> statement-breakpoint
 CREATE INDEX "individual_lessons_membership_date_idx" ON "individual_lessons" USING btree ("membership_id","date");--> statement-breakpoint
 CREATE INDEX "individual_lessons_package_idx" ON "individual_lessons" USING btree ("package_id");--> statement-breakpoint
