@@ -39,6 +39,7 @@ CREATE TABLE "attendance" (
 	"mark" "attendance_mark" NOT NULL,
 	"marked_by" uuid,
 	"marked_at" timestamp (3) with time zone NOT NULL,
+	"future_timestamps" timestamp (3) with time zone[] DEFAULT '{}' NOT NULL,
 	"pass_id" uuid,
 	CONSTRAINT "attendance_session_id_membership_id_pk" PRIMARY KEY("session_id","membership_id")
 );

@@ -50,6 +50,9 @@ export const applications = pgTable(
   (table) => [
     index('applications_club_idx').on(table.clubId, table.status, table.sequenceNumber),
     index('applications_participant_idx').on(table.participantId),
+    index('applications_group_idx').on(table.groupId, table.status, table.sequenceNumber),
+    index('applications_membership_idx').on(table.membershipId),
+    index('applications_signature_idx').on(table.signatureId),
     uniqueIndex('applications_pending_key')
       .on(table.groupId, table.participantId)
       .where(sql`${table.status} = 'pending'`),

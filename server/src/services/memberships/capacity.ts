@@ -1,0 +1,34 @@
+import { and, count, eq, inArray } from 'drizzle-orm';
+
+import type { AppContext } from '../../config/context.js';
+import type { GroupRow } from '../../models/groups.js';
+import { memberships } from '../../models/memberships.js';
+import { RuleError } from '../../utils/errors.js';
+
+/** Returns the number of active members by group id. A group without any has no entry. */
+export async function countActiveMembers(
+  context: AppContext,
+  groupIds: string[],
+): Promise<Map<string | null, number>> {
+  const rows = await context.database
+    .select({ groupId: memberships.groupId, memberCount: count() })
+    .from(memberships)
+    .where(and(inArray(memberships.groupId, groupIds), eq(memberships.status, 'active')))
+    .groupBy(memberships.groupId);
+  return new Map(rows.map((row) => [row.groupId, row.memberCount]));
+}
+
+/**
+ * Throws unless `group` can take one more active member. The caller has locked the group in an
+ * earlier statement, so this count includes the members that the previous lock holder added.
+ */
+export async function assertCapacity(context: AppContext, group: GroupRow): Promise<void> {
+  if (group.capacity === null) return;
+  const activeMemberCount = (await countActiveMembers(context, [group.id])).get(group.id) ?? 0;
+  if (activeMemberCount >= group.capacity) {
+    throw new RuleError(
+      'group_full',
+      `groupId=${group.id} has activeMemberCount=${activeMemberCount}, capacity=${group.capacity}`,
+    );
+  }
+}
