@@ -1,5 +1,6 @@
 CREATE TYPE "public"."application_status" AS ENUM('pending', 'accepted', 'rejected', 'withdrawn');--> statement-breakpoint
 CREATE TYPE "public"."attendance_mark" AS ENUM('present', 'absent', 'excused');--> statement-breakpoint
+CREATE TYPE "public"."code_purpose" AS ENUM('signIn', 'emailVerification');--> statement-breakpoint
 CREATE TYPE "public"."category" AS ENUM('sport', 'arts', 'education', 'other');--> statement-breakpoint
 CREATE TYPE "public"."club_format" AS ENUM('group', 'individual', 'online', 'mixed');--> statement-breakpoint
 CREATE TYPE "public"."coach_role" AS ENUM('owner', 'coach');--> statement-breakpoint
@@ -14,9 +15,22 @@ CREATE TYPE "public"."pay_mode" AS ENUM('upfront', 'perLesson');--> statement-br
 CREATE TYPE "public"."billing_mode" AS ENUM('groupPrice', 'pass');--> statement-breakpoint
 CREATE TYPE "public"."membership_status" AS ENUM('active', 'paused', 'left');--> statement-breakpoint
 CREATE TYPE "public"."payment_notice_status" AS ENUM('pending', 'confirmed', 'declined');--> statement-breakpoint
+CREATE TYPE "public"."delivery_channel" AS ENUM('push', 'email');--> statement-breakpoint
+CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-breakpoint
+CREATE TYPE "public"."notification_type" AS ENUM('application_received', 'application_accepted', 'application_rejected', 'vacancy_opened', 'member_left', 'student_claimed', 'club_deleted', 'session_cancelled', 'session_moved', 'session_restored', 'session_added', 'session_range_cancelled', 'group_schedule_changed', 'lesson_cancelled', 'lesson_moved', 'charge_created', 'charge_due_tomorrow', 'charge_overdue', 'debt_reminder', 'payment_recorded', 'payment_reported', 'payment_declined', 'pass_visits_low', 'pass_expiring', 'progress_note_added', 'announcement_posted', 'absence_reported', 'absence_withdrawn');--> statement-breakpoint
 CREATE TYPE "public"."session_status" AS ENUM('planned', 'held', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."user_language" AS ENUM('en', 'uk');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('student', 'parent', 'coach');--> statement-breakpoint
+CREATE TABLE "announcements" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "announcements_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"club_id" uuid NOT NULL,
+	"group_id" uuid,
+	"author_id" uuid,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "applications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "applications_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -51,11 +65,13 @@ CREATE TABLE "logins" (
 );
 --> statement-breakpoint
 CREATE TABLE "one_time_codes" (
-	"email" text PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"purpose" "code_purpose" NOT NULL,
 	"code_hash" text NOT NULL,
 	"attempt_count" integer DEFAULT 0 NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "one_time_codes_email_purpose_pk" PRIMARY KEY("email","purpose")
 );
 --> statement-breakpoint
 CREATE TABLE "refresh_tokens" (
@@ -311,6 +327,69 @@ CREATE TABLE "payment_notices" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "deleted_clubs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"owner_user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "device_tokens" (
+	"value" text PRIMARY KEY NOT NULL,
+	"platform" "device_platform" NOT NULL,
+	"login_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "inbox_entries" (
+	"notification_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "inbox_entries_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"is_read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notification_deliveries" (
+	"notification_id" uuid NOT NULL,
+	"channel" "delivery_channel" NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "notification_deliveries_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"is_daytime_only" boolean NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"next_attempt_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "notification_deliveries_notification_id_channel_pk" PRIMARY KEY("notification_id","channel")
+);
+--> statement-breakpoint
+CREATE TABLE "notification_preferences" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"schedule" boolean DEFAULT true NOT NULL,
+	"payments" boolean DEFAULT true NOT NULL,
+	"progress" boolean DEFAULT true NOT NULL,
+	"announcements" boolean DEFAULT true NOT NULL,
+	"enrollment" boolean DEFAULT true NOT NULL,
+	"notices" boolean DEFAULT true NOT NULL,
+	"urgent_email" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"type" "notification_type" NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"club_id" uuid,
+	"group_id" uuid,
+	"participant_id" uuid,
+	"membership_id" uuid,
+	"values" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sent_reminders" (
+	"club_id" uuid NOT NULL,
+	"type" "notification_type" NOT NULL,
+	"date" date NOT NULL,
+	"subject_id" uuid NOT NULL,
+	CONSTRAINT "sent_reminders_club_id_type_date_subject_id_pk" PRIMARY KEY("club_id","type","date","subject_id")
+);
+--> statement-breakpoint
 CREATE TABLE "guardians" (
 	"participant_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -398,6 +477,9 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_participant_id_participants_id_fk" FOREIGN KEY ("participant_id") REFERENCES "public"."participants"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -462,6 +544,15 @@ ALTER TABLE "payment_notices" ADD CONSTRAINT "payment_notices_club_id_clubs_id_f
 ALTER TABLE "payment_notices" ADD CONSTRAINT "payment_notices_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_notices" ADD CONSTRAINT "payment_notices_charge_id_charges_id_fk" FOREIGN KEY ("charge_id") REFERENCES "public"."charges"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_notices" ADD CONSTRAINT "payment_notices_reported_by_users_id_fk" FOREIGN KEY ("reported_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deleted_clubs" ADD CONSTRAINT "deleted_clubs_owner_user_id_users_id_fk" FOREIGN KEY ("owner_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_login_id_logins_id_fk" FOREIGN KEY ("login_id") REFERENCES "public"."logins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inbox_entries" ADD CONSTRAINT "inbox_entries_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inbox_entries" ADD CONSTRAINT "inbox_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_deliveries" ADD CONSTRAINT "notification_deliveries_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sent_reminders" ADD CONSTRAINT "sent_reminders_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "guardians" ADD CONSTRAINT "guardians_participant_id_participants_id_fk" FOREIGN KEY ("participant_id") REFERENCES "public"."participants"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "guardians" ADD CONSTRAINT "guardians_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "participants" ADD CONSTRAINT "participants_owner_user_id_users_id_fk" FOREIGN KEY ("owner_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -477,6 +568,9 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_club_id_clubs_id_fk" FOREIGN KEY
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_slot_id_schedule_slots_id_fk" FOREIGN KEY ("slot_id") REFERENCES "public"."schedule_slots"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_holiday_id_holidays_id_fk" FOREIGN KEY ("holiday_id") REFERENCES "public"."holidays"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "announcements_club_idx" ON "announcements" USING btree ("club_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "announcements_group_idx" ON "announcements" USING btree ("group_id");--> statement-breakpoint
+CREATE INDEX "announcements_author_idx" ON "announcements" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "applications_club_idx" ON "applications" USING btree ("club_id","status","sequence_number");--> statement-breakpoint
 CREATE INDEX "applications_participant_idx" ON "applications" USING btree ("participant_id");--> statement-breakpoint
 CREATE INDEX "applications_group_idx" ON "applications" USING btree ("group_id","status","sequence_number");--> statement-breakpoint
@@ -487,6 +581,7 @@ CREATE INDEX "attendance_membership_idx" ON "attendance" USING btree ("membershi
 CREATE INDEX "attendance_pass_idx" ON "attendance" USING btree ("pass_id") WHERE "attendance"."pass_id" is not null;--> statement-breakpoint
 CREATE INDEX "logins_user_idx" ON "logins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_login_idx" ON "refresh_tokens" USING btree ("login_id");--> statement-breakpoint
+CREATE INDEX "refresh_tokens_expiry_idx" ON "refresh_tokens" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "club_coaches_user_idx" ON "club_coaches" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "club_photos_club_idx" ON "club_photos" USING btree ("club_id","sort_index");--> statement-breakpoint
 CREATE INDEX "clubs_owner_idx" ON "clubs" USING btree ("owner_user_id");--> statement-breakpoint
@@ -531,6 +626,13 @@ CREATE INDEX "absence_notices_session_idx" ON "absence_notices" USING btree ("se
 CREATE INDEX "payment_notices_club_idx" ON "payment_notices" USING btree ("club_id","status");--> statement-breakpoint
 CREATE INDEX "payment_notices_charge_idx" ON "payment_notices" USING btree ("charge_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "payment_notices_pending_key" ON "payment_notices" USING btree ("charge_id") WHERE "payment_notices"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "device_tokens_login_idx" ON "device_tokens" USING btree ("login_id");--> statement-breakpoint
+CREATE INDEX "inbox_entries_user_idx" ON "inbox_entries" USING btree ("user_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "inbox_entries_unread_idx" ON "inbox_entries" USING btree ("user_id") WHERE not "inbox_entries"."is_read";--> statement-breakpoint
+CREATE INDEX "notification_deliveries_due_idx" ON "notification_deliveries" USING btree ("channel","next_attempt_at","sequence_number");--> statement-breakpoint
+CREATE INDEX "notifications_user_idx" ON "notifications" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "notifications_club_idx" ON "notifications" USING btree ("club_id");--> statement-breakpoint
+CREATE INDEX "notifications_created_idx" ON "notifications" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "guardians_user_idx" ON "guardians" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "participants_owner_idx" ON "participants" USING btree ("owner_user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "participants_self_key" ON "participants" USING btree ("owner_user_id") WHERE "participants"."is_self";--> statement-breakpoint

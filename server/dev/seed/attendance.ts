@@ -1,4 +1,120 @@
-import type { SeedContext, SeedData } from './types.js';
+import { and, eq, lt, ne } from 'drizzle-orm';
 
-// STUB
-export async function seedAttendance(_context: SeedContext, _seed: SeedData): Promise<void> {}
+import { createActorContext } from './actors.js';
+import type { SeedContext, SeedData } from './types.js';
+import { clubs } from '../../src/models/clubs.js';
+import { sessions } from '../../src/models/sessions.js';
+import type { MarkInput } from '../../src/schemas/attendance.js';
+import { recordAttendance } from '../../src/services/attendance/recordAttendance.js';
+import { sheetMembers } from '../../src/services/attendance/sheetMembers.js';
+import { createProgressNote } from '../../src/services/progressNotes/progressNoteEditing.js';
+import {
+  addDays,
+  convertToInstant,
+  countDaysBetween,
+  DEFAULT_TIME_ZONE,
+} from '../../src/utils/dates.js';
+
+const ABSENCE_RUN_DAYS = 14;
+
+/** Every thirteenth student has missed the last two weeks; the others miss a class now and then. */
+function chooseMark(studentIndex: number, daysAgo: number): MarkInput['mark'] {
+  if (studentIndex % 13 === 9 && daysAgo <= ABSENCE_RUN_DAYS) return 'absent';
+  const remainder = (studentIndex * 5 + daysAgo) % 13;
+  if (remainder === 4) return 'absent';
+  return remainder === 9 ? 'excused' : 'present';
+}
+
+function setClockToEvening(context: SeedContext, date: string): void {
+  context.clock.setNow(convertToInstant(date, '21:00', DEFAULT_TIME_ZONE));
+}
+
+/** Marks every past session except the dance studio's latest. */
+async function seedMarks(context: SeedContext, seed: SeedData): Promise<void> {
+  const visits = await context.database
+    .select({
+      sessionId: sessions.id,
+      membershipId: sheetMembers.membershipId,
+      date: sessions.date,
+      markedAt: sessions.startsAt,
+      ownerUserId: clubs.ownerUserId,
+    })
+    .from(sessions)
+    .innerJoin(clubs, eq(clubs.id, sessions.clubId))
+    .crossJoinLateral(sheetMembers)
+    .where(and(lt(sessions.date, context.today), ne(sessions.status, 'cancelled')))
+    .orderBy(sessions.startsAt);
+  const unmarkedVisit = visits.findLast(
+    ({ ownerUserId }) => ownerUserId === seed.accounts.owner.id,
+  );
+
+  const batches = new Map<string, { ownerUserId: string; date: string; marks: MarkInput[] }>();
+  for (const { ownerUserId, date, ...visit } of visits) {
+    if (visit.sessionId === unmarkedVisit?.sessionId) continue;
+    const studentIndex = seed.memberships.findIndex(({ id }) => id === visit.membershipId);
+    const batchKey = `${ownerUserId}:${date}`;
+    const batch = batches.get(batchKey) ?? { ownerUserId, date, marks: [] };
+    batch.marks.push({
+      ...visit,
+      mark: chooseMark(studentIndex, countDaysBetween(date, context.today)),
+    });
+    batches.set(batchKey, batch);
+  }
+
+  for (const { ownerUserId, date, marks } of batches.values()) {
+    setClockToEvening(context, date);
+    await recordAttendance(createActorContext(context, ownerUserId), marks);
+  }
+}
+
+async function seedProgressNotes(context: SeedContext, seed: SeedData): Promise<void> {
+  const { sofia, marko, adultStudent } = seed;
+  const { danceStudio, tutorClub, swimSchool, chessClub } = seed.clubs;
+  const notes = [
+    [
+      33,
+      danceStudio,
+      sofia,
+      'Софія добре тримає ритм. Удома варто щодня 10 хвилин робити розтяжку.',
+    ],
+    [24, swimSchool, marko, 'Марко більше не боїться занурюватися. Вчимо видих у воду.'],
+    [
+      19,
+      danceStudio,
+      adultStudent,
+      'Базові кроки вже впевнені. Далі працюємо над руками й поставою.',
+    ],
+    [
+      12,
+      tutorClub,
+      sofia,
+      'Домашні завдання виконує самостійно. Наступного разу повторимо пройдене.',
+    ],
+    [8, chessClub, marko, 'Розв’язує задачі на мат в один хід. Готуємося до першого турніру.'],
+    [5, danceStudio, adultStudent, 'Зв’язка вивчена повністю, можна додавати темп.'],
+    [4, swimSchool, marko, 'Сьогодні вперше проплив 25 метрів без дошки!'],
+    [
+      2,
+      danceStudio,
+      sofia,
+      'Вийшов подвійний пірует! Ставимо Софію в першу лінію на звітний концерт.',
+    ],
+  ] as const;
+
+  for (const [daysAgo, club, participant, text] of notes) {
+    const membership = seed.memberships.find(
+      ({ clubId, participantId }) => clubId === club.id && participantId === participant.id,
+    );
+    if (!membership) throw new Error(`participantId=${participant.id} is not in clubId=${club.id}`);
+    setClockToEvening(context, addDays(context.today, -daysAgo));
+    await createProgressNote(createActorContext(context, club.ownerUserId), {
+      membershipId: membership.id,
+      text,
+    });
+  }
+}
+
+export async function seedAttendance(context: SeedContext, seed: SeedData): Promise<void> {
+  await seedMarks(context, seed);
+  await seedProgressNotes(context, seed);
+}

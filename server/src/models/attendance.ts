@@ -20,7 +20,10 @@ export const attendance = pgTable(
       .references(() => memberships.id, { onDelete: 'cascade' }),
     mark: attendanceMarkEnum().notNull(),
     markedBy: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** The request's `markedAt`, or its arrival time when that value was in the future. */
     markedAt: timestamp(INSTANT).notNull(),
+    /** The future `markedAt` values received so far, which identify their replays. */
+    futureTimestamps: timestamp(INSTANT).array().notNull().default([]),
     /** The pass that covers this visit. */
     passId: uuid().references(() => passes.id, { onDelete: 'set null' }),
   },

@@ -1,0 +1,86 @@
+import { sql } from 'drizzle-orm';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
+
+import { attendance } from '../../models/attendance.js';
+import { clubs } from '../../models/clubs.js';
+import { charges } from '../../models/finance.js';
+import { memberships } from '../../models/memberships.js';
+import { participants } from '../../models/participants.js';
+import { passes } from '../../models/passes.js';
+import { sessions } from '../../models/sessions.js';
+import type { MembershipWarning, StudentSummary } from '../../schemas/studentSummary.js';
+import { countDaysBetween } from '../../utils/dates.js';
+import { collateUkrainian } from '../../utils/queries.js';
+import { isChargeOverdue, isPassUsableOn } from '../conditions.js';
+
+const WARNING_ABSENCE_COUNT = 2;
+const WARNING_VISITS_LEFT = 1;
+const WARNING_DAYS_TO_EXPIRY = 3;
+
+/** The date in the zone of the `clubs` row at the placeholder `now`. */
+export const clubToday = sql<string>`(${sql.placeholder('now')}::timestamptz at time zone ${clubs.timeZone})::date`;
+
+/** For a query that joins `memberships`, `participants` and `clubs`, with the placeholder `now`. */
+export const studentSummaryColumns = {
+  membershipId: memberships.id,
+  participantName: participants.name,
+  joinDate: memberships.joinDate,
+  status: memberships.status,
+  billingMode: memberships.billingMode,
+  hasSignedRules: sql<boolean>`${memberships.signatureId} is not null`,
+  today: clubToday,
+  debtMinor: sql`(
+    select coalesce(sum(${charges.amountMinor} - ${charges.paidMinor}), 0) from ${charges}
+    where ${charges.membershipId} = ${memberships.id} and ${isChargeOverdue(clubToday)}
+  )`.mapWith(Number),
+  paidMonth: sql<string | null>`(
+    select ${charges.billingMonth} from ${charges}
+    where ${charges.membershipId} = ${memberships.id} and ${charges.status} = 'paid'
+      and ${charges.billingMonth} = date_trunc('month', ${clubToday}::timestamp)::date
+  )`,
+  usablePasses: sql<{ visitsLeft: number | null; validTo: string | null }>`(
+    select json_build_object(
+      'visitsLeft', case when every(${passes.visitsLeft} is not null) then sum(${passes.visitsLeft}) end,
+      'validTo', max(${passes.validTo})
+    ) from ${passes}
+    where ${passes.membershipId} = ${memberships.id} and ${isPassUsableOn(clubToday)}
+  )`,
+  recentAbsenceCount: sql`(
+    select count(*) from (
+      select ${attendance.mark} from ${attendance}
+      join ${sessions} on ${sessions.id} = ${attendance.sessionId}
+      where ${attendance.membershipId} = ${memberships.id} and ${sessions.status} <> 'cancelled'
+      order by ${sessions.startsAt} desc limit ${WARNING_ABSENCE_COUNT}
+    ) as recent_marks where recent_marks.mark = 'absent'
+  )`.mapWith(Number),
+};
+
+export const studentNameOrder = [collateUkrainian(participants.name), memberships.id];
+
+type StudentSummaryRow = SelectResultFields<typeof studentSummaryColumns>;
+
+function listWarnings(row: StudentSummaryRow): MembershipWarning[] {
+  const { visitsLeft, validTo } = row.usablePasses;
+  const warnings: MembershipWarning[] = [];
+  if (row.recentAbsenceCount === WARNING_ABSENCE_COUNT) warnings.push('consecutive_absences');
+  if (visitsLeft === WARNING_VISITS_LEFT) warnings.push('pass_visits_low');
+  if (validTo && countDaysBetween(row.today, validTo) <= WARNING_DAYS_TO_EXPIRY) {
+    warnings.push('pass_expiring');
+  }
+  if (!validTo && row.billingMode === 'pass') warnings.push('no_valid_pass');
+  return warnings;
+}
+
+export function createStudentSummary(row: StudentSummaryRow): StudentSummary {
+  return {
+    membershipId: row.membershipId,
+    participantName: row.participantName,
+    joinDate: row.joinDate,
+    hasSignedRules: row.hasSignedRules,
+    debtMinor: row.debtMinor,
+    paidMonth: row.paidMonth,
+    visitsLeft: row.usablePasses.visitsLeft,
+    passValidTo: row.usablePasses.validTo,
+    warnings: row.status === 'active' ? listWarnings(row) : [],
+  };
+}
