@@ -1,18 +1,15 @@
 import { RuleError } from '../../utils/errors.js';
 
-/**
- * Returns the row that an earlier request stored under a client-generated id. Refuses an id that
- * belongs to another membership's record.
- */
-export function requireReplayedRow<Row extends { membershipId: string }>(
-  [row]: Row[],
-  request: { id: string; membershipId: string },
+/** Returns the record stored under a client-generated id, unless it is another membership's. */
+export function requireOwnRecord<Row extends { id: string; membershipId: string }>(
+  record: Row,
+  membershipId: string,
 ): Row {
-  if (row?.membershipId !== request.membershipId) {
+  if (record.membershipId !== membershipId) {
     throw new RuleError(
       'record_id_in_use',
-      `id=${request.id} is in use outside membershipId=${request.membershipId}`,
+      `id=${record.id} is in use outside membershipId=${membershipId}`,
     );
   }
-  return row;
+  return record;
 }

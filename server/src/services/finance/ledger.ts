@@ -4,7 +4,7 @@ import { and, eq, inArray, ne } from 'drizzle-orm';
 import { chunk, keyBy } from 'es-toolkit';
 
 import { allocatePayments, INSERT_BATCH_SIZE } from './allocation.js';
-import { requireReplayedRow } from './clientIds.js';
+import { requireOwnRecord } from './clientIds.js';
 import type { AppContext } from '../../config/context.js';
 import {
   type ChargeRow,
@@ -13,6 +13,7 @@ import {
   type PaymentRow,
   payments,
 } from '../../models/finance.js';
+import { getSingleRow } from '../../utils/queries.js';
 import { publishEvents } from '../notifications/publishEvents.js';
 
 // Callers run in a transaction that holds the locks of the memberships concerned.
@@ -92,7 +93,7 @@ export async function addPayment(
     .returning();
   if (!payment) {
     const storedPayments = await database.select().from(payments).where(eq(payments.id, id));
-    return requireReplayedRow(storedPayments, { id, membershipId });
+    return requireOwnRecord(getSingleRow(storedPayments), membershipId);
   }
   await allocatePayments(context, [membershipId], chargeId);
   await publishEvents(context, [{ type: 'payment_recorded', paymentId: id }]);
