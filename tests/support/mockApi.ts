@@ -3,11 +3,12 @@ import { onlineManager, timeoutManager } from '@tanstack/react-query';
 
 import { axiosInstance } from '@/api/axiosInstance';
 import { mockApi } from '@/dev/mockApi';
+import { createTokens, SAMPLE_USER } from '@/dev/mockApi/accounts';
 import { MOCK_API_URL } from '@/dev/mockApi/handlers';
 
 // Importing this module starts the mock API for the test file and resets it after each test.
 
-export const USER_ID = '00000000-0000-4000-8000-000000000001';
+export const USER_ID = SAMPLE_USER.id;
 
 // Query garbage collection timers would keep Jest running after the last test.
 timeoutManager.setTimeoutProvider({
@@ -30,11 +31,4 @@ afterEach(async () => {
 
 afterAll(() => mockApi.close());
 
-/** Returns tokens whose access token decodes like the server's. `version` makes them distinct. */
-export function createTokens({ userId = USER_ID, roles = ['parent'], version = 1 } = {}) {
-  const claims = { sub: userId, sid: `login-${userId}`, roles, exp: 4_000_000_000, version };
-  const payload = Buffer.from(JSON.stringify(claims)).toString('base64url');
-  return { accessToken: `header.${payload}.signature`, refreshToken: `refresh-${version}` };
-}
-
-export { mockApi };
+export { createTokens, mockApi };

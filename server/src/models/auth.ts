@@ -1,4 +1,13 @@
-import { index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { createdAt, id, INSTANT } from './columns.js';
 import { users } from './users.js';
@@ -26,13 +35,25 @@ export const refreshTokens = pgTable(
     predecessorHash: text(),
     expiresAt: timestamp(INSTANT).notNull(),
   },
-  (table) => [index('refresh_tokens_login_idx').on(table.loginId)],
+  (table) => [
+    index('refresh_tokens_login_idx').on(table.loginId),
+    index('refresh_tokens_expiry_idx').on(table.expiresAt),
+  ],
 );
 
-export const oneTimeCodes = pgTable('one_time_codes', {
-  email: text().primaryKey(),
-  codeHash: text().notNull(),
-  attemptCount: integer().notNull().default(0),
-  expiresAt: timestamp(INSTANT).notNull(),
-  createdAt,
-});
+export const codePurposeEnum = pgEnum('code_purpose', ['signIn', 'emailVerification']);
+
+export const oneTimeCodes = pgTable(
+  'one_time_codes',
+  {
+    email: text().notNull(),
+    purpose: codePurposeEnum().notNull(),
+    codeHash: text().notNull(),
+    attemptCount: integer().notNull().default(0),
+    expiresAt: timestamp(INSTANT).notNull(),
+    createdAt,
+  },
+  (table) => [primaryKey({ columns: [table.email, table.purpose] })],
+);
+
+export type OneTimeCodeRow = typeof oneTimeCodes.$inferSelect;

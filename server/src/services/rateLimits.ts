@@ -11,16 +11,8 @@ export interface RateLimit {
   windowSeconds: number;
 }
 
-/**
- * Counts one request by `subject` (a user id, an IP address or an e-mail) and throws 429 over the
- * limit. It takes its own pool connection, so call it outside a transaction.
- */
-export async function consumeRateLimit(
-  context: AppContext,
-  limit: RateLimit,
-  subject: string,
-): Promise<void> {
-  const limiter = new RateLimiterPostgres({
+function createLimiter(context: AppContext, limit: RateLimit): RateLimiterPostgres {
+  return new RateLimiterPostgres({
     storeClient: context.pool,
     storeType: 'pool',
     tableName: 'rate_limits',
@@ -30,14 +22,42 @@ export async function consumeRateLimit(
     points: limit.maxRequestCount,
     duration: limit.windowSeconds,
   });
+}
+
+function hashSubject(subject: string): string {
+  return createHash('sha256').update(subject).digest('base64url');
+}
+
+function createRateLimitError(limit: RateLimit): AppError {
+  return new AppError(
+    429,
+    'rate_limited',
+    `limit=${limit.name} allows maxRequestCount=${limit.maxRequestCount} in windowSeconds=${limit.windowSeconds}`,
+  );
+}
+
+/**
+ * Counts one request by `subject` (a user id, an IP address or an e-mail) and throws 429 over the
+ * limit. It takes its own pool connection, so call it outside a transaction.
+ */
+export async function consumeRateLimit(
+  context: AppContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
   try {
-    await limiter.consume(createHash('sha256').update(subject).digest('base64url'));
+    await createLimiter(context, limit).consume(hashSubject(subject));
   } catch (rejection) {
-    if (!(rejection instanceof RateLimiterRes)) throw rejection;
-    throw new AppError(
-      429,
-      'rate_limited',
-      `limit=${limit.name} allows maxRequestCount=${limit.maxRequestCount} in windowSeconds=${limit.windowSeconds}`,
-    );
+    throw rejection instanceof RateLimiterRes ? createRateLimitError(limit) : rejection;
   }
+}
+
+/** Throws 429 when `subject` has exhausted the limit, without counting a request. */
+export async function checkRateLimit(
+  context: AppContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  const usage = await createLimiter(context, limit).get(hashSubject(subject));
+  if (usage?.remainingPoints === 0) throw createRateLimitError(limit);
 }

@@ -1,4 +1,4 @@
 import type { ScheduledJob } from './scheduledJob.js';
+import { deleteExpiredAuthRows } from '../services/auth/cleanup.js';
 
-// STUB
-export const cleanupJob: ScheduledJob = { name: 'cleanup', run: async () => {} };
+export const cleanupJob: ScheduledJob = { name: 'cleanup', run: deleteExpiredAuthRows };
