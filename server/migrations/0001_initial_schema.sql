@@ -18,6 +18,7 @@ CREATE TYPE "public"."payment_notice_status" AS ENUM('pending', 'confirmed', 'de
 CREATE TYPE "public"."delivery_channel" AS ENUM('push', 'email');--> statement-breakpoint
 CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."notification_type" AS ENUM('application_received', 'application_accepted', 'application_rejected', 'vacancy_opened', 'member_left', 'student_claimed', 'club_deleted', 'session_cancelled', 'session_moved', 'session_restored', 'session_added', 'session_range_cancelled', 'group_schedule_changed', 'lesson_cancelled', 'lesson_moved', 'charge_created', 'charge_due_tomorrow', 'charge_overdue', 'debt_reminder', 'payment_recorded', 'payment_reported', 'payment_declined', 'pass_visits_low', 'pass_expiring', 'progress_note_added', 'announcement_posted', 'absence_reported', 'absence_withdrawn');--> statement-breakpoint
+CREATE TYPE "public"."place_type" AS ENUM('city', 'street');--> statement-breakpoint
 CREATE TYPE "public"."session_status" AS ENUM('planned', 'held', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."user_language" AS ENUM('en', 'uk');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('student', 'parent', 'coach');--> statement-breakpoint
@@ -129,6 +130,31 @@ CREATE TABLE "clubs" (
 	"published" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "club_grid_cells" (
+	"south" double precision NOT NULL,
+	"west" double precision NOT NULL,
+	"lat_sum" double precision NOT NULL,
+	"lng_sum" double precision NOT NULL,
+	"club_count" integer NOT NULL,
+	CONSTRAINT "club_grid_cells_south_west_pk" PRIMARY KEY("south","west")
+);
+--> statement-breakpoint
+CREATE TABLE "club_listings" (
+	"club_id" uuid NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"mercator_point" "point" NOT NULL,
+	"price_key" double precision NOT NULL,
+	"price_rank" smallint NOT NULL,
+	"age_min" smallint NOT NULL,
+	"age_max" smallint NOT NULL,
+	"club_age_min" smallint NOT NULL,
+	"club_age_max" smallint NOT NULL,
+	"search_vector" "tsvector" NOT NULL,
+	"cover_photo_id" uuid,
+	CONSTRAINT "club_listings_club_id_price_rank_pk" PRIMARY KEY("club_id","price_rank")
 );
 --> statement-breakpoint
 CREATE TABLE "billing_cursors" (
@@ -426,6 +452,29 @@ CREATE TABLE "passes" (
 	CONSTRAINT "passes_visits_left" CHECK ("passes"."visits_left" between 0 and "passes"."visits")
 );
 --> statement-breakpoint
+CREATE TABLE "place_words" (
+	"word" text PRIMARY KEY NOT NULL,
+	"deletion_variants" text[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "places" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "places_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"place_type" "place_type" NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"population" integer NOT NULL,
+	"name_word_count" integer NOT NULL,
+	"is_approximate" boolean NOT NULL,
+	"search_vector" "tsvector" NOT NULL,
+	"search_names" text NOT NULL,
+	"search_city_names" text NOT NULL,
+	"name" text NOT NULL,
+	"name_en" text NOT NULL,
+	"city" text NOT NULL,
+	"region" text NOT NULL,
+	"time_zone" text
+);
+--> statement-breakpoint
 CREATE TABLE "progress_notes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "progress_notes_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -497,6 +546,7 @@ ALTER TABLE "club_coaches" ADD CONSTRAINT "club_coaches_user_id_users_id_fk" FOR
 ALTER TABLE "club_photos" ADD CONSTRAINT "club_photos_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "club_rules" ADD CONSTRAINT "club_rules_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clubs" ADD CONSTRAINT "clubs_owner_user_id_users_id_fk" FOREIGN KEY ("owner_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "club_listings" ADD CONSTRAINT "club_listings_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "billing_cursors" ADD CONSTRAINT "billing_cursors_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -585,6 +635,11 @@ CREATE INDEX "refresh_tokens_expiry_idx" ON "refresh_tokens" USING btree ("expir
 CREATE INDEX "club_coaches_user_idx" ON "club_coaches" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "club_photos_club_idx" ON "club_photos" USING btree ("club_id","sort_index");--> statement-breakpoint
 CREATE INDEX "clubs_owner_idx" ON "clubs" USING btree ("owner_user_id");--> statement-breakpoint
+CREATE INDEX "club_listings_distance_idx" ON "club_listings" USING gist ("mercator_point");--> statement-breakpoint
+CREATE INDEX "club_listings_price_idx" ON "club_listings" USING btree ("price_key","club_id");--> statement-breakpoint
+CREATE INDEX "club_listings_box_idx" ON "club_listings" USING btree ("lat","lng");--> statement-breakpoint
+CREATE INDEX "club_listings_age_idx" ON "club_listings" USING btree ("age_min","age_max");--> statement-breakpoint
+CREATE INDEX "club_listings_search_idx" ON "club_listings" USING gin ("search_vector") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "charges_membership_idx" ON "charges" USING btree ("membership_id","status");--> statement-breakpoint
 CREATE INDEX "charges_club_idx" ON "charges" USING btree ("club_id","status","due_date");--> statement-breakpoint
 CREATE UNIQUE INDEX "charges_billing_month_key" ON "charges" USING btree ("membership_id","billing_month");--> statement-breakpoint
@@ -638,6 +693,9 @@ CREATE INDEX "participants_owner_idx" ON "participants" USING btree ("owner_user
 CREATE UNIQUE INDEX "participants_self_key" ON "participants" USING btree ("owner_user_id") WHERE "participants"."is_self";--> statement-breakpoint
 CREATE INDEX "passes_club_idx" ON "passes" USING btree ("club_id");--> statement-breakpoint
 CREATE INDEX "passes_membership_idx" ON "passes" USING btree ("membership_id","valid_to");--> statement-breakpoint
+CREATE INDEX "place_words_variants_idx" ON "place_words" USING gin ("deletion_variants") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "places_search_idx" ON "places" USING gin ("search_vector") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "places_city_population_idx" ON "places" USING btree ("population") WHERE "places"."place_type" = 'city';--> statement-breakpoint
 CREATE INDEX "progress_notes_membership_idx" ON "progress_notes" USING btree ("membership_id","sequence_number");--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_slot_date_key" ON "sessions" USING btree ("slot_id","slot_date");--> statement-breakpoint
 CREATE INDEX "sessions_club_date_idx" ON "sessions" USING btree ("club_id","date");--> statement-breakpoint

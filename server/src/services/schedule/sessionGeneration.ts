@@ -15,6 +15,8 @@ import {
   sql,
 } from 'drizzle-orm';
 
+import { getEarliestCurrentDate } from './entryRules.js';
+import { lockMatchingSessions } from './sessionLocks.js';
 import { type GenerationRange, getSlotStart, insertSlotSessions } from './slotSessions.js';
 import { type AppContext, runInTransaction } from '../../config/context.js';
 import { attendance } from '../../models/attendance.js';
@@ -24,18 +26,16 @@ import { sessionHorizons, sessions } from '../../models/sessions.js';
 import { addDays, getDateInZone } from '../../utils/dates.js';
 import { lockGroups } from '../locks.js';
 
-export const HORIZON_DAYS = 12 * 7;
+const HORIZON_DAYS = 12 * 7;
 const GROUP_BATCH_SIZE = 500;
 
 const slotDateWeekday = sql`extract(isodow from ${sessions.slotDate})`;
 
 function isFutureSessionOf({ clock }: AppContext, groupIds: string[]): SQL | undefined {
   const now = clock.getNow();
-  // No zone is a whole day behind UTC; the bound on `date` lets the index skip past sessions.
-  const earliestDate = addDays(getDateInZone(now, 'UTC'), -1);
   return and(
     inArray(sessions.groupId, groupIds),
-    gte(sessions.date, earliestDate),
+    gte(sessions.date, getEarliestCurrentDate(now)),
     gt(sessions.startsAt, now),
   );
 }
@@ -132,12 +132,7 @@ async function generateSessions(
 export async function syncGroupSessions(context: AppContext, groupIds: string[]): Promise<void> {
   await lockGroups(context, groupIds);
   // Waits for marks that are being saved, so that their sessions are not deleted as unmarked.
-  await context.database
-    .select({ id: sessions.id })
-    .from(sessions)
-    .where(isFutureSessionOf(context, groupIds))
-    .orderBy(sessions.id)
-    .for('no key update');
+  await lockMatchingSessions(context, isFutureSessionOf(context, groupIds));
   await removeObsoleteSessions(context, groupIds);
   await updateSessionTimes(context, groupIds);
   await generateSessions(context, groupIds, 'today');

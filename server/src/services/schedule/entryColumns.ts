@@ -1,0 +1,34 @@
+import { and, eq, ne, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+
+import { attendance } from '../../models/attendance.js';
+import { individualLessons } from '../../models/lessons.js';
+import { membershipPeriods } from '../../models/memberships.js';
+import { absenceNotices } from '../../models/notices.js';
+import { sessions } from '../../models/sessions.js';
+import { isNoticeForSession, isPeriodOnSheet } from '../conditions.js';
+
+// Computed columns for queries over `sessions` and `individualLessons`.
+
+/** The member of the `membershipPeriods` row has reported an absence from the `sessions` row. */
+export const isAbsenceReported = sql<boolean>`exists (select from ${absenceNotices}
+  where ${and(eq(absenceNotices.membershipId, membershipPeriods.membershipId), isNoticeForSession)})`;
+
+export const sessionCounts = {
+  studentCount: sql<number>`(select count(*)::integer from ${membershipPeriods} where ${isPeriodOnSheet})`,
+  reportedAbsenceCount: sql<number>`(select count(*)::integer from ${membershipPeriods}
+    where ${isPeriodOnSheet} and ${isAbsenceReported})`,
+  presentCount: sql<number>`(select count(*)::integer from ${attendance}
+    where ${and(eq(attendance.sessionId, sessions.id), eq(attendance.mark, 'present'))})`,
+};
+
+const packageLessons = alias(individualLessons, 'package_lessons');
+
+/** The lesson's position, from 1, among the non-cancelled lessons of its package. */
+export const lessonNumber = sql<number>`(select count(*)::integer
+  from ${individualLessons} as ${packageLessons}
+  where ${and(
+    eq(packageLessons.packageId, individualLessons.packageId),
+    ne(packageLessons.status, 'cancelled'),
+    sql`(${packageLessons.startsAt}, ${packageLessons.id}) <= (${individualLessons.startsAt}, ${individualLessons.id})`,
+  )})`;

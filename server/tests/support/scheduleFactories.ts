@@ -1,0 +1,42 @@
+import { eq } from 'drizzle-orm';
+
+import { createGroup, insertRow } from './factories.js';
+import { testServer, TODAY } from './testServer.js';
+import { attendance } from '../../src/models/attendance.js';
+import { absenceNotices } from '../../src/models/notices.js';
+import { sessions } from '../../src/models/sessions.js';
+import { syncGroupSessions } from '../../src/services/schedule/sessionGeneration.js';
+
+export function readGroupSessions(group) {
+  return testServer.context.database
+    .select()
+    .from(sessions)
+    .where(eq(sessions.groupId, group.id))
+    .orderBy(sessions.startsAt);
+}
+
+/** Creates a group with its generated sessions, by default on Mondays at 17:00 from 15 March. */
+export async function createScheduledGroup(values = {}) {
+  const group = await createGroup({ slots: [{ weekday: 1, startTime: '17:00' }], ...values });
+  await syncGroupSessions(testServer.context, [group.id]);
+  return { ...group, sessions: await readGroupSessions(group) };
+}
+
+export function insertMark(session, membership, mark) {
+  return insertRow(attendance, {
+    sessionId: session.id,
+    membershipId: membership.id,
+    mark,
+    markedAt: testServer.context.clock.getNow(),
+  });
+}
+
+export function insertAbsenceNotice(membership, date = TODAY) {
+  return insertRow(absenceNotices, {
+    clubId: membership.clubId,
+    membershipId: membership.id,
+    startDate: date,
+    endDate: date,
+    reportedBy: membership.guardian.id,
+  });
+}
