@@ -1,2 +1,22 @@
-// STUB
-export type PhotoEditor = object;
+export interface CropOptions {
+  /** The output size in pixels, which also sets the aspect ratio. */
+  width: number;
+  height: number;
+  hasCircleOverlay: boolean;
+  title: string;
+  confirmLabel: string;
+  cancelLabel: string;
+}
+
+export interface CompressOptions {
+  maxSidePixels: number;
+  /** From 0 to 1. */
+  quality: number;
+}
+
+export interface PhotoEditor {
+  /** Returns the URI of the cropped image, or null when the user cancels. */
+  cropImage: (uri: string, options: CropOptions) => Promise<string | null>;
+  /** Returns the URI of a JPEG file. */
+  compressImage: (uri: string, options: CompressOptions) => Promise<string>;
+}

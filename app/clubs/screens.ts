@@ -1,11 +1,30 @@
+import type { GroupType } from '@/api/generated/api.schemas';
+
+import { ClubEditorScreen } from './ClubEditorScreen';
+import { ClubScreen } from './ClubScreen';
+import { ClubSectionEditorScreen } from './ClubSectionEditorScreen';
+import { GroupEditorScreen } from './GroupEditorScreen';
+import { GroupsScreen } from './GroupsScreen';
+import { MyClubsScreen } from './MyClubsScreen';
+import { PassTypeEditorScreen } from './PassTypeEditorScreen';
+
 export type ClubParamList = {
   Club: { clubId: string };
   MyClubs: undefined;
   ClubEditor: { clubId?: string };
+  ClubSectionEditor: { clubId: string; section: 'details' | 'contacts' | 'rules' | 'payment' };
   Groups: { clubId: string };
-  GroupEditor: { clubId: string; groupId?: string };
+  GroupEditor: { clubId: string; groupId?: string; groupType?: GroupType };
+  PassTypeEditor: { clubId: string; groupId: string; passTypeId?: string };
   DeleteClub: { clubId: string };
 };
 
-// STUB
-export const CLUB_SCREENS = {};
+export const CLUB_SCREENS = {
+  Club: ClubScreen,
+  MyClubs: MyClubsScreen,
+  ClubEditor: ClubEditorScreen,
+  ClubSectionEditor: ClubSectionEditorScreen,
+  Groups: GroupsScreen,
+  GroupEditor: GroupEditorScreen,
+  PassTypeEditor: PassTypeEditorScreen,
+};

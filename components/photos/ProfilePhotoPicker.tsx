@@ -1,4 +1,124 @@
-// STUB: large avatar that uploads or removes the user's photo
-export function ProfilePhotoPicker(_props: { name: string; photoUrl: string | null }): null {
-  return null;
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getErrorMessage } from '@/api/errors';
+import { setProfilePhoto, useDeleteProfilePhoto } from '@/api/generated/photos';
+import { PhotoSourceSheet } from '@/components/photos/PhotoSourceSheet';
+import type { SheetAction } from '@/components/ui/ActionSheet';
+import { Avatar } from '@/components/ui/Avatar';
+import { Icon } from '@/components/ui/Icon';
+import { ProgressRing } from '@/components/ui/ProgressRing';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADIUS } from '@/constants/theme';
+import { useAppTheme } from '@/hooks/useAppTheme';
+import { useConfirm } from '@/hooks/useConfirm';
+import { usePhotoPicker } from '@/hooks/usePhotoPicker';
+import { usePhotoUploads } from '@/hooks/usePhotoUploads';
+import { showErrorToast } from '@/utils/toast';
+
+const AVATAR_SIZE = 88;
+
+interface ProfilePhotoPickerProps {
+  name: string;
+  photoUrl: string | null;
 }
+
+/** The user's avatar, which uploads, replaces or deletes their photo. */
+export function ProfilePhotoPicker({ name, photoUrl }: ProfilePhotoPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const confirm = useConfirm();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const deletePhoto = useDeleteProfilePhoto({
+    mutation: { onError: (error) => showErrorToast(getErrorMessage(error)) },
+  });
+  const { uploads, startUpload, removeUpload } = usePhotoUploads(setProfilePhoto);
+  const pendingUpload = uploads.find((upload) => !upload.errorMessage);
+  const failedUpload = uploads.find((upload) => upload.errorMessage);
+  const pickPhoto = usePhotoPicker({
+    cropPreset: 'profile',
+    selectionLimit: 1,
+    onPhotoReady: (uri) => {
+      if (failedUpload) removeUpload(failedUpload.uri);
+      startUpload(uri);
+    },
+  });
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('photos.deleteTitle'),
+      message: t('photos.deleteProfileMessage'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (isConfirmed) deletePhoto.mutate();
+  }
+
+  const extraActions: SheetAction[] = [];
+  if (failedUpload) {
+    extraActions.push({
+      icon: 'refresh',
+      label: t('photos.retryUpload'),
+      description: failedUpload.errorMessage,
+      onPress: () => startUpload(failedUpload.uri),
+    });
+  }
+  if (photoUrl) {
+    extraActions.push({
+      icon: 'trash-can-outline',
+      label: t('photos.delete'),
+      destructive: true,
+      onPress: () => void confirmDeletion(),
+    });
+  }
+
+  return (
+    <>
+      <Touchable
+        aria-label={t('photos.changeProfilePhoto')}
+        onPress={() => setIsSheetVisible(true)}
+        style={styles.button}
+      >
+        <Avatar name={name} photoUrl={pendingUpload?.uri ?? photoUrl} size={AVATAR_SIZE} />
+        {pendingUpload && (
+          <View
+            style={[
+              StyleSheet.absoluteFill,
+              styles.circle,
+              { backgroundColor: colors.photoOverlay },
+            ]}
+          >
+            <ProgressRing
+              isOnDark
+              label={t('photos.uploading')}
+              progress={pendingUpload.progress}
+            />
+          </View>
+        )}
+        <View
+          style={[
+            styles.circle,
+            styles.badge,
+            { backgroundColor: failedUpload ? colors.error : colors.inverseSurface },
+          ]}
+        >
+          <Icon name={failedUpload ? 'refresh' : 'camera'} size={16} tone="inverse" />
+        </View>
+      </Touchable>
+      <PhotoSourceSheet
+        visible={isSheetVisible}
+        title={t('photos.profilePhoto')}
+        extraActions={extraActions}
+        onSelect={pickPhoto}
+        onDismiss={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { width: AVATAR_SIZE, height: AVATAR_SIZE, borderRadius: RADIUS.card },
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.full },
+  badge: { position: 'absolute', right: 0, bottom: 0, width: 30, height: 30 },
+});

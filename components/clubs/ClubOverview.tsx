@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '@/api/errors';
+import { useGetClub } from '@/api/generated/clubs';
+import { ClubCompletionBanner } from '@/components/clubs/ClubCompletionBanner';
+import { ClubSectionRows } from '@/components/clubs/ClubSectionRows';
+import { ClubPhotoEditor } from '@/components/photos/ClubPhotoEditor';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Header } from '@/components/ui/Header';
+import { Row } from '@/components/ui/Row';
+import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
+import { Screen } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Stack } from '@/components/ui/Stack';
+import { useClubUpdate } from '@/hooks/useClubUpdate';
+import { useConfirm } from '@/hooks/useConfirm';
+import { showErrorToast, showSuccessToast } from '@/utils/toast';
+
+/** The editor of an existing club: its photos, a row per section, and publishing. */
+export function ClubOverview({ clubId }: { clubId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const query = useGetClub(clubId);
+  const clubUpdate = useClubUpdate(clubId);
+  const { name, published, coachRole, completion } = query.data ?? {};
+  const isOwner = coachRole === 'owner';
+
+  function setPublished(isPublished: boolean): void {
+    clubUpdate.mutate(
+      { published: isPublished },
+      {
+        onSuccess: () =>
+          showSuccessToast(
+            t(isPublished ? 'clubs.editor.publishedToast' : 'clubs.editor.unpublishedToast'),
+          ),
+        onError: (error) => showErrorToast(getErrorMessage(error)),
+      },
+    );
+  }
+
+  async function confirmUnpublishing(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('clubs.editor.unpublishTitle'),
+      message: t('clubs.editor.unpublishMessage'),
+      confirmLabel: t('clubs.editor.unpublish'),
+      destructive: true,
+    });
+    if (isConfirmed) setPublished(false);
+  }
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={name ?? t('clubs.page.title')}
+          subtitle={name && t(published ? 'clubs.published' : 'clubs.unpublished')}
+          watermarkText={t('clubs.watermark')}
+        />
+      }
+      query={query}
+      skeleton={<RowsSkeleton />}
+      footer={
+        isOwner &&
+        !published && (
+          <Button
+            label={t('clubs.editor.publish')}
+            busy={clubUpdate.isPending}
+            disabled={completion?.requiredSteps.length !== 0}
+            onPress={() => setPublished(true)}
+          />
+        )
+      }
+    >
+      {(club) => (
+        <>
+          <ClubCompletionBanner club={club} />
+          {!isOwner && !published && <Banner message={t('clubs.editor.ownerPublishes')} />}
+          <ClubPhotoEditor club={club} />
+          <ClubSectionRows club={club} />
+          <SectionHeader title={t('clubs.editor.pageSection')} />
+          <Stack gap="sm">
+            <Row
+              icon="eye-outline"
+              title={t('clubs.editor.viewPage')}
+              onPress={() => navigation.navigate('Club', { clubId })}
+            />
+            {isOwner && published && (
+              <Row
+                icon="eye-off-outline"
+                title={t('clubs.editor.unpublish')}
+                showChevron={false}
+                disabled={clubUpdate.isPending}
+                onPress={() => void confirmUnpublishing()}
+              />
+            )}
+            {isOwner && (
+              <Row
+                icon="trash-can-outline"
+                title={t('clubs.editor.delete')}
+                titleTone="error"
+                onPress={() => navigation.navigate('DeleteClub', { clubId })}
+              />
+            )}
+          </Stack>
+        </>
+      )}
+    </Screen>
+  );
+}

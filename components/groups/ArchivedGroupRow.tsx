@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '@/api/errors';
+import type { Group } from '@/api/generated/api.schemas';
+import { useRestoreGroup } from '@/api/generated/groups';
+import { LinkButton } from '@/components/ui/LinkButton';
+import { Row } from '@/components/ui/Row';
+import { useFormatters } from '@/hooks/useFormatters';
+import { showErrorToast } from '@/utils/toast';
+
+export function ArchivedGroupRow({ group }: { group: Group }): ReactElement {
+  const { t } = useTranslation();
+  const { formatAgeRange } = useFormatters();
+  const restoreGroup = useRestoreGroup({
+    mutation: { onError: (error) => showErrorToast(getErrorMessage(error)) },
+  });
+
+  return (
+    <Row
+      title={group.name}
+      subtitle={formatAgeRange(group.ageMin, group.ageMax)}
+      actions={
+        <LinkButton
+          label={t('clubs.groups.restore')}
+          aria-label={`${t('clubs.groups.restore')}: ${group.name}`}
+          disabled={restoreGroup.isPending}
+          onPress={() => restoreGroup.mutate({ id: group.id })}
+        />
+      }
+    />
+  );
+}
