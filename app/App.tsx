@@ -12,6 +12,7 @@ import { useAreTokensLoaded, useUserId } from '@/context/auth';
 import { AttendanceSync } from './attendance/AttendanceSync';
 import { RootNavigator } from './navigation/RootNavigator';
 import { NotificationSync } from './notifications/NotificationSync';
+import { LanguageSync } from './profile/LanguageSync';
 
 interface AppProps extends PropsWithChildren {
   adapters: NativeAdapters;
@@ -33,6 +34,7 @@ export function App({ adapters, children }: AppProps): ReactElement | null {
           <RootNavigator />
           {userId && <AttendanceSync />}
           {userId && <NotificationSync />}
+          {userId && <LanguageSync />}
           {children}
         </DesignProvider>
       </AccountQueryProvider>

@@ -4,17 +4,23 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import type { ComponentType, ReactElement } from 'react';
 
 import { darkNavigationTheme, lightNavigationTheme } from '@/constants/theme';
-import { useUserId } from '@/context/auth';
+import { type AuthStage, useAuthStage } from '@/context/auth';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
-import { linking } from './linking';
 import { navigationRef } from './navigationRef';
 import { SIGNED_IN_SCREENS } from './signedInScreens';
 import type { RootStackParamList, ScreenProps } from './types';
-import { SIGNED_OUT_SCREENS } from '../auth/screens';
+import { useDeferredLinking } from './useDeferredLinking';
+import { ONBOARDING_SCREENS, SIGNED_OUT_SCREENS } from '../auth/screens';
 
 type ScreenName = keyof RootStackParamList;
 type ScreenComponents = { [Name in ScreenName]?: ComponentType<ScreenProps<Name>> };
+
+const SCREENS_BY_STAGE: Record<AuthStage, ScreenComponents> = {
+  signedOut: SIGNED_OUT_SCREENS,
+  onboarding: ONBOARDING_SCREENS,
+  signedIn: SIGNED_IN_SCREENS,
+};
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -26,17 +32,19 @@ function renderScreens(screens: ScreenComponents): ReactElement[] {
 
 export function RootNavigator(): ReactElement {
   const theme = useAppTheme();
-  const isSignedIn = useUserId() !== undefined;
+  const stage = useAuthStage();
+  const linking = useDeferredLinking(stage === 'signedIn');
 
   return (
     <NavigationContainer
+      key={stage}
       ref={navigationRef}
       linking={linking}
       theme={theme.dark ? darkNavigationTheme : lightNavigationTheme}
       onReady={hideSplashScreen}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {renderScreens(isSignedIn ? SIGNED_IN_SCREENS : SIGNED_OUT_SCREENS)}
+        {renderScreens(SCREENS_BY_STAGE[stage])}
       </Stack.Navigator>
     </NavigationContainer>
   );

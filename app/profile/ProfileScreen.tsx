@@ -1,4 +1,50 @@
-// STUB
-export function ProfileScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useGetMe } from '@/api/generated/account';
+import { useListParticipants } from '@/api/generated/participants';
+import { InboxButton } from '@/components/notifications/InboxButton';
+import { AccountCard } from '@/components/profile/AccountCard';
+import { ChildrenSection } from '@/components/profile/ChildrenSection';
+import { ClubLinksSection } from '@/components/profile/ClubLinksSection';
+import { SettingsSection } from '@/components/profile/SettingsSection';
+import { UnverifiedEmailBanner } from '@/components/profile/UnverifiedEmailBanner';
+import { CardsSkeleton } from '@/components/ui/CardsSkeleton';
+import { Header } from '@/components/ui/Header';
+import { QueryBanner } from '@/components/ui/QueryBanner';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+
+/** Sections load separately, so that sign-out stays available when the account cannot be loaded. */
+export function ProfileScreen(): ReactElement {
+  const { t } = useTranslation();
+  const userQuery = useGetMe();
+  const participantsQuery = useListParticipants();
+
+  return (
+    <ScreenFrame
+      header={
+        <Header
+          title={t('common.tabs.profile')}
+          subtitle={t('profile.subtitle')}
+          watermarkText={t('profile.watermark')}
+          actions={<InboxButton />}
+        />
+      }
+    >
+      <QueryBanner query={userQuery} />
+      <ScrollContent
+        onRefresh={() => Promise.all([userQuery.refetch(), participantsQuery.refetch()])}
+      >
+        <QueryContent query={userQuery} skeleton={<CardsSkeleton count={1} />}>
+          {(user) => <AccountCard user={user} />}
+        </QueryContent>
+        {userQuery.data?.isEmailVerified === false && <UnverifiedEmailBanner />}
+        <ChildrenSection query={participantsQuery} />
+        <ClubLinksSection />
+        <SettingsSection user={userQuery.data} />
+      </ScrollContent>
+    </ScreenFrame>
+  );
 }

@@ -53,7 +53,7 @@ export function createTokens({
   version = 1,
 } = {}): AuthTokens {
   const claims = { sub: userId, sid: `login-${userId}`, roles, exp: 4_000_000_000, version };
-  const payload = Buffer.from(JSON.stringify(claims)).toString('base64url');
+  const payload = btoa(JSON.stringify(claims));
   return { accessToken: `header.${payload}.signature`, refreshToken: `refresh-${version}` };
 }
 

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { FieldProps } from '@/components/form/types';
+import { Card } from '@/components/ui/Card';
+import { CodeInput } from '@/components/ui/CodeInput';
+import { IconButton } from '@/components/ui/IconButton';
+import { Inline } from '@/components/ui/Inline';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+
+interface CodeFieldProps<TValues extends FieldValues, TOutput> extends Pick<
+  FieldProps<TValues, TOutput>,
+  'control' | 'name'
+> {
+  email: string;
+  onChangeEmail?: () => void;
+  onComplete: () => void;
+}
+
+/** A one-time code under the address that it was sent to. */
+export function CodeField<TValues extends FieldValues, TOutput>({
+  control,
+  name,
+  email,
+  onChangeEmail,
+  onComplete,
+}: CodeFieldProps<TValues, TOutput>): ReactElement {
+  const { t } = useTranslation();
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+
+  return (
+    <>
+      <Card variant="filled">
+        <Inline>
+          <Stack fill gap="xxs">
+            <Text variant="caption" tone="secondary">
+              {t('auth.code.sentTo')}
+            </Text>
+            <Text variant="bodyBold">{email}</Text>
+          </Stack>
+          {onChangeEmail && (
+            <IconButton
+              icon="pencil-outline"
+              tone="primary"
+              label={t('auth.code.changeEmail')}
+              onPress={onChangeEmail}
+            />
+          )}
+        </Inline>
+      </Card>
+      <CodeInput
+        ref={ref}
+        autoFocus
+        label={t('auth.fields.code')}
+        value={value}
+        onChangeText={onChange}
+        onComplete={onComplete}
+        error={fieldState.error?.message}
+      />
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Participant } from '@/api/generated/api.schemas';
+import { Row } from '@/components/ui/Row';
+import { Stack } from '@/components/ui/Stack';
+import { useConfirm } from '@/hooks/useConfirm';
+
+interface ChildActionsProps {
+  child: Participant;
+  isRemoving: boolean;
+  /** Called after the user confirms the removal. */
+  onRemove: () => void;
+}
+
+export function ChildActions({ child, isRemoving, onRemove }: ChildActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('profile.children.removeTitle'),
+      message: t('profile.children.removeMessage', { name: child.name }),
+      confirmLabel: t('common.remove'),
+      destructive: true,
+    });
+    if (isConfirmed) onRemove();
+  }
+
+  return (
+    <Stack gap="sm">
+      <Row
+        icon="account-multiple-outline"
+        title={t('profile.children.guardians')}
+        subtitle={t('profile.children.guardiansHint')}
+        onPress={() => navigation.navigate('Guardians', { participantId: child.id })}
+      />
+      <Row
+        icon="account-remove-outline"
+        title={t('profile.children.remove')}
+        titleTone="error"
+        showChevron={false}
+        disabled={isRemoving}
+        onPress={() => void confirmRemoval()}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,22 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { getErrorMessage, hasErrorCode } from '@/api/errors';
+import { showErrorToast } from '@/utils/toast';
+
+/** Treats the refusal of a too early request as success, because the previous code is still valid. */
+export function ignoreRecentCodeError(error: unknown): void {
+  if (!hasErrorCode(error, 'code_requested_recently')) throw error;
+}
+
+/** A one-time code request made outside a form. A failure is displayed as a toast. */
+export function useCodeRequest(
+  requestCode: () => Promise<unknown>,
+  onSent: () => void,
+): UseMutationResult<unknown, Error, void> {
+  return useMutation({
+    mutationFn: () => requestCode().catch(ignoreRecentCodeError),
+    meta: { skipsInvalidation: true },
+    onSuccess: onSent,
+    onError: (error) => showErrorToast(getErrorMessage(error)),
+  });
+}
