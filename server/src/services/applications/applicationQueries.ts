@@ -25,10 +25,11 @@ type ApplicationLoader = (
   placeholderValues: Record<string, unknown>,
 ) => Promise<(Application & { sequenceNumber: number })[]>;
 
+const queryBuilder = new QueryBuilder({ casing: 'snake_case' });
 const queuedApplications = alias(applications, 'queued_applications');
 
 /** The number of the group's pending applications up to and including the `applications` row. */
-const queuePosition = new QueryBuilder()
+const queuePosition = queryBuilder
   .select({ count: sql`count(*)::int` })
   .from(queuedApplications)
   .where(
@@ -107,7 +108,7 @@ function defineApplicationLoader(
 
 const isInClub = eq(applications.clubId, sql.placeholder('clubId'));
 const isBeforeCursor = lt(applications.sequenceNumber, sql.placeholder('cursor'));
-const familyParticipantIds = new QueryBuilder()
+const familyParticipantIds = queryBuilder
   .select({ id: guardians.participantId })
   .from(guardians)
   .where(eq(guardians.userId, sql.placeholder('userId')));

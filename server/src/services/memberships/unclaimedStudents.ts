@@ -22,7 +22,7 @@ export async function assertBirthDateNotFuture(
 ): Promise<void> {
   const { today } = await getClubSettings(context, clubId);
   if (birthDate > today) {
-    throw new RuleError('date_invalid', `birthDate=${birthDate} is after today=${today}`, {
+    throw new RuleError('birth_date_in_future', `birthDate=${birthDate} is after today=${today}`, {
       field: 'birthDate',
     });
   }
