@@ -4,12 +4,19 @@ import { ApiError } from './errors';
 
 declare module '@tanstack/react-query' {
   interface Register {
+    queryMeta: {
+      /** Keeps the query out of the cache that is stored on the device. */
+      skipsPersistence?: boolean;
+    };
     mutationMeta: {
       /** For a mutation that changes nothing on the server or updates the cache itself. */
       skipsInvalidation?: boolean;
     };
   }
 }
+
+/** How long unused data stays available offline, in memory and on the device. */
+export const CACHE_MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 
 /** The retry of an offline failure stays paused until the app is online again. */
 function shouldRetryQuery(failureCount: number, error: Error): boolean {
@@ -19,7 +26,7 @@ function shouldRetryQuery(failureCount: number, error: Error): boolean {
 export function createQueryClient(): QueryClient {
   const queryClient: QueryClient = new QueryClient({
     defaultOptions: {
-      queries: { retry: shouldRetryQuery },
+      queries: { gcTime: CACHE_MAX_AGE_MS, retry: shouldRetryQuery },
       // A write made offline fails at once instead of waiting, so that its form can say so.
       mutations: { networkMode: 'always' },
     },

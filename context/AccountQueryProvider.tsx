@@ -1,10 +1,27 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { type PropsWithChildren, type ReactElement, useState } from 'react';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 
 import { createQueryClient } from '@/api/queryClient';
+import { createQueryPersistence } from '@/api/queryPersistence';
 
-/** Provides one account's query cache. Key it by user id, so that no account sees another's data. */
+import { useUserId } from './auth';
+
+/**
+ * Provides one account's query cache, stored on the device. Key it by user id, so that no account
+ * sees another's data and a sign-out deletes the stored cache.
+ */
 export function AccountQueryProvider({ children }: PropsWithChildren): ReactElement {
+  const userId = useUserId();
   const [queryClient] = useState(createQueryClient);
-  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+  const [{ persistOptions, enableWrites }] = useState(() =>
+    createQueryPersistence(queryClient, userId),
+  );
+
+  useEffect(() => enableWrites(), [enableWrites]);
+
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      {children}
+    </PersistQueryClientProvider>
+  );
 }

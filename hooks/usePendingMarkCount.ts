@@ -1,5 +1,6 @@
-// STUB
+import { useAttendanceQueue } from '@/hooks/useAttendanceQueue';
+
 /** Returns how many of the signed-in account's attendance marks are waiting to be sent. */
 export function usePendingMarkCount(): number {
-  return 0;
+  return useAttendanceQueue().pendingMarks.length;
 }

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { AttendanceRecord } from '@/api/generated/api.schemas';
+import { Badge } from '@/components/ui/Badge';
+import { Row } from '@/components/ui/Row';
+import { useFormatters } from '@/hooks/useFormatters';
+import { joinDetails } from '@/utils/text';
+
+import { MARK_APPEARANCES } from './markAppearance';
+
+interface AttendanceRecordRowProps {
+  record: AttendanceRecord;
+  /** Follows the group's name: the student or the club, where a list mixes several. */
+  detail?: string;
+  onPress: () => void;
+}
+
+export function AttendanceRecordRow({
+  record,
+  detail,
+  onPress,
+}: AttendanceRecordRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const { icon, badgeTone } = MARK_APPEARANCES[record.mark];
+
+  return (
+    <Row
+      title={formatDateTime(record.startsAt, record.timeZone)}
+      subtitle={joinDetails(record.groupName ?? t('attendance.history.individualLesson'), detail)}
+      onPress={onPress}
+    >
+      <Badge icon={icon} tone={badgeTone} label={t(`attendance.marks.${record.mark}`)} />
+    </Row>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Inline } from '@/components/ui/Inline';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import type { LabeledAction } from '@/components/ui/types';
+
+interface StepAction extends LabeledAction {
+  disabled?: boolean;
+}
+
+interface PeriodStepperProps {
+  title: string;
+  previousAction: StepAction;
+  nextAction: StepAction;
+}
+
+export function PeriodStepper({
+  title,
+  previousAction,
+  nextAction,
+}: PeriodStepperProps): ReactElement {
+  return (
+    <Inline>
+      <Stack fill>
+        <Text role="heading" variant="section" aria-live="polite">
+          {title}
+        </Text>
+      </Stack>
+      <IconButton variant="filled" icon="chevron-left" {...previousAction} />
+      <IconButton variant="filled" icon="chevron-right" {...nextAction} />
+    </Inline>
+  );
+}

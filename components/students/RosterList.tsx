@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Roster, RosterStudent } from '@/api/generated/api.schemas';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListScreen } from '@/components/ui/ListScreen';
+import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
+import { SearchInput } from '@/components/ui/SearchInput';
+import { type QueryResult, useQueryState } from '@/hooks/useQueryState';
+
+import { filterByGroup, filterByName, type GroupFilter } from './rosterFilter';
+import { RosterGroupChips } from './RosterGroupChips';
+import { RosterHeader } from './RosterHeader';
+import { RosterRow } from './RosterRow';
+
+interface RosterListProps {
+  query: QueryResult<Roster>;
+  clubId: string;
+  /** Set when `query` holds one group, which leaves nothing to filter by. */
+  groupId?: string;
+}
+
+export function RosterList({ query, clubId, groupId }: RosterListProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const state = useQueryState(query);
+  const [searchText, setSearchText] = useState('');
+  const [chipFilter, setChipFilter] = useState<GroupFilter>();
+  const deferredSearchText = useDeferredValue(searchText);
+  const roster = state.status === 'success' ? state.data : undefined;
+  const groupFilter = groupId ?? chipFilter;
+
+  function getGroupName(student: RosterStudent): string | undefined {
+    if (groupFilter !== undefined) return undefined;
+    if (student.groupId === null) return t('students.individualLessons');
+    return roster?.groups.find(({ id }) => id === student.groupId)?.name;
+  }
+
+  const emptyState = deferredSearchText ? (
+    <EmptyState
+      icon="account-search-outline"
+      title={t('students.roster.noMatchTitle')}
+      message={t('students.roster.noMatchMessage')}
+      secondaryAction={{ label: t('common.clearSearch'), onPress: () => setSearchText('') }}
+    />
+  ) : (
+    <EmptyState
+      icon="account-group-outline"
+      title={t('students.roster.emptyTitle')}
+      message={t('students.roster.emptyMessage')}
+      action={{
+        label: t('students.roster.addStudent'),
+        onPress: () => navigation.navigate('AddStudent', { clubId, groupId: groupFilter }),
+      }}
+      secondaryAction={{
+        label: t('students.roster.importStudents'),
+        onPress: () => navigation.navigate('ImportStudents', { clubId }),
+      }}
+    />
+  );
+
+  return (
+    <ListScreen
+      header={<RosterHeader clubId={clubId} groupId={groupFilter} roster={roster} />}
+      query={query}
+      skeleton={<RowsSkeleton />}
+      emptyState={emptyState}
+      listHeader={
+        roster &&
+        roster.items.length > 0 && (
+          <>
+            <SearchInput
+              label={t('students.roster.search')}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+            {!groupId && (
+              <RosterGroupChips roster={roster} value={chipFilter} onChange={setChipFilter} />
+            )}
+          </>
+        )
+      }
+      getItems={({ items }) => filterByName(filterByGroup(items, groupFilter), deferredSearchText)}
+      keyExtractor={(student) => student.membershipId}
+      renderItem={(student) =>
+        roster ? (
+          <RosterRow
+            student={student}
+            currency={roster.currency}
+            groupName={getGroupName(student)}
+          />
+        ) : null
+      }
+    />
+  );
+}
