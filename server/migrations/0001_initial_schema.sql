@@ -688,6 +688,7 @@ CREATE INDEX "notification_deliveries_due_idx" ON "notification_deliveries" USIN
 CREATE INDEX "notifications_user_idx" ON "notifications" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_club_idx" ON "notifications" USING btree ("club_id");--> statement-breakpoint
 CREATE INDEX "notifications_created_idx" ON "notifications" USING btree ("created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_pass_visits_low_key" ON "notifications" USING btree ("subject_id","user_id") WHERE "notifications"."type" = 'pass_visits_low';--> statement-breakpoint
 CREATE INDEX "guardians_user_idx" ON "guardians" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "participants_owner_idx" ON "participants" USING btree ("owner_user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "participants_self_key" ON "participants" USING btree ("owner_user_id") WHERE "participants"."is_self";--> statement-breakpoint

@@ -1,3 +1,5 @@
+import type { NotificationContent } from '../schemas/notifications.js';
+
 export interface DeviceToken {
   value: string;
   platform: 'ios' | 'android';
@@ -5,7 +7,8 @@ export interface DeviceToken {
   loginId: string;
 }
 
-export interface PushMessage {
+/** The texts are in the recipient's language. */
+export interface PushMessage extends NotificationContent {
   /** The same on every retry of one message, so that an implementation can drop repeats. */
   id: string;
 }

@@ -1,4 +1,11 @@
 import type { ScheduledJob } from './scheduledJob.js';
+import { deleteExpiredNotifications } from '../services/notifications/retention.js';
+import { queueScheduledReminders } from '../services/notifications/scheduledReminders.js';
 
-// STUB
-export const reminderJob: ScheduledJob = { name: 'reminders', run: async () => {} };
+export const reminderJob: ScheduledJob = {
+  name: 'reminders',
+  async run(context) {
+    await queueScheduledReminders(context);
+    await deleteExpiredNotifications(context);
+  },
+};

@@ -20,9 +20,13 @@ export type DomainEvent =
     }
   | { type: 'group_schedule_changed' | 'vacancy_opened'; groupId: string }
   | { type: 'lesson_cancelled' | 'lesson_moved'; lessonId: string }
-  | { type: 'charge_created'; chargeId: string }
+  | { type: 'charge_created' | 'charge_due_tomorrow' | 'charge_overdue'; chargeId: string }
   | { type: 'payment_recorded'; paymentId: string }
-  | { type: 'pass_visits_low'; passId: string }
+  | { type: 'pass_visits_low' | 'pass_expiring'; passId: string }
   | { type: 'progress_note_added'; progressNoteId: string }
   | { type: 'member_left' | 'student_claimed'; membershipId: string }
+  | { type: 'debt_reminder'; membershipId: string; debtMinor: number }
+  | { type: 'payment_reported' | 'payment_declined'; paymentNoticeId: string }
+  | { type: 'absence_reported' | 'absence_withdrawn'; absenceNoticeId: string }
+  | { type: 'announcement_posted'; announcementId: string }
   | { type: 'club_deleted'; clubId: string };

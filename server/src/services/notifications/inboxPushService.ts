@@ -1,8 +1,30 @@
+import { and, eq, ne } from 'drizzle-orm';
+
 import type { Database } from '../../config/database.js';
 import type { PushService } from '../../config/pushService.js';
+import { deviceTokens, inboxEntries } from '../../models/notifications.js';
 import type { Clock } from '../../utils/clock.js';
 
-// STUB
-export function createInboxPushService(_database: Database, _clock: Clock): PushService {
-  return { register: async () => {}, send: async () => {} };
+/** Delivers to the in-app inbox. It stores a message's id only; the texts are rendered on read. */
+export function createInboxPushService(database: Database, clock: Clock): PushService {
+  return {
+    async register(token) {
+      await database.transaction(async (transaction) => {
+        await transaction
+          .delete(deviceTokens)
+          .where(and(eq(deviceTokens.loginId, token.loginId), ne(deviceTokens.value, token.value)));
+        await transaction
+          .insert(deviceTokens)
+          .values(token)
+          .onConflictDoUpdate({ target: deviceTokens.value, set: token });
+      });
+    },
+
+    async send(userId, message) {
+      await database
+        .insert(inboxEntries)
+        .values({ notificationId: message.id, userId, createdAt: clock.getNow() })
+        .onConflictDoNothing();
+    },
+  };
 }

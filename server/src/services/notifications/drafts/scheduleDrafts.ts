@@ -1,0 +1,93 @@
+import { and, eq, inArray, ne } from 'drizzle-orm';
+
+import { MEMBERSHIP_DRAFT_COLUMNS, type NotificationDraft } from './draft.js';
+import type { Database } from '../../../config/database.js';
+import { groups } from '../../../models/groups.js';
+import { individualLessons } from '../../../models/lessons.js';
+import { membershipPeriods, memberships } from '../../../models/memberships.js';
+import { sessions } from '../../../models/sessions.js';
+import { isPeriodOnSheet } from '../../conditions.js';
+
+type TimedRow = NotificationDraft & { startsAt: Date; originalStartsAt: Date | null };
+
+function convertToDraft({ startsAt, originalStartsAt, ...ids }: TimedRow): NotificationDraft {
+  return {
+    ...ids,
+    values: { startsAt: startsAt.toISOString(), originalStartsAt: originalStartsAt?.toISOString() },
+  };
+}
+
+function listSessionMembers(database: Database, sessionIds: string[]): Promise<TimedRow[]> {
+  return database
+    .select({
+      ...MEMBERSHIP_DRAFT_COLUMNS,
+      subjectId: sessions.id,
+      groupId: sessions.groupId,
+      startsAt: sessions.startsAt,
+      originalStartsAt: sessions.originalStartsAt,
+    })
+    .from(sessions)
+    .innerJoin(membershipPeriods, isPeriodOnSheet)
+    .innerJoin(memberships, eq(memberships.id, membershipPeriods.membershipId))
+    .where(inArray(sessions.id, sessionIds));
+}
+
+export async function loadSessionDrafts(
+  database: Database,
+  events: { sessionId: string }[],
+): Promise<NotificationDraft[]> {
+  const sessionIds = events.map((event) => event.sessionId);
+  return (await listSessionMembers(database, sessionIds)).map(convertToDraft);
+}
+
+/** The drafts of one range share a subject, so that each guardian gets one message for it. */
+export async function loadSessionRangeDrafts(
+  database: Database,
+  events: { sessionIds: string[]; startDate: string; endDate: string }[],
+): Promise<NotificationDraft[]> {
+  const allSessionIds = events.flatMap((event) => event.sessionIds);
+  const allRows = await listSessionMembers(database, allSessionIds);
+  return events.flatMap((event) => {
+    const sessionIds = new Set(event.sessionIds);
+    const rows = allRows.filter((row) => sessionIds.has(row.subjectId));
+    const [firstRow] = rows;
+    if (!firstRow) return [];
+    const isSingleGroup = rows.every((row) => row.groupId === firstRow.groupId);
+    return rows.map((row) => ({
+      ...convertToDraft(row),
+      subjectId: firstRow.subjectId,
+      groupId: isSingleGroup ? row.groupId : null,
+      values: { date: event.startDate, endDate: event.endDate },
+    }));
+  });
+}
+
+export function loadGroupScheduleDrafts(
+  database: Database,
+  events: { groupId: string }[],
+): Promise<NotificationDraft[]> {
+  const groupIds = events.map((event) => event.groupId);
+  return database
+    .select({ ...MEMBERSHIP_DRAFT_COLUMNS, subjectId: groups.id, groupId: groups.id })
+    .from(groups)
+    .innerJoin(memberships, eq(memberships.groupId, groups.id))
+    .where(and(inArray(groups.id, groupIds), ne(memberships.status, 'left')));
+}
+
+export async function loadLessonDrafts(
+  database: Database,
+  events: { lessonId: string }[],
+): Promise<NotificationDraft[]> {
+  const lessonIds = events.map((event) => event.lessonId);
+  const rows = await database
+    .select({
+      ...MEMBERSHIP_DRAFT_COLUMNS,
+      subjectId: individualLessons.id,
+      startsAt: individualLessons.startsAt,
+      originalStartsAt: individualLessons.originalStartsAt,
+    })
+    .from(individualLessons)
+    .innerJoin(memberships, eq(memberships.id, individualLessons.membershipId))
+    .where(inArray(individualLessons.id, lessonIds));
+  return rows.map(convertToDraft);
+}

@@ -1,0 +1,79 @@
+import { compact } from 'es-toolkit';
+
+import { formatDates, formatDateTime, formatMoney } from './formatting.js';
+import { NOTIFICATION_RULES } from './notificationRules.js';
+import type { ResolvedNotification } from './resolution.js';
+import type { MailMessage } from '../../config/mailer.js';
+import { getTranslator, type Language } from '../../locales/index.js';
+import type { NotificationContent } from '../../schemas/notifications.js';
+import { describeCharge } from '../finance/descriptions.js';
+
+function describeSubject(
+  { subjectText, values }: ResolvedNotification,
+  language: Language,
+): string | null {
+  const { chargeType, billingMonth = null, date: dueDate } = values;
+  if (!chargeType || !dueDate) return subjectText;
+  return describeCharge(language, { description: subjectText, chargeType, billingMonth, dueDate });
+}
+
+function renderBody(notification: ResolvedNotification, language: Language): string {
+  const t = getTranslator(language);
+  const { type, values, timeZone, currency } = notification;
+  const formatInstant = (instant: string | undefined): string | null | undefined =>
+    instant && timeZone && formatDateTime(language, new Date(instant), timeZone);
+
+  const summary = t(`notifications.bodies.${type}`, {
+    replace: {
+      startsAt: formatInstant(values.startsAt),
+      dates: values.date && formatDates(language, values.date, values.endDate),
+      amount: values.amountMinor && currency && formatMoney(values.amountMinor, currency),
+      count: values.count,
+    },
+  });
+  const isMove = type === 'session_moved' || type === 'lesson_moved';
+  const originalTime = isMove && formatInstant(values.originalStartsAt);
+  return compact([
+    summary,
+    originalTime && t('notifications.originalTime', { startsAt: originalTime }),
+    describeSubject(notification, language),
+  ]).join('\n');
+}
+
+export function renderNotification(
+  notification: ResolvedNotification,
+  language: Language,
+): NotificationContent {
+  const { type, subjectId, clubId, participantId, membershipId, values } = notification;
+  const namesParticipant = NOTIFICATION_RULES[type].audience !== 'members';
+  const names = [
+    namesParticipant && notification.participantName,
+    notification.groupName,
+    notification.clubName,
+  ];
+  return {
+    type,
+    title: getTranslator(language)(`notifications.titles.${type}`),
+    subtitle: compact(names).join(' · '),
+    body: renderBody(notification, language),
+    target: {
+      subjectId,
+      clubId,
+      participantId,
+      membershipId,
+      sessionId: values.sessionId ?? null,
+      date: values.date ?? null,
+    },
+  };
+}
+
+export function renderEmail(
+  { title, subtitle, body }: NotificationContent,
+  language: Language,
+): Omit<MailMessage, 'to'> {
+  const footer = getTranslator(language)('notifications.emailFooter');
+  return {
+    subject: `${title}: ${subtitle}`,
+    text: `${title}\n${subtitle}\n\n${body}\n\n${footer}`,
+  };
+}
