@@ -1,4 +1,29 @@
-// STUB: on the club's Finance overview
-export function PendingPaymentNotices(_props: { clubId: string }): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useListPendingPaymentNotices } from '@/api/generated/payment-notices';
+import { PaymentNoticeDecision } from '@/components/notices/PaymentNoticeDecision';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Stack } from '@/components/ui/Stack';
+
+/** Empty while no notice is pending. */
+export function PendingPaymentNotices({ clubId }: { clubId: string }): ReactElement {
+  const { t } = useTranslation();
+  const query = useListPendingPaymentNotices(clubId);
+
+  return (
+    <QueryContent query={query} skeleton={null}>
+      {({ items }) =>
+        items.length > 0 && (
+          <Stack gap="sm">
+            <SectionHeader title={t('notices.payment.pendingList')} />
+            {items.map((notice) => (
+              <PaymentNoticeDecision key={notice.id} notice={notice} />
+            ))}
+          </Stack>
+        )
+      }
+    </QueryContent>
+  );
 }
