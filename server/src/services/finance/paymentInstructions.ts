@@ -6,7 +6,7 @@ import type { PaymentInstructions } from '../../schemas/financeShared.js';
 const IBAN_PREFIX_PATTERN = /[A-Z]{2}(?=\d{2})/g;
 
 /** Returns the first valid IBAN in free text, in electronic format. */
-export function findIban(text: string): string | undefined {
+function findIban(text: string): string | undefined {
   const compactText = text.toUpperCase().replace(/[\s-]/g, '');
   return [...compactText.matchAll(IBAN_PREFIX_PATTERN)]
     .map(({ 0: countryCode, index }) =>
