@@ -1,4 +1,72 @@
-// STUB
-export function ManageScreen(): null {
-  return null;
+import { keepPreviousData } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useGetDashboard } from '@/api/generated/schedule';
+import { ClubOverview } from '@/components/manage/ClubOverview';
+import { ClubSwitcherSheet } from '@/components/manage/ClubSwitcherSheet';
+import { InboxButton } from '@/components/notifications/InboxButton';
+import { CardsSkeleton } from '@/components/ui/CardsSkeleton';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { useSelectedClub } from '@/context/selectedClub';
+
+import type { TabScreenProps } from '../navigation/types';
+
+export function ManageScreen({ navigation }: TabScreenProps<'Manage'>): ReactElement {
+  const { t } = useTranslation();
+  const { isLoaded, clubId, selectClub } = useSelectedClub();
+  const [isSwitcherVisible, setIsSwitcherVisible] = useState(false);
+  const query = useGetDashboard(
+    { clubId },
+    { query: { enabled: isLoaded, placeholderData: keepPreviousData } },
+  );
+  const clubName = query.data?.overview?.club.name;
+
+  return (
+    <>
+      <Screen
+        header={
+          <Header
+            title={t('common.tabs.manage')}
+            subtitle={clubName ?? t('manage.firstRun.subtitle')}
+            onSubtitlePress={clubName ? () => setIsSwitcherVisible(true) : undefined}
+            watermarkText={t('manage.watermark')}
+            actions={<InboxButton />}
+          />
+        }
+        query={query}
+        skeleton={<CardsSkeleton count={4} showImage={false} />}
+      >
+        {({ overview }) =>
+          overview ? (
+            <ClubOverview overview={overview} />
+          ) : (
+            <EmptyState
+              icon="whistle-outline"
+              title={t('manage.firstRun.title')}
+              message={t('manage.firstRun.message')}
+              action={{
+                label: t('manage.createClub'),
+                onPress: () => navigation.navigate('ClubEditor', {}),
+              }}
+              secondaryAction={{
+                label: t('manage.firstRun.invitation'),
+                onPress: () => navigation.navigate('Invitation', {}),
+              }}
+            />
+          )
+        }
+      </Screen>
+      {query.data && (
+        <ClubSwitcherSheet
+          visible={isSwitcherVisible}
+          dashboard={query.data}
+          onSelectClub={selectClub}
+          onDismiss={() => setIsSwitcherVisible(false)}
+        />
+      )}
+    </>
+  );
 }

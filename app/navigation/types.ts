@@ -17,7 +17,12 @@ import type { SpreadsheetParamList } from '../spreadsheets/screens';
 export type HomeTabParamList = {
   Discover: undefined;
   MyClasses:
-    { section?: 'schedule' | 'attendance' | 'progress' | 'rules'; date?: string } | undefined;
+    | {
+        section?: 'schedule' | 'attendance' | 'progress' | 'rules';
+        date?: string;
+        participantId?: string;
+      }
+    | undefined;
   Payments: undefined;
   Manage: undefined;
   Profile: undefined;

@@ -26,6 +26,7 @@ const clubLessonEntrySchema = z
     ...scheduleEntryShape,
     status: lessonStatusSchema,
     participantName: z.string(),
+    isAbsenceReported: z.boolean(),
     lessonNumber: z.int().describe("The position among the package's non-cancelled lessons"),
     lessonCount: z.int(),
   })

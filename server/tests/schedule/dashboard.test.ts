@@ -77,7 +77,13 @@ it("lists today's sessions and lessons, then the next day with a planned entry",
   await scheduleLesson(await sellPackage({ membership }), { startsAt: '2027-03-10T12:00:00Z' });
 
   expect((await getOverview(group.club.owner)).entries).toMatchObject([
-    { entryType: 'lesson', participantName: 'Sofia Melnyk', lessonNumber: 1, lessonCount: 4 },
+    {
+      entryType: 'lesson',
+      participantName: 'Sofia Melnyk',
+      isAbsenceReported: true,
+      lessonNumber: 1,
+      lessonCount: 4,
+    },
     { date: TODAY, counts: { studentCount: 2, reportedAbsenceCount: 1 } },
     { date: '2027-03-15', counts: { reportedAbsenceCount: 0 } },
   ]);

@@ -1,6 +1,6 @@
 import { and, between, eq, getTableColumns, gte, isNull, or, type SQL, sql } from 'drizzle-orm';
 
-import { lessonNumber, sessionCounts } from './entryColumns.js';
+import { isLessonAbsenceReported, lessonNumber, sessionCounts } from './entryColumns.js';
 import { compareByStart } from './entryRules.js';
 import type { AppContext } from '../../config/context.js';
 import { groups } from '../../models/groups.js';
@@ -47,6 +47,7 @@ const getLessonsQuery = definePreparedQuery((database) =>
       ...getTableColumns(individualLessons),
       entryType: sql<'lesson'>`'lesson'`,
       participantName: participants.name,
+      isAbsenceReported: isLessonAbsenceReported,
       lessonNumber,
       lessonCount: individualPackages.lessonCount,
     })

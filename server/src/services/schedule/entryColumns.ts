@@ -1,4 +1,4 @@
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, between, eq, isNull, ne, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { attendance } from '../../models/attendance.js';
@@ -21,6 +21,14 @@ export const sessionCounts = {
   presentCount: sql<number>`(select count(*)::integer from ${attendance}
     where ${and(eq(attendance.sessionId, sessions.id), eq(attendance.mark, 'present'))})`,
 };
+
+/** A notice for a date range covers the `individualLessons` row. */
+export const isLessonAbsenceReported = sql<boolean>`exists (select from ${absenceNotices}
+  where ${and(
+    eq(absenceNotices.membershipId, individualLessons.membershipId),
+    isNull(absenceNotices.sessionId),
+    between(individualLessons.date, absenceNotices.startDate, absenceNotices.endDate),
+  )})`;
 
 const packageLessons = alias(individualLessons, 'package_lessons');
 

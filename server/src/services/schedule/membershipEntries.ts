@@ -1,7 +1,7 @@
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 
-import { isAbsenceReported } from './entryColumns.js';
+import { isAbsenceReported, isLessonAbsenceReported } from './entryColumns.js';
 import { attendance } from '../../models/attendance.js';
 import { groups } from '../../models/groups.js';
 import { individualLessons } from '../../models/lessons.js';
@@ -56,7 +56,7 @@ const lessonEntries = queryBuilder
     status: sql<FamilyEntry['status']>`${individualLessons.status}::text`,
     groupName: sql<string | null>`null::text`,
     mark: sql<FamilyEntry['mark']>`null::attendance_mark`,
-    isAbsenceReported: sql<boolean>`false`,
+    isAbsenceReported: isLessonAbsenceReported,
     hasOneVisitLeft: sql<boolean>`false`,
   })
   .from(individualLessons)

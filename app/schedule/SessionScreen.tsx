@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useGetSession } from '@/api/generated/sessions';
+import { EntryClubRow } from '@/components/schedule/EntryClubRow';
+import { EntrySummary } from '@/components/schedule/EntrySummary';
+import { SessionCoachButton } from '@/components/schedule/SessionCoachButton';
+import { SessionCoachSection } from '@/components/schedule/SessionCoachSection';
+import { SessionFamilySection } from '@/components/schedule/SessionFamilySection';
+import { DetailSkeleton } from '@/components/ui/DetailSkeleton';
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+
+import type { ScreenProps } from '../navigation/types';
+
+export function SessionScreen({ route }: ScreenProps<'Session'>): ReactElement {
+  const { t } = useTranslation();
+  const { sessionId, membershipId } = route.params;
+  const query = useGetSession(sessionId);
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={query.data?.groupName ?? t('schedule.session.title')}
+          subtitle={query.data?.clubName}
+          watermarkText={t('schedule.session.watermark')}
+        />
+      }
+      footer={query.data?.counts && <SessionCoachButton session={query.data} />}
+      query={query}
+      skeleton={<DetailSkeleton />}
+    >
+      {(session) => (
+        <>
+          <EntrySummary entry={session} />
+          {session.counts && session.status !== 'cancelled' && (
+            <SessionCoachSection session={session} counts={session.counts} />
+          )}
+          <EntryClubRow entry={session} />
+          {session.familyMembers
+            .filter((member) => !membershipId || member.membershipId === membershipId)
+            .map((member) => (
+              <SessionFamilySection key={member.membershipId} session={session} member={member} />
+            ))}
+        </>
+      )}
+    </Screen>
+  );
+}

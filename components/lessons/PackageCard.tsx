@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { PackageList, PackageWithLessons } from '@/api/generated/api.schemas';
+import { useCancelPackage } from '@/api/generated/packages';
+import { LessonCountBadges } from '@/components/lessons/LessonCountBadges';
+import { EntryStatusBadge } from '@/components/schedule/EntryStatusBadge';
+import { createToastOptions } from '@/components/schedule/toastOptions';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Inline } from '@/components/ui/Inline';
+import { LinkButton } from '@/components/ui/LinkButton';
+import { SegmentedBar } from '@/components/ui/SegmentedBar';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useFormatters } from '@/hooks/useFormatters';
+import { getDateInZone } from '@/utils/dates';
+import { formatMoney } from '@/utils/money';
+import { joinDetails } from '@/utils/text';
+
+interface PackageCardProps {
+  lessonPackage: PackageWithLessons;
+  student: PackageList;
+}
+
+export function PackageCard({ lessonPackage, student }: PackageCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDayMonth } = useFormatters();
+  const confirm = useConfirm();
+  const cancelPackage = useCancelPackage(createToastOptions(t('lessons.package.cancelledToast')));
+  const { id, membershipId, counts, lessonCount, payMode } = lessonPackage;
+  const isEditable = student.isCoach && student.membershipStatus !== 'left';
+  const remainingCount = counts.plannedCount + counts.unscheduledCount;
+  const creationDate = formatDayMonth(getDateInZone(lessonPackage.createdAt, student.timeZone));
+
+  async function confirmCancellation(): Promise<void> {
+    const title = t('lessons.package.cancel');
+    const isConfirmed = await confirm({
+      title,
+      message: t(`lessons.package.cancelConsequence.${payMode}`),
+      confirmLabel: title,
+      cancelLabel: t('lessons.package.keep'),
+      destructive: true,
+    });
+    if (isConfirmed) cancelPackage.mutate({ id });
+  }
+
+  return (
+    <Card variant="dark">
+      <Inline wrap justify="space-between">
+        <Text variant="section" tone="onDark">
+          {t('common.lessons', { count: lessonCount })}
+        </Text>
+        <Text variant="section" tone="accent">
+          {formatMoney(lessonPackage.priceMinor, student.currency)}
+        </Text>
+      </Inline>
+      <SegmentedBar isOnDark filledCount={remainingCount} totalCount={lessonCount} />
+      <Text variant="caption" tone="onDarkSecondary">
+        {joinDetails(
+          t(`lessons.package.payMode.${payMode}`),
+          t('lessons.package.created', { date: creationDate }),
+        )}
+      </Text>
+      <Inline wrap gap="xs">
+        {lessonPackage.cancelledAt !== null && <EntryStatusBadge status="cancelled" />}
+        <LessonCountBadges counts={counts} />
+      </Inline>
+      {isEditable && counts.unscheduledCount > 0 && (
+        <Button
+          variant="primary"
+          label={t('lessons.scheduling.title')}
+          onPress={() => navigation.navigate('ScheduleLessons', { membershipId, packageId: id })}
+        />
+      )}
+      {isEditable && remainingCount > 0 && (
+        <LinkButton
+          tone="onDarkSecondary"
+          label={t('lessons.package.cancel')}
+          disabled={cancelPackage.isPending}
+          onPress={() => void confirmCancellation()}
+          style={styles.cancelLink}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  cancelLink: { alignSelf: 'center', marginBottom: -SPACING.sm },
+});

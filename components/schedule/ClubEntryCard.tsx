@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ClubEntry } from '@/api/generated/api.schemas';
+import { useLessonTitle } from '@/components/lessons/useLessonTitle';
+import { ScheduleEntryCard } from '@/components/schedule/ScheduleEntryCard';
+import { useSessionCountsText } from '@/components/schedule/useSessionCountsText';
+import { Badge } from '@/components/ui/Badge';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useNow } from '@/hooks/useNow';
+import { getEntryEnd } from '@/utils/schedule';
+
+interface ClubEntryCardProps {
+  entry: ClubEntry;
+  timeZone: string;
+}
+
+export function ClubEntryCard({ entry, timeZone }: ClubEntryCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatCounts = useSessionCountsText();
+  const formatLessonTitle = useLessonTitle();
+  const isOnline = useIsOnline();
+  const now = useNow();
+  const unmarkedBadge = entry.status === 'planned' && getEntryEnd(entry) < now && (
+    <Badge label={t('schedule.notMarked')} tone="warning" />
+  );
+
+  if (entry.entryType === 'lesson') {
+    return (
+      <ScheduleEntryCard
+        entry={entry}
+        timeZone={timeZone}
+        title={entry.participantName}
+        subtitle={formatLessonTitle(entry)}
+        onPress={() => navigation.navigate('Lesson', { lessonId: entry.id })}
+      >
+        {unmarkedBadge}
+        {entry.status === 'planned' && entry.isAbsenceReported && (
+          <Badge label={t('schedule.family.absenceReported')} />
+        )}
+      </ScheduleEntryCard>
+    );
+  }
+
+  const { presentCount, studentCount } = entry.counts;
+  // Attendance sheets are prefetched for offline use; a session's details are not.
+  const screenName = isOnline ? 'Session' : 'AttendanceSheet';
+  return (
+    <ScheduleEntryCard
+      entry={entry}
+      timeZone={timeZone}
+      title={entry.groupName}
+      subtitle={formatCounts(entry.counts)}
+      onPress={() => navigation.navigate(screenName, { sessionId: entry.id })}
+    >
+      {studentCount > 0 && unmarkedBadge}
+      {entry.status === 'held' && (
+        <Badge label={t('schedule.presentCount', { presentCount, studentCount })} tone="success" />
+      )}
+    </ScheduleEntryCard>
+  );
+}

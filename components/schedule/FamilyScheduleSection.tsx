@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { FamilySchedule } from '@/api/generated/api.schemas';
+import { CalendarSubscriptionRow } from '@/components/schedule/CalendarSubscriptionRow';
+import { FamilyEntryCard } from '@/components/schedule/FamilyEntryCard';
+import { WeekScheduleList } from '@/components/schedule/WeekScheduleList';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Row } from '@/components/ui/Row';
+import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Stack } from '@/components/ui/Stack';
+import type { QueryResult } from '@/hooks/useQueryState';
+import { shortenParticipantName } from '@/utils/schedule';
+
+interface FamilyScheduleSectionProps {
+  query: QueryResult<FamilySchedule>;
+  participantNames: readonly string[];
+  topContent: ReactNode;
+  selectedDate: string;
+  onSelectDate: (date: string) => void;
+}
+
+export function FamilyScheduleSection({
+  query,
+  participantNames,
+  topContent,
+  selectedDate,
+  onSelectDate,
+}: FamilyScheduleSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const nextEntry = query.data?.nextEntry;
+  const pendingCount = query.data?.pendingApplicationCount ?? 0;
+  const findClubAction = {
+    label: t('schedule.family.findClub'),
+    onPress: () => navigation.navigate('Home', { screen: 'Discover' }),
+  };
+  const listHeader = (
+    <>
+      {topContent}
+      {pendingCount > 0 && (
+        <Row
+          icon="file-clock-outline"
+          title={t('schedule.family.pendingApplications', { count: pendingCount })}
+          onPress={() => navigation.navigate('MyApplications')}
+        />
+      )}
+    </>
+  );
+
+  if (query.data?.membershipCount === 0 && !query.isPlaceholderData) {
+    return (
+      <ScrollContent query={query} skeleton={<RowsSkeleton />}>
+        {() => (
+          <>
+            {listHeader}{' '}
+            <EmptyState
+              icon="calendar-blank-outline"
+              title={t('schedule.family.emptyTitle')}
+              message={t('schedule.family.emptyMessage')}
+              action={findClubAction}
+              secondaryAction={{
+                label: t('manage.firstRun.invitation'),
+                onPress: () => navigation.navigate('Invitation', {}),
+              }}
+            />
+          </>
+        )}
+      </ScrollContent>
+    );
+  }
+
+  return (
+    <WeekScheduleList
+      query={query}
+      selectedDate={selectedDate}
+      onSelectDate={onSelectDate}
+      listHeader={listHeader}
+      listFooter={
+        <Stack gap="sm">
+          <Row
+            icon="bullhorn-outline"
+            title={t('manage.sections.Announcements')}
+            onPress={() => navigation.navigate('Announcements', {})}
+          />
+          <CalendarSubscriptionRow />
+        </Stack>
+      }
+      emptyAction={
+        nextEntry
+          ? { label: t('schedule.family.showNext'), onPress: () => onSelectDate(nextEntry.date) }
+          : findClubAction
+      }
+      getItems={(schedule) => schedule.items}
+      keyExtractor={(entry) => `${entry.id}:${entry.membershipId}`}
+      renderItem={(entry) => (
+        <FamilyEntryCard
+          entry={entry}
+          participantLabel={shortenParticipantName(entry.participantName, participantNames)}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import { expect } from './fixtures';
+import { openScreen } from './navigation';
+
+export function waitForText(page, text) {
+  return page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+/** A scene that opens a screen with `getParams(account)` and waits for the text of `textKey`. */
+export function createScreenScene(name, seedAccount, screenName, getParams, textKey) {
+  return {
+    name,
+    seedAccount,
+    async openScene({ page, account, t }) {
+      await openScreen(page, screenName, await getParams(account));
+      await waitForText(page, t(textKey));
+      await expect(page.getByRole('progressbar', { name: t('common.loading') })).toHaveCount(0);
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import { addDays, getWeekStart } from '@/utils/dates';
+
+const MILLISECONDS_PER_MINUTE = 60_000;
+
+export interface EntryTiming {
+  startsAt: string;
+  durationMin: number;
+}
+
+export function getWeekRange(date: string): { startDate: string; endDate: string } {
+  const startDate = getWeekStart(date);
+  return { startDate, endDate: addDays(startDate, 6) };
+}
+
+/** Returns epoch milliseconds. */
+export function getEntryEnd({ startsAt, durationMin }: EntryTiming): number {
+  return Date.parse(startsAt) + durationMin * MILLISECONDS_PER_MINUTE;
+}
+
+/** Negative after the start. */
+export function getMinutesUntilStart({ startsAt }: EntryTiming, now: number): number {
+  return Math.round((Date.parse(startsAt) - now) / MILLISECONDS_PER_MINUTE);
+}
+
+/** Returns the first word of `name` where that tells it apart from the other `familyNames`. */
+export function shortenParticipantName(name: string, familyNames: readonly string[]): string {
+  const [firstWord = name] = name.split(' ');
+  const matchCount = familyNames.filter(
+    (familyName) => familyName.split(' ')[0] === firstWord,
+  ).length;
+  return familyNames.length > 1 && matchCount === 1 ? firstWord : name;
+}
