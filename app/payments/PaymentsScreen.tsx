@@ -1,4 +1,80 @@
-// STUB
-export function PaymentsScreen(): null {
-  return null;
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { MembershipFinance } from '@/api/generated/api.schemas';
+import { useGetFamilyFinance } from '@/api/generated/finance';
+import type { TabScreenProps } from '@/app/navigation/types';
+import { FamilyTotalRow } from '@/components/finance/FamilyTotalRow';
+import { FinanceHeader } from '@/components/finance/FinanceHeader';
+import { FinanceSkeleton } from '@/components/finance/FinanceSkeleton';
+import { FinanceSummary } from '@/components/finance/FinanceSummary';
+import { MembershipSwitcherSheet } from '@/components/finance/MembershipSwitcherSheet';
+import { InboxButton } from '@/components/notifications/InboxButton';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { joinDetails } from '@/utils/text';
+
+/** Prefers the largest debt, then the largest unpaid amount, then the server's order. */
+function findDefaultMembership(memberships: MembershipFinance[]): MembershipFinance | undefined {
+  const [mostOwing] = memberships
+    .filter((finance) => finance.balanceMinor < 0)
+    .sort(
+      (first, second) =>
+        second.debtMinor - first.debtMinor || first.balanceMinor - second.balanceMinor,
+    );
+  return mostOwing ?? memberships[0];
+}
+
+export function PaymentsScreen({ navigation }: TabScreenProps<'Payments'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useGetFamilyFinance();
+  const [selectedId, setSelectedId] = useState<string>();
+  const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
+
+  const memberships = query.data?.memberships ?? [];
+  const finance =
+    memberships.find(({ membershipId }) => membershipId === selectedId) ??
+    findDefaultMembership(memberships);
+  const openSwitcher = memberships.length > 1 ? () => setIsSwitcherOpen(true) : undefined;
+
+  return (
+    <Screen
+      header={
+        <FinanceHeader
+          title={t('common.tabs.payments')}
+          subtitle={finance && joinDetails(finance.participantName, finance.clubName)}
+          onSubtitlePress={openSwitcher}
+          actions={<InboxButton />}
+        />
+      }
+      query={query}
+      skeleton={<FinanceSkeleton />}
+    >
+      {({ totals }) =>
+        finance ? (
+          <>
+            {openSwitcher && <FamilyTotalRow totals={totals} onPress={openSwitcher} />}
+            <FinanceSummary finance={finance} />
+            <MembershipSwitcherSheet
+              visible={isSwitcherOpen}
+              onDismiss={() => setIsSwitcherOpen(false)}
+              memberships={memberships}
+              value={finance.membershipId}
+              onChange={setSelectedId}
+            />
+          </>
+        ) : (
+          <EmptyState
+            icon="wallet-outline"
+            title={t('finance.family.emptyTitle')}
+            message={t('finance.family.emptyMessage')}
+            action={{
+              label: t('finance.family.findClub'),
+              onPress: () => navigation.navigate('Discover'),
+            }}
+          />
+        )
+      }
+    </Screen>
+  );
 }

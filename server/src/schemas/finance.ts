@@ -59,7 +59,6 @@ export const clubFinanceSchema = z
   .object({
     clubName: z.string(),
     currency: z.string(),
-    today: z.iso.date(),
     receivedMinor: z.int().describe('Payments dated in the current month'),
     receivedByMethod: z.array(
       z.object({ method: paymentMethodSchema, amountMinor: z.int() }).meta({ id: 'MethodTotal' }),

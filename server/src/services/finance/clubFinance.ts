@@ -64,7 +64,6 @@ export async function getClubFinance(context: AppContext, clubId: string): Promi
   return {
     clubName,
     currency,
-    today,
     ...getSingleRow(unpaidRows),
     receivedMinor: sumAmountsMinor(currentRows),
     receivedByMethod: paymentMethodEnum.enumValues.map((method) => ({

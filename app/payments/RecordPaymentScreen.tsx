@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/navigation/types';
+import { MembershipFormLoader } from '@/components/finance/MembershipFormLoader';
+import { PaymentForm } from '@/components/finance/PaymentForm';
+
+export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>): ReactElement {
+  const { t } = useTranslation();
+  const { membershipId, chargeId, amountMinor } = route.params;
+
+  return (
+    <MembershipFormLoader membershipId={membershipId} title={t('finance.payment.title')}>
+      {(formProps) => (
+        <PaymentForm {...formProps} chargeId={chargeId} defaultAmountMinor={amountMinor} />
+      )}
+    </MembershipFormLoader>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { MembershipFinance } from '@/api/generated/api.schemas';
+import { CopyableValue } from '@/components/finance/CopyableValue';
+import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Stack } from '@/components/ui/Stack';
+import { formatAmount, formatMoney } from '@/utils/money';
+
+interface PaymentDetailsSectionProps {
+  source: Pick<MembershipFinance, 'clubName' | 'currency' | 'paymentDetails' | 'bankTransfer'>;
+}
+
+export function PaymentDetailsSection({ source }: PaymentDetailsSectionProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { clubName, currency, paymentDetails, bankTransfer } = source;
+  if (paymentDetails === null) return null;
+
+  const isOnlyIban = paymentDetails.replace(/\s/g, '') === bankTransfer?.iban;
+
+  return (
+    <Stack gap="sm">
+      <SectionHeader title={t('finance.details.title')} />
+      {paymentDetails ? (
+        <Card>
+          <CopyableValue
+            label={clubName}
+            value={paymentDetails}
+            clipboardText={isOnlyIban ? bankTransfer.iban : undefined}
+          />
+          {bankTransfer && !isOnlyIban && (
+            <CopyableValue label={t('finance.details.iban')} value={bankTransfer.iban} />
+          )}
+          {bankTransfer && bankTransfer.amountMinor > 0 && (
+            <CopyableValue
+              label={t('finance.amount')}
+              value={formatMoney(bankTransfer.amountMinor, currency)}
+              clipboardText={formatAmount(bankTransfer.amountMinor)
+                .replace(/\s/g, '')
+                .replace(',', '.')}
+            />
+          )}
+          {bankTransfer && (
+            <CopyableValue label={t('finance.details.purpose')} value={bankTransfer.purpose} />
+          )}
+        </Card>
+      ) : (
+        <Banner message={t('finance.details.missing')} />
+      )}
+    </Stack>
+  );
+}

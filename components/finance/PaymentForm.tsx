@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useRecordPayment } from '@/api/generated/payments';
+import type { MembershipFormProps } from '@/components/finance/MembershipFormLoader';
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { DateField } from '@/components/form/DateField';
+import { FormScreen } from '@/components/form/FormScreen';
+import { MoneyField } from '@/components/form/MoneyField';
+import { useAppForm } from '@/hooks/useAppForm';
+import { getToday } from '@/utils/dates';
+import { formatAmount } from '@/utils/money';
+import { showSuccessToast } from '@/utils/toast';
+import { createDateSchema, createMoneySchema } from '@/utils/validation';
+
+const PAYMENT_METHODS = ['cash', 'transfer', 'other'] as const;
+
+const schema = z.object({
+  amountMinor: createMoneySchema(),
+  paymentDate: createDateSchema(),
+  method: z.enum(PAYMENT_METHODS),
+});
+
+interface PaymentFormProps extends MembershipFormProps {
+  chargeId?: string;
+  defaultAmountMinor?: number;
+}
+
+export function PaymentForm({
+  finance,
+  header,
+  chargeId,
+  defaultAmountMinor,
+}: PaymentFormProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const paymentMutation = useRecordPayment();
+  const [id] = useState(randomUUID);
+  const { membershipId, charges } = finance;
+
+  const today = getToday(finance.timeZone);
+  const description = charges.find((charge) => charge.id === chargeId)?.description;
+  const lastMethod = charges.flatMap((charge) => charge.method ?? []).at(-1);
+  const form = useAppForm({
+    schema,
+    defaultValues: {
+      amountMinor: defaultAmountMinor ? formatAmount(defaultAmountMinor) : '',
+      paymentDate: today,
+      method: lastMethod ?? 'cash',
+    },
+    onSubmit: async (values) => {
+      await paymentMutation.mutateAsync({ data: { ...values, id, membershipId, chargeId } });
+      showSuccessToast(t('finance.payment.recorded'));
+      navigation.goBack();
+    },
+  });
+  const { control } = form;
+
+  return (
+    <FormScreen header={header} form={form} submitLabel={t('finance.payment.save')}>
+      <MoneyField
+        control={control}
+        name="amountMinor"
+        label={t('finance.amount')}
+        hint={
+          description ? t('finance.payment.chargeHint', { description }) : t('finance.payment.hint')
+        }
+        currency={finance.currency}
+      />
+      <ChoiceField
+        control={control}
+        name="method"
+        label={t('finance.payment.method')}
+        options={PAYMENT_METHODS.map((value) => ({ value, label: t(`finance.methods.${value}`) }))}
+      />
+      <DateField
+        control={control}
+        name="paymentDate"
+        label={t('finance.payment.date')}
+        maximumDate={today}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,23 @@
+import { getErrorMessage } from '@/api/errors';
+import type { ConfirmOptions } from '@/context/confirm';
+import { showErrorToast, showSuccessToast } from '@/utils/toast';
+
+import { useConfirm } from './useConfirm';
+
+interface ConfirmedAction extends ConfirmOptions {
+  runAction: () => Promise<unknown>;
+  successMessage: string;
+}
+
+/** Returns a function that asks for confirmation, runs an action and shows its outcome in a toast. */
+export function useConfirmedAction(): (action: ConfirmedAction) => Promise<void> {
+  const confirm = useConfirm();
+
+  return async ({ runAction, successMessage, ...confirmOptions }) => {
+    if (!(await confirm(confirmOptions))) return;
+    await runAction().then(
+      () => showSuccessToast(successMessage),
+      (error: unknown) => showErrorToast(getErrorMessage(error)),
+    );
+  };
+}
