@@ -27,6 +27,9 @@ export function definePreparedQuery<Query>(
   };
 }
 
+/** Pass to `prepare` when the best plan depends on the values: PostgreSQL plans each execution. */
+export const UNNAMED_STATEMENT = '';
+
 /** A sort key in Ukrainian alphabetical order, whatever the database's locale. */
 export function collateUkrainian(column: SQLWrapper): SQL {
   return sql`${column} collate "uk-x-icu"`;
