@@ -14,7 +14,7 @@ export function useConfirmedAction(): (action: ConfirmedAction) => Promise<void>
   const confirm = useConfirm();
 
   return async ({ runAction, successMessage, ...confirmOptions }) => {
-    if (!(await confirm(confirmOptions))) return;
+    if (!(await confirm({ destructive: true, ...confirmOptions }))) return;
     await runAction().then(
       () => showSuccessToast(successMessage),
       (error: unknown) => showErrorToast(getErrorMessage(error)),

@@ -1,10 +1,35 @@
+import { AddStudentScreen } from './AddStudentScreen';
+import { CoachesScreen } from './CoachesScreen';
+import { FormerStudentsScreen } from './FormerStudentsScreen';
+import { GuardiansScreen } from './GuardiansScreen';
+import { InvitationScreen } from './InvitationScreen';
+import {
+  AddMembershipScreen,
+  ResumeMembershipScreen,
+  StudentEditorScreen,
+  TransferMembershipScreen,
+} from './membershipFormScreens';
+
 export type MemberParamList = {
   AddStudent: { clubId: string; groupId?: string | null };
+  StudentEditor: { membershipId: string };
+  AddMembership: { membershipId: string };
+  ResumeMembership: { membershipId: string };
+  TransferMembership: { membershipId: string };
   FormerStudents: { clubId: string };
   Invitation: { code?: string };
   Guardians: { participantId: string };
   Coaches: { clubId: string };
 };
 
-// STUB
-export const MEMBER_SCREENS = {};
+export const MEMBER_SCREENS = {
+  AddStudent: AddStudentScreen,
+  StudentEditor: StudentEditorScreen,
+  AddMembership: AddMembershipScreen,
+  ResumeMembership: ResumeMembershipScreen,
+  TransferMembership: TransferMembershipScreen,
+  FormerStudents: FormerStudentsScreen,
+  Invitation: InvitationScreen,
+  Guardians: GuardiansScreen,
+  Coaches: CoachesScreen,
+};

@@ -15,7 +15,7 @@ const en = {
     student_name_taken:
       'A student with this name is already in these classes. Enter a different birth date for a namesake',
     student_has_account: 'This student’s family already has an account',
-    student_erased: 'This student’s family has deleted its account',
+    student_removed: 'The family has removed this student from the app',
     invitation_invalid:
       'This code is wrong, expired or already used. Check it or ask for a new one',
     invitation_limit_reached: 'Too many unused invitations. Revoke one first',
@@ -46,7 +46,7 @@ const uk: typeof en = {
     student_name_taken:
       'Учня з таким ім’ям уже записано на ці заняття. Якщо це тезко, вкажіть іншу дату народження',
     student_has_account: 'Родина цього учня вже має обліковий запис',
-    student_erased: 'Родина цього учня видалила свій обліковий запис',
+    student_removed: 'Родина видалила цього учня із застосунку',
     invitation_invalid:
       'Код неправильний, прострочений або вже використаний. Перевірте його чи попросіть новий',
     invitation_limit_reached: 'Забагато невикористаних запрошень. Спершу відкличте одне з них',

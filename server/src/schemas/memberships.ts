@@ -75,6 +75,7 @@ export const membershipDetailsSchema = z
     unclaimedStudent: unclaimedStudentSchema
       .nullable()
       .describe('What the coach entered. Null once the student has a guardian'),
+    canResume: z.boolean(),
     firstChargeOffer: firstChargeOfferSchema.nullable().describe('For a resume today'),
   })
   .meta({ id: 'MembershipDetails' });

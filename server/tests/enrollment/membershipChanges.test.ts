@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { applications } from '../../src/models/applications.js';
 import { attendance } from '../../src/models/attendance.js';
 import { charges } from '../../src/models/finance.js';
+import { memberships } from '../../src/models/memberships.js';
 import { passes } from '../../src/models/passes.js';
 import { monthlyChargeJob } from '../../src/workers/monthlyChargeJob.js';
 import { createApplication, listPeriods, listRows } from '../support/enrollmentFactories.js';
@@ -169,6 +170,14 @@ describe('transferring', () => {
       debtMinor: 50_000,
       passes: [{ visitsLeft: 4 }],
     });
+  });
+
+  it('drops a personal price', async () => {
+    const membership = await createMembership({ personalPriceMinor: 100_000 });
+
+    await updateMembership(membership, { groupId: null });
+
+    expect(await listRows(memberships)).toMatchObject([{ personalPriceMinor: null }]);
   });
 
   it('accepts the student’s pending application to the new group', async () => {

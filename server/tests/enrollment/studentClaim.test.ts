@@ -1,7 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
 import { participants } from '../../src/models/participants.js';
-import { createInvitation, listRows, SIGNATURE_INPUT } from '../support/enrollmentFactories.js';
+import {
+  createApplication,
+  createInvitation,
+  listRows,
+  SIGNATURE_INPUT,
+} from '../support/enrollmentFactories.js';
 import {
   addCoach,
   createCharge,
@@ -127,5 +132,17 @@ describe('claiming a coach-added student', () => {
       .send({ kind: 'student', targetId: membership.id });
 
     expect(response.body.code).toBe('student_has_account');
+  });
+
+  it('cannot be offered for a child that its family has removed', async () => {
+    const { club, group, guardian, participant } = await createApplication({ status: 'accepted' });
+    const membership = await createMembership({ group, participant, status: 'left' });
+    await requestAs(guardian).delete(`/participants/${participant.id}`).expect(204);
+
+    const response = await requestAs(club.owner)
+      .post('/invitations')
+      .send({ kind: 'student', targetId: membership.id });
+
+    expect(response.body.code).toBe('student_removed');
   });
 });

@@ -4,6 +4,7 @@ import { getMembershipGroupId, lockEnrollingGroup } from './admission.js';
 import { enrollParticipant } from './membershipCreation.js';
 import { getMembership } from './membershipQueries.js';
 import { insertUnclaimedStudent } from './unclaimedStudents.js';
+import { assertParticipantNotRemoved } from './removedParticipants.js';
 import { type AppContext, runInTransaction, type UserContext } from '../../config/context.js';
 import { type MembershipRow, memberships } from '../../models/memberships.js';
 import type {
@@ -80,6 +81,7 @@ export function createMembership(
         `participantId=${participantId} is not a student of clubId=${clubId}`,
       );
     }
+    await assertParticipantNotRemoved(context, participantId);
     return student;
   });
 }

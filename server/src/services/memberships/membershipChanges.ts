@@ -3,6 +3,7 @@ import { assertCapacity } from './capacity.js';
 import { endMemberships, publishVacancies } from './membershipEnding.js';
 import { getPauseDate, type MembershipState, setMembershipState } from './membershipPeriods.js';
 import { getMembership } from './membershipQueries.js';
+import { assertParticipantNotRemoved } from './removedParticipants.js';
 import { runInTransaction, type UserContext } from '../../config/context.js';
 import type { MembershipRow } from '../../models/memberships.js';
 import type { Membership, UpdateMembershipInput } from '../../schemas/memberships.js';
@@ -60,6 +61,7 @@ async function changeMembership(
   if (hasLeft && status !== 'active') {
     throw new RuleError('membership_ended', `membershipId=${membershipId} has status=left`);
   }
+  if (hasLeft) await assertParticipantNotRemoved(context, membership.participantId);
   if (isTransfer || hasLeft) await assertNotMember(context, { ...membership, groupId });
   if (group && status === 'active') await assertCapacity(context, group);
 

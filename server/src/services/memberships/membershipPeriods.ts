@@ -72,6 +72,12 @@ export async function setMembershipState(
   await database
     .insert(membershipPeriods)
     .values(appendPeriod(periods, { ...state, membershipId, startDate, endDate: null }));
-  await database.update(memberships).set(state).where(eq(memberships.id, membershipId));
+  // A personal price replaces the price of one group, whose unit can differ from the next one's.
+  const personalPriceMinor =
+    state.groupId === membership.groupId ? membership.personalPriceMinor : null;
+  await database
+    .update(memberships)
+    .set({ ...state, personalPriceMinor })
+    .where(eq(memberships.id, membershipId));
   return startDate;
 }

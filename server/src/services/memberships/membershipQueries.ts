@@ -1,5 +1,6 @@
 import { and, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
 
+import { isParticipantRemoved } from './removedParticipants.js';
 import type { AppContext, UserContext } from '../../config/context.js';
 import { clubs } from '../../models/clubs.js';
 import { groups } from '../../models/groups.js';
@@ -97,11 +98,14 @@ export async function getMembershipDetails(
   const { groupId, status, periodStartDate } = summary;
   const today = getDateInZone(context.clock.getNow(), summary.timeZone);
   const startDate = periodStartDate > today ? periodStartDate : today;
+  const isRemoved = status === 'left' && (await isParticipantRemoved(context, participant.id));
+  const canResume = status !== 'active' && !isRemoved;
   return {
     ...summary,
-    unclaimedStudent: participant.ownerUserId === null ? participant : null,
+    canResume,
+    unclaimedStudent: participant.ownerUserId === null && !isRemoved ? participant : null,
     firstChargeOffer:
-      groupId && status !== 'active'
+      groupId && canResume
         ? await calculateProratedCharge(context, { groupId, startDate, membership })
         : null,
   };

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import { isCurrentMemberOf } from './admission.js';
 import { getMembership } from './membershipQueries.js';
+import { assertParticipantNotRemoved } from './removedParticipants.js';
 import { type AppContext, runInTransaction } from '../../config/context.js';
 import { type MembershipRow, memberships } from '../../models/memberships.js';
 import { type ParticipantRow, participants } from '../../models/participants.js';
@@ -56,6 +57,7 @@ export async function getUnclaimedStudent(
   if (participant.ownerUserId) {
     throw new RuleError('student_has_account', `participantId=${participantId} has a guardian`);
   }
+  await assertParticipantNotRemoved(context, participantId);
   return participant;
 }
 

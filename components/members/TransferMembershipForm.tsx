@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useUpdateMembership } from '@/api/generated/memberships';
+import { INDIVIDUAL_LESSONS, useGroupOptions } from '@/components/enrollment/useGroupOptions';
+import { FormScreen } from '@/components/form/FormScreen';
+import { SelectField } from '@/components/form/SelectField';
+import { Banner } from '@/components/ui/Banner';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { useAppForm } from '@/hooks/useAppForm';
+import { showSuccessToast } from '@/utils/toast';
+
+import { enrollmentSchema } from './EnrollmentFields';
+import type { MembershipFormProps } from './MembershipFormLoader';
+
+const transferSchema = enrollmentSchema.pick({ groupId: true });
+
+export function TransferMembershipForm({
+  header,
+  membership,
+  club,
+}: MembershipFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { coachOptions } = useGroupOptions(club.groups);
+  const navigation = useNavigation();
+  const mutation = useUpdateMembership();
+  const currentValue = membership.groupId ?? INDIVIDUAL_LESSONS;
+  const form = useAppForm({
+    schema: transferSchema,
+    defaultValues: { groupId: '' },
+    onSubmit: async (data) => {
+      await mutation.mutateAsync({ id: membership.id, data });
+      showSuccessToast(t('members.transfer.done'));
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen header={header} form={form} submitLabel={t('members.transfer.confirm')}>
+      <DetailRow
+        label={t('members.transfer.currentGroup')}
+        value={membership.groupName ?? t('enrollment.individualLessons')}
+      />
+      <SelectField
+        control={form.control}
+        name="groupId"
+        label={t('members.transfer.newGroup')}
+        options={coachOptions.filter(({ value }) => value !== currentValue)}
+      />
+      <Banner message={t('members.transfer.message')} />
+    </FormScreen>
+  );
+}

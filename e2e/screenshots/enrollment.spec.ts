@@ -1,0 +1,134 @@
+import { createPublishedClub } from '../support/factories';
+import { expect } from '../support/fixtures';
+import { openScreen } from '../support/navigation';
+import { defineScenes } from '../support/scenes';
+import { drawSignature } from '../support/signing';
+
+async function listItems(account, path) {
+  return (await account.api.get(path)).items;
+}
+
+async function getOwnClubId(coach) {
+  const [club] = await listItems(coach, '/me/clubs');
+  return club.id;
+}
+
+async function openApplyScreen({ page, createAccount }) {
+  const coach = await createAccount({ roles: ['coach'] });
+  // The club is outside the sample cities, so that it stays out of other scenes.
+  const clubValues = { lat: 46.48, lng: 30.72, address: 'Дерибасівська вулиця, 1, Одеса' };
+  const { club, group } = await createPublishedClub(coach, { clubValues });
+  await openScreen(page, 'Apply', { clubId: club.id, groupId: group.id });
+}
+
+async function signApplication(scene) {
+  const { page, account, t } = scene;
+  await account.api.post('/participants', { name: 'Софія Мельник', birthDate: '2016-05-20' });
+  await page.reload();
+  await openApplyScreen(scene);
+  await page.getByRole('radio', { name: /Софія/ }).click();
+  await page.getByRole('checkbox', { name: t('enrollment.rules.agree') }).click();
+  await drawSignature(page);
+}
+
+async function openApplication({ page, account, t }, isMatch) {
+  const applications = await listItems(
+    account,
+    `/clubs/${await getOwnClubId(account)}/applications`,
+  );
+  await openScreen(page, 'Application', { applicationId: applications.find(isMatch).id });
+  await expect(page.getByText(t('enrollment.application.sentOn'))).toBeVisible();
+}
+
+defineScenes('enrollment', [
+  {
+    name: 'apply',
+    seedAccount: 'parent',
+    async openScene({ page, account }) {
+      const applications = await listItems(account, '/me/applications');
+      const { clubId, groupId } = applications.find(({ waitlistPosition }) => waitlistPosition);
+      await openScreen(page, 'Apply', { clubId, groupId });
+      await page.getByRole('radio', { name: /Марко Мельник/ }).click();
+    },
+  },
+  { name: 'apply-signature', newAccount: {}, openScene: signApplication },
+  {
+    name: 'apply-sent',
+    newAccount: {},
+    async openScene(scene) {
+      await signApplication(scene);
+      await scene.page.getByRole('button', { name: scene.t('common.submit') }).click();
+      await expect(scene.page.getByText(scene.t('enrollment.apply.sentTitle'))).toBeVisible();
+    },
+  },
+  {
+    name: 'my-applications',
+    seedAccount: 'parent',
+    async openScene({ page, t }) {
+      await openScreen(page, 'MyApplications');
+      await expect(page.getByText(t('enrollment.status.rejected'))).toBeVisible();
+    },
+  },
+  {
+    name: 'my-applications-empty',
+    newAccount: {},
+    async openScene({ page, t }) {
+      await openScreen(page, 'MyApplications');
+      await expect(page.getByText(t('enrollment.mine.emptyTitle'))).toBeVisible();
+    },
+  },
+  {
+    name: 'inbox',
+    seedAccount: 'owner',
+    async openScene({ page, account, t }) {
+      await openScreen(page, 'Applications', { clubId: await getOwnClubId(account) });
+      await expect(page.getByText(t('enrollment.waitlistPosition', { position: 1 }))).toBeVisible();
+    },
+  },
+  {
+    name: 'inbox-empty',
+    seedAccount: 'tutor',
+    async openScene({ page, account, t }) {
+      await openScreen(page, 'Applications', { clubId: await getOwnClubId(account) });
+      await page.getByRole('tab', { name: t('enrollment.inbox.closed') }).click();
+      await expect(page.getByText(t('enrollment.inbox.emptyTitles.closed'))).toBeVisible();
+    },
+  },
+  {
+    name: 'application',
+    seedAccount: 'owner',
+    openScene: (scene) => openApplication(scene, ({ waitlistPosition }) => !waitlistPosition),
+  },
+  {
+    name: 'application-waitlisted',
+    seedAccount: 'owner',
+    openScene: (scene) => openApplication(scene, ({ waitlistPosition }) => waitlistPosition === 2),
+  },
+  {
+    name: 'reject',
+    seedAccount: 'owner',
+    async openScene(scene) {
+      const { page, t } = scene;
+      await openApplication(scene, ({ isAgeOutOfRange }) => isAgeOutOfRange);
+      await page.getByRole('button', { name: t('enrollment.application.reject') }).click();
+      await page.getByRole('button', { name: t('enrollment.reject.reasons.age') }).click();
+    },
+  },
+  {
+    name: 'family-rules',
+    seedAccount: 'parent',
+    async openScene({ page, t }) {
+      await openScreen(page, 'Home', { screen: 'MyClasses', params: { section: 'rules' } });
+      await expect(page.getByText(t('enrollment.rules.view')).first()).toBeVisible();
+    },
+  },
+  {
+    name: 'signed-rules',
+    seedAccount: 'parent',
+    async openScene({ page, account, t }) {
+      const [membership] = await listItems(account, '/me/memberships');
+      await openScreen(page, 'SignedRules', { membershipId: membership.id });
+      await expect(page.getByText(t('enrollment.rules.version', { version: 1 }))).toBeVisible();
+    },
+  },
+]);
