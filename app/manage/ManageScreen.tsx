@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetDashboard } from '@/api/generated/schedule';
+import { PendingMarksBanner } from '@/components/attendance/PendingMarksBanner';
 import { ClubOverview } from '@/components/manage/ClubOverview';
 import { ClubSwitcherSheet } from '@/components/manage/ClubSwitcherSheet';
 import { InboxButton } from '@/components/notifications/InboxButton';
@@ -39,25 +40,28 @@ export function ManageScreen({ navigation }: TabScreenProps<'Manage'>): ReactEle
         query={query}
         skeleton={<CardsSkeleton count={4} showImage={false} />}
       >
-        {({ overview }) =>
-          overview ? (
-            <ClubOverview overview={overview} />
-          ) : (
-            <EmptyState
-              icon="whistle-outline"
-              title={t('manage.firstRun.title')}
-              message={t('manage.firstRun.message')}
-              action={{
-                label: t('manage.createClub'),
-                onPress: () => navigation.navigate('ClubEditor', {}),
-              }}
-              secondaryAction={{
-                label: t('manage.firstRun.invitation'),
-                onPress: () => navigation.navigate('Invitation', {}),
-              }}
-            />
-          )
-        }
+        {({ overview }) => (
+          <>
+            <PendingMarksBanner />
+            {overview ? (
+              <ClubOverview overview={overview} />
+            ) : (
+              <EmptyState
+                icon="whistle-outline"
+                title={t('manage.firstRun.title')}
+                message={t('manage.firstRun.message')}
+                action={{
+                  label: t('manage.createClub'),
+                  onPress: () => navigation.navigate('ClubEditor', {}),
+                }}
+                secondaryAction={{
+                  label: t('manage.firstRun.invitation'),
+                  onPress: () => navigation.navigate('Invitation', {}),
+                }}
+              />
+            )}
+          </>
+        )}
       </Screen>
       {query.data && (
         <ClubSwitcherSheet
