@@ -3,17 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { useCreateClub } from '@/api/generated/clubs';
 import { ClubDetailsForm } from '@/components/clubs/ClubDetailsForm';
-import { ClubOverview } from '@/components/clubs/ClubOverview';
+import { ClubEditorMenu } from '@/components/clubs/ClubEditorMenu';
 import { Header } from '@/components/ui/Header';
+import { useSelectedClub } from '@/context/selectedClub';
 
 import type { ScreenProps } from '../navigation/types';
 
 export function ClubEditorScreen({ navigation, route }: ScreenProps<'ClubEditor'>): ReactElement {
   const { clubId } = route.params;
   const { t } = useTranslation();
+  const { selectClub } = useSelectedClub();
   const createClub = useCreateClub();
 
-  if (clubId) return <ClubOverview key={clubId} clubId={clubId} />;
+  if (clubId) return <ClubEditorMenu key={clubId} clubId={clubId} />;
 
   return (
     <ClubDetailsForm
@@ -26,6 +28,7 @@ export function ClubEditorScreen({ navigation, route }: ScreenProps<'ClubEditor'
       }
       onSave={async (data) => {
         const club = await createClub.mutateAsync({ data });
+        selectClub(club.id);
         navigation.replace('ClubEditor', { clubId: club.id });
       }}
     />

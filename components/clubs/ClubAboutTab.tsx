@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,8 +11,8 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { useActivityName } from '@/hooks/useActivityName';
 import { useFormatters } from '@/hooks/useFormatters';
+import { copyText } from '@/utils/clipboard';
 import { formatPhone } from '@/utils/phone';
-import { showSuccessToast } from '@/utils/toast';
 
 export function ClubAboutTab({ club }: { club: Club }): ReactElement {
   const { t } = useTranslation();
@@ -21,11 +20,6 @@ export function ClubAboutTab({ club }: { club: Club }): ReactElement {
   const getActivityName = useActivityName();
   const { paymentDetails } = club;
   const ages = club.groups.flatMap((group) => [group.ageMin, group.ageMax]);
-
-  async function copyText(text: string): Promise<void> {
-    await setStringAsync(text);
-    showSuccessToast(t('common.copied'));
-  }
 
   return (
     <>

@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,8 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Inline';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { formatPhone, getPhoneUrl } from '@/utils/phone';
-import { showErrorToast } from '@/utils/toast';
+import { startCall } from '@/utils/calls';
 
 interface ClubCoachLineProps {
   coach: ClubCoachProfile;
@@ -19,12 +17,6 @@ interface ClubCoachLineProps {
 
 export function ClubCoachLine({ coach, contactPhone }: ClubCoachLineProps): ReactElement {
   const { t } = useTranslation();
-
-  function startCall(phone: string): void {
-    openURL(getPhoneUrl(phone)).catch(() =>
-      showErrorToast(t('clubs.page.callFailed', { phone: formatPhone(phone) })),
-    );
-  }
 
   return (
     <Inline gap="md">

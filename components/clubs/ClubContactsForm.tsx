@@ -8,13 +8,15 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { PhoneField } from '@/components/form/PhoneField';
 import { AddressPicker } from '@/components/places/AddressPicker';
 import { useAppForm } from '@/hooks/useAppForm';
+import { i18n } from '@/locales/i18n';
 import { formatPhone } from '@/utils/phone';
 import { createPhoneSchema, makeOptional } from '@/utils/validation';
 
-const EMPTY_LOCATION = { address: '', lat: null, lng: null };
-
 const schema = z.object({
-  location: z.object({ address: z.string(), lat: z.number(), lng: z.number() }).nullable(),
+  location: z
+    .object({ address: z.string(), lat: z.number(), lng: z.number() })
+    .nullable()
+    .refine(Boolean, { error: () => i18n.t('clubs.fields.addressRequired') }),
   contactPhone: makeOptional(createPhoneSchema()),
 });
 
@@ -28,8 +30,7 @@ export function ClubContactsForm({ header, club, onSave }: ClubSectionFormProps)
       contactPhone: formatPhone(club.contactPhone ?? ''),
     },
     serverFieldNames: { address: 'location', lat: 'location', lng: 'location' },
-    onSubmit: ({ location, contactPhone }) =>
-      onSave({ ...(location ?? EMPTY_LOCATION), contactPhone }),
+    onSubmit: ({ location, contactPhone }) => onSave({ ...location, contactPhone }),
   });
   const { field, fieldState } = useController({ control: form.control, name: 'location' });
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Club } from '@/api/generated/api.schemas';
@@ -8,13 +8,13 @@ import { GroupCard } from '@/components/groups/GroupCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useNow } from '@/hooks/useNow';
 
 export function ClubGroupsTab({ club }: { club: Club }): ReactElement {
   const { t } = useTranslation();
   const { formatZoneName } = useFormatters();
   const navigation = useNavigation();
-  const [mountTime] = useState(Date.now);
-  const zoneName = formatZoneName(mountTime, club.timeZone);
+  const zoneName = formatZoneName(useNow(), club.timeZone);
   const hasSlots = club.groups.some((group) => group.slots.length > 0);
   const [owner] = club.coaches;
 

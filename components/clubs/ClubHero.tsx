@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
-import { type ReactElement, useId, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import type { Club } from '@/api/generated/api.schemas';
+import { PhotoScrim } from '@/components/clubs/PhotoScrim';
 import { Inline } from '@/components/ui/Inline';
 import { PlaceholderImage } from '@/components/ui/PlaceholderImage';
 import { Text } from '@/components/ui/Text';
@@ -13,27 +13,24 @@ import { getClubIcon } from '@/constants/activities';
 import { SCREEN_PADDING, SPACING } from '@/constants/theme';
 import { useAdapters } from '@/context/adapters';
 import { useActivityName } from '@/hooks/useActivityName';
-import { useAppTheme } from '@/hooks/useAppTheme';
 import { joinDetails } from '@/utils/text';
 
-const HEIGHT_TO_WIDTH_RATIO = 0.7;
-const MAX_PHOTO_HEIGHT = 360;
-const TOP_BAR_HEIGHT = 64;
-const LONG_NAME_LENGTH = 30;
+const HEIGHT_TO_WIDTH_RATIO = 0.42;
+const MAX_UNCOVERED_HEIGHT = 240;
+const AVERAGE_TITLE_CHARACTER_WIDTH = 16.5;
 
 /** The photo carousel of the club page, under the club's name. */
 export function ClubHero({ club }: { club: Club }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const { Pager } = useAdapters();
   const getActivityName = useActivityName();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const gradientId = useId();
   const [pageIndex, setPageIndex] = useState(0);
 
   const photoCount = club.photos.length;
-  const photoHeight = Math.min(width * HEIGHT_TO_WIDTH_RATIO, MAX_PHOTO_HEIGHT);
+  const uncoveredHeight = Math.min(width * HEIGHT_TO_WIDTH_RATIO, MAX_UNCOVERED_HEIGHT);
+  const fitsOneLine = club.name.length * AVERAGE_TITLE_CHARACTER_WIDTH < width - 2 * SCREEN_PADDING;
   const summary = joinDetails(
     ...club.categories.slice(0, 1).map((category) => t(`activities.categories.${category}`)),
     ...club.activityAreas.slice(0, 2).map(getActivityName),
@@ -41,19 +38,15 @@ export function ClubHero({ club }: { club: Club }): ReactElement {
   );
 
   return (
-    <View
-      style={[
-        styles.hero,
-        { minHeight: insets.top + photoHeight, paddingTop: insets.top + TOP_BAR_HEIGHT },
-      ]}
-    >
+    <View>
       <PlaceholderImage
         icon={getClubIcon(club)}
         seed={club.id}
-        iconSize={photoHeight * 0.4}
+        iconSize={uncoveredHeight * 0.7}
         style={[
           StyleSheet.absoluteFill,
-          { paddingTop: insets.top, paddingBottom: photoHeight / 4 },
+          styles.placeholder,
+          { paddingTop: insets.top + uncoveredHeight * 0.3 },
         ]}
       />
       {photoCount > 0 && (
@@ -71,26 +64,12 @@ export function ClubHero({ club }: { club: Club }): ReactElement {
           ))}
         </Pager>
       )}
-      <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
-        <Svg width="100%" height="100%">
-          <Defs>
-            <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-              <Stop offset="0" stopColor={colors.darkSurface} stopOpacity={0.45} />
-              <Stop offset="0.3" stopColor={colors.darkSurface} stopOpacity={0} />
-              <Stop offset="0.45" stopColor={colors.darkSurface} stopOpacity={0.05} />
-              <Stop offset="0.72" stopColor={colors.darkSurface} stopOpacity={0.58} />
-              <Stop offset="1" stopColor={colors.darkSurface} stopOpacity={0.92} />
-            </LinearGradient>
-          </Defs>
-          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-        </Svg>
+      <View style={[styles.overlay, { height: insets.top + uncoveredHeight }]}>
+        <PhotoScrim opacities={[0.5, 0, 0]} />
       </View>
       <View style={[styles.overlay, styles.caption]}>
-        <Text
-          role="heading"
-          variant={club.name.length > LONG_NAME_LENGTH ? 'headline' : 'title'}
-          tone="onDark"
-        >
+        <PhotoScrim opacities={[0, 0.62, 0.8, 0.92]} />
+        <Text role="heading" variant={fitsOneLine ? 'title' : 'headline'} tone="onDark">
           {club.name}
         </Text>
         <Inline align="flex-end" gap="md">
@@ -110,8 +89,12 @@ export function ClubHero({ club }: { club: Club }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { justifyContent: 'flex-end' },
+  placeholder: { justifyContent: 'flex-start' },
   overlay: { pointerEvents: 'none' },
-  caption: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.lg },
+  caption: {
+    paddingTop: 2 * SPACING.xl,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingBottom: SPACING.lg,
+  },
   summary: { flex: 1 },
 });

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import type { Club } from '@/api/generated/api.schemas';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
-import { formatPhone } from '@/utils/phone';
 import { joinDetails } from '@/utils/text';
 
 export function ClubSectionRows({ club }: { club: Club }): ReactElement {
@@ -33,10 +32,7 @@ export function ClubSectionRows({ club }: { club: Club }): ReactElement {
       <Row
         icon="map-marker-outline"
         title={t('clubs.sections.contacts')}
-        subtitle={joinDetails(
-          club.address || t('clubs.noAddress'),
-          club.contactPhone && formatPhone(club.contactPhone),
-        )}
+        subtitle={club.address || t('clubs.noAddress')}
         onPress={() => navigation.navigate('ClubSectionEditor', { clubId, section: 'contacts' })}
       />
       <Row

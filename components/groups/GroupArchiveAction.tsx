@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api/errors';
 import type { Group } from '@/api/generated/api.schemas';
 import { useArchiveGroup } from '@/api/generated/groups';
 import { Row } from '@/components/ui/Row';
-import { useConfirm } from '@/hooks/useConfirm';
-import { showErrorToast } from '@/utils/toast';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 
 interface GroupArchiveActionProps {
   group: Group;
@@ -15,19 +13,17 @@ interface GroupArchiveActionProps {
 
 export function GroupArchiveAction({ group, onArchived }: GroupArchiveActionProps): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const archiveGroup = useArchiveGroup({
-    mutation: { onError: (error) => showErrorToast(getErrorMessage(error)) },
-  });
+  const runConfirmedAction = useConfirmedAction();
+  const archiveGroup = useArchiveGroup();
 
-  async function confirmArchiving(): Promise<void> {
-    const isConfirmed = await confirm({
+  function confirmArchiving(): Promise<void> {
+    return runConfirmedAction({
       title: t('clubs.groupEditor.archiveTitle', { name: group.name }),
       message: t(`clubs.groupEditor.archiveMessage.${group.groupType}`),
       confirmLabel: t('clubs.groupEditor.archiveConfirm'),
-      destructive: true,
+      runAction: () => archiveGroup.mutateAsync({ id: group.id }, { onSuccess: onArchived }),
+      successMessage: t('clubs.groupEditor.archived'),
     });
-    if (isConfirmed) archiveGroup.mutate({ id: group.id }, { onSuccess: onArchived });
   }
 
   return (

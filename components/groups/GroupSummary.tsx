@@ -11,6 +11,8 @@ import { useGroupFormatters } from '@/hooks/useGroupFormatters';
 import { formatMoney } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
+const LONG_NAME_LENGTH = 24;
+
 /** The name, ages, price and weekly schedule of a group, as the top of a card. */
 export function GroupSummary({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +26,7 @@ export function GroupSummary({ group }: { group: Group }): ReactElement {
     <>
       <Inline gap="md" align="flex-start">
         <Stack fill gap="none">
-          <Text role="heading" variant="section">
+          <Text role="heading" variant={group.name.length > LONG_NAME_LENGTH ? 'label' : 'section'}>
             {group.name}
           </Text>
           <Text variant="caption" tone="secondary">

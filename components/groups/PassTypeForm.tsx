@@ -3,7 +3,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { getErrorMessage } from '@/api/errors';
 import type { Club } from '@/api/generated/api.schemas';
 import {
   useArchivePassType,
@@ -17,9 +16,8 @@ import { TextField } from '@/components/form/TextField';
 import { Banner } from '@/components/ui/Banner';
 import { Row } from '@/components/ui/Row';
 import { useAppForm } from '@/hooks/useAppForm';
-import { useConfirm } from '@/hooks/useConfirm';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { formatAmount } from '@/utils/money';
-import { showErrorToast } from '@/utils/toast';
 import {
   createIntegerSchema,
   createMoneySchema,
@@ -52,12 +50,10 @@ export function PassTypeForm({
 }: PassTypeFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const runConfirmedAction = useConfirmedAction();
   const createPassType = useCreatePassType();
   const updatePassType = useUpdatePassType();
-  const archivePassType = useArchivePassType({
-    mutation: { onError: (error) => showErrorToast(getErrorMessage(error)) },
-  });
+  const archivePassType = useArchivePassType();
   const passType = club.groups
     .flatMap((group) => group.passTypes)
     .find(({ id }) => id === passTypeId);
@@ -78,14 +74,15 @@ export function PassTypeForm({
   });
   const { control } = form;
 
-  async function confirmArchiving(id: string): Promise<void> {
-    const isConfirmed = await confirm({
+  function confirmArchiving(id: string): Promise<void> {
+    return runConfirmedAction({
       title: t('clubs.passTypes.archiveTitle'),
       message: t('clubs.passTypes.archiveMessage'),
       confirmLabel: t('clubs.passTypes.archive'),
-      destructive: true,
+      runAction: () =>
+        archivePassType.mutateAsync({ id }, { onSuccess: () => navigation.goBack() }),
+      successMessage: t('clubs.passTypes.archived'),
     });
-    if (isConfirmed) archivePassType.mutate({ id }, { onSuccess: () => navigation.goBack() });
   }
 
   return (

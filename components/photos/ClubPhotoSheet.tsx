@@ -5,7 +5,7 @@ import { getErrorMessage } from '@/api/errors';
 import type { Club } from '@/api/generated/api.schemas';
 import { useDeleteClubPhoto, useReorderClubPhotos } from '@/api/generated/photos';
 import { ActionSheet } from '@/components/ui/ActionSheet';
-import { useConfirm } from '@/hooks/useConfirm';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { showErrorToast } from '@/utils/toast';
 
 interface ClubPhotoSheetProps {
@@ -22,10 +22,11 @@ export function ClubPhotoSheet({
   onDismiss,
 }: ClubPhotoSheetProps): ReactElement | null {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const mutation = { onError: (error: Error) => showErrorToast(getErrorMessage(error)) };
-  const reorderPhotos = useReorderClubPhotos({ mutation });
-  const deletePhoto = useDeleteClubPhoto({ mutation });
+  const runConfirmedAction = useConfirmedAction();
+  const reorderPhotos = useReorderClubPhotos({
+    mutation: { onError: (error) => showErrorToast(getErrorMessage(error)) },
+  });
+  const deletePhoto = useDeleteClubPhoto();
 
   const currentIds = club.photos.map((photo) => photo.id);
   if (!photoId || !currentIds.includes(photoId)) return null;
@@ -37,15 +38,14 @@ export function ClubPhotoSheet({
     reorderPhotos.mutate({ id: club.id, data: { photoIds } });
   };
 
-  const confirmDeletion = async (): Promise<void> => {
-    const isConfirmed = await confirm({
+  const confirmDeletion = (): Promise<void> =>
+    runConfirmedAction({
       title: t('photos.deleteTitle'),
       message: t('photos.deleteClubMessage'),
       confirmLabel: t('common.delete'),
-      destructive: true,
+      runAction: () => deletePhoto.mutateAsync({ id: club.id, photoId }),
+      successMessage: t('photos.deleted'),
     });
-    if (isConfirmed) deletePhoto.mutate({ id: club.id, photoId });
-  };
 
   return (
     <ActionSheet

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '@/api/errors';
 import { setProfilePhoto, useDeleteProfilePhoto } from '@/api/generated/photos';
 import { PhotoSourceSheet } from '@/components/photos/PhotoSourceSheet';
 import type { SheetAction } from '@/components/ui/ActionSheet';
@@ -12,10 +11,9 @@ import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { useConfirm } from '@/hooks/useConfirm';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import { usePhotoUploads } from '@/hooks/usePhotoUploads';
-import { showErrorToast } from '@/utils/toast';
 
 const AVATAR_SIZE = 88;
 
@@ -28,11 +26,9 @@ interface ProfilePhotoPickerProps {
 export function ProfilePhotoPicker({ name, photoUrl }: ProfilePhotoPickerProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const confirm = useConfirm();
+  const runConfirmedAction = useConfirmedAction();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const deletePhoto = useDeleteProfilePhoto({
-    mutation: { onError: (error) => showErrorToast(getErrorMessage(error)) },
-  });
+  const deletePhoto = useDeleteProfilePhoto();
   const { uploads, startUpload, removeUpload } = usePhotoUploads(setProfilePhoto);
   const pendingUpload = uploads.find((upload) => !upload.errorMessage);
   const failedUpload = uploads.find((upload) => upload.errorMessage);
@@ -45,14 +41,14 @@ export function ProfilePhotoPicker({ name, photoUrl }: ProfilePhotoPickerProps):
     },
   });
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
+  function confirmDeletion(): Promise<void> {
+    return runConfirmedAction({
       title: t('photos.deleteTitle'),
       message: t('photos.deleteProfileMessage'),
       confirmLabel: t('common.delete'),
-      destructive: true,
+      runAction: () => deletePhoto.mutateAsync(),
+      successMessage: t('photos.deleted'),
     });
-    if (isConfirmed) deletePhoto.mutate();
   }
 
   const extraActions: SheetAction[] = [];

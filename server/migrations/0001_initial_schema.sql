@@ -635,7 +635,7 @@ CREATE INDEX "refresh_tokens_expiry_idx" ON "refresh_tokens" USING btree ("expir
 CREATE INDEX "club_coaches_user_idx" ON "club_coaches" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "club_photos_club_idx" ON "club_photos" USING btree ("club_id","sort_index");--> statement-breakpoint
 CREATE INDEX "clubs_owner_idx" ON "clubs" USING btree ("owner_user_id");--> statement-breakpoint
-CREATE INDEX "club_listings_distance_idx" ON "club_listings" USING gist ("mercator_point");--> statement-breakpoint
+CREATE INDEX "club_listings_distance_idx" ON "club_listings" USING gist ("mercator_point") WHERE "club_listings"."price_rank" = 0;--> statement-breakpoint
 CREATE INDEX "club_listings_price_idx" ON "club_listings" USING btree ("price_key","club_id");--> statement-breakpoint
 CREATE INDEX "club_listings_box_idx" ON "club_listings" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "club_listings_age_idx" ON "club_listings" USING btree ("age_min","age_max");--> statement-breakpoint

@@ -30,7 +30,7 @@ const POSTERS_BY_ACTIVITY: Record<string, Poster[]> = {
     [icons.mdiForum, 'red', 'rings'],
     [icons.mdiBookOpenPageVariant, 'blue', 'rays'],
   ],
-  pottery: [[icons.mdiKettle, 'orange', 'rings']],
+  pottery: [[icons.mdiCoffee, 'orange', 'rings']],
   football: [[icons.mdiSoccer, 'green', 'squares']],
   karate: [[icons.mdiKarate, 'red', 'rays']],
   robotics: [[icons.mdiRobot, 'teal', 'squares']],

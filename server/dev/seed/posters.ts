@@ -65,5 +65,5 @@ function renderImage([iconPath, paletteName, patternName]: Poster, width: number
 }
 
 export async function renderPoster(poster: Poster): Promise<EncodedPhoto> {
-  return { full: await renderImage(poster, 1000), thumbnail: await renderImage(poster, 360) };
+  return { full: await renderImage(poster, 800), thumbnail: await renderImage(poster, 360) };
 }

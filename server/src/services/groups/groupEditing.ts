@@ -9,7 +9,7 @@ import {
   validatePriceUnitChange,
 } from './groupValidation.js';
 import { saveSlots } from './slots.js';
-import { type AppContext, runInTransaction } from '../../config/context.js';
+import { type AppContext, runInTransaction, type UserContext } from '../../config/context.js';
 import { type GroupRow, groups } from '../../models/groups.js';
 import type { CreateGroupRequest, Group, UpdateGroupRequest } from '../../schemas/groups.js';
 import { getSingleRow } from '../../utils/queries.js';
@@ -50,11 +50,11 @@ export function createGroup(appContext: AppContext, request: CreateGroupRequest)
 }
 
 export function updateGroup(
-  appContext: AppContext,
+  userContext: UserContext,
   groupId: string,
   request: UpdateGroupRequest,
 ): Promise<Group> {
-  return runInTransaction(appContext, async (context) => {
+  return runInTransaction(userContext, async (context) => {
     const group = await lockGroupWithClub(context, groupId);
     const { slots, ...changes } = { ...request, ...getFixedValues(group.groupType) };
     const values = { ...group, ...changes };

@@ -16,40 +16,37 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Stack } from '@/components/ui/Stack';
 import { useClubUpdate } from '@/hooks/useClubUpdate';
-import { useConfirm } from '@/hooks/useConfirm';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { showErrorToast, showSuccessToast } from '@/utils/toast';
 
 /** The editor of an existing club: its photos, a row per section, and publishing. */
-export function ClubOverview({ clubId }: { clubId: string }): ReactElement {
+export function ClubEditorMenu({ clubId }: { clubId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const runConfirmedAction = useConfirmedAction();
   const query = useGetClub(clubId);
   const clubUpdate = useClubUpdate(clubId);
   const { name, published, coachRole, completion } = query.data ?? {};
   const isOwner = coachRole === 'owner';
 
-  function setPublished(isPublished: boolean): void {
+  function publishClub(): void {
     clubUpdate.mutate(
-      { published: isPublished },
+      { published: true },
       {
-        onSuccess: () =>
-          showSuccessToast(
-            t(isPublished ? 'clubs.editor.publishedToast' : 'clubs.editor.unpublishedToast'),
-          ),
+        onSuccess: () => showSuccessToast(t('clubs.editor.publishedToast')),
         onError: (error) => showErrorToast(getErrorMessage(error)),
       },
     );
   }
 
-  async function confirmUnpublishing(): Promise<void> {
-    const isConfirmed = await confirm({
+  function confirmUnpublishing(): Promise<void> {
+    return runConfirmedAction({
       title: t('clubs.editor.unpublishTitle'),
       message: t('clubs.editor.unpublishMessage'),
       confirmLabel: t('clubs.editor.unpublish'),
-      destructive: true,
+      runAction: () => clubUpdate.mutateAsync({ published: false }),
+      successMessage: t('clubs.editor.unpublishedToast'),
     });
-    if (isConfirmed) setPublished(false);
   }
 
   return (
@@ -70,7 +67,7 @@ export function ClubOverview({ clubId }: { clubId: string }): ReactElement {
             label={t('clubs.editor.publish')}
             busy={clubUpdate.isPending}
             disabled={completion?.requiredSteps.length !== 0}
-            onPress={() => setPublished(true)}
+            onPress={publishClub}
           />
         )
       }
