@@ -1,5 +1,6 @@
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativeFiles } from './nativeFiles';
+import { NativeMapMarker } from './NativeMapMarker';
 import { NativeMapView } from './NativeMapView';
 import { nativeNotifications } from './nativeNotifications';
 import { NativePager } from './NativePager';
@@ -12,6 +13,7 @@ import type { NativeAdapters } from './types';
 
 export const nativeAdapters: NativeAdapters = {
   DatePicker: NativeDatePicker,
+  MapMarker: NativeMapMarker,
   MapView: NativeMapView,
   Pager: NativePager,
   SignaturePad: NativeSignaturePad,

@@ -18,6 +18,7 @@ export const OPACITY = { pressed: 0.7, disabled: 0.45 } as const;
 /** Values for the `boxShadow` style. */
 export const SHADOW = {
   card: '0 1px 4px rgba(0, 0, 0, 0.07)',
+  marker: '0 1px 3px rgba(0, 0, 0, 0.35)',
   floating: '0 3px 12px rgba(0, 0, 0, 0.2)',
 } as const;
 

@@ -16,6 +16,7 @@ interface PagedQueryOptions<Data extends Page> {
   enabled?: boolean;
   /** Shows the previous key's items while a changed key loads, as a search does. */
   keepsPreviousData?: boolean;
+  skipsPersistence?: boolean;
 }
 
 interface PagedQuery<Data extends Page> {
@@ -42,6 +43,7 @@ export function usePagedQuery<Data extends Page>(
     getNextPageParam: (lastPage: Data) => lastPage.nextCursor,
     select: mergePages<Data>,
     enabled: options.enabled,
+    meta: { skipsPersistence: options.skipsPersistence },
     placeholderData: options.keepsPreviousData ? (previousData) => previousData : undefined,
   });
 

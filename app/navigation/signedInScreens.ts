@@ -1,6 +1,7 @@
 import { HomeTabs } from './HomeTabs';
 import { ATTENDANCE_SCREENS } from '../attendance/screens';
 import { CLUB_SCREENS } from '../clubs/screens';
+import { DISCOVER_SCREENS } from '../discover/screens';
 import { ENROLLMENT_SCREENS } from '../enrollment/screens';
 import { LESSON_SCREENS } from '../lessons/screens';
 import { MEMBER_SCREENS } from '../members/screens';
@@ -14,6 +15,7 @@ export const SIGNED_IN_SCREENS = {
   Home: HomeTabs,
   ...ATTENDANCE_SCREENS,
   ...CLUB_SCREENS,
+  ...DISCOVER_SCREENS,
   ...ENROLLMENT_SCREENS,
   ...LESSON_SCREENS,
   ...MEMBER_SCREENS,

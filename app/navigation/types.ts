@@ -5,6 +5,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AttendanceParamList } from '../attendance/screens';
 import type { AuthParamList } from '../auth/screens';
 import type { ClubParamList } from '../clubs/screens';
+import type { DiscoverParamList } from '../discover/screens';
 import type { EnrollmentParamList } from '../enrollment/screens';
 import type { LessonParamList } from '../lessons/screens';
 import type { MemberParamList } from '../members/screens';
@@ -33,6 +34,7 @@ export type RootStackParamList = {
 } & AttendanceParamList &
   AuthParamList &
   ClubParamList &
+  DiscoverParamList &
   EnrollmentParamList &
   LessonParamList &
   MemberParamList &

@@ -3,6 +3,7 @@ import type { NativeAdapters } from '@/adapters/types';
 import { webCrashReporter } from './webCrashReporter';
 import { WebDatePicker } from './WebDatePicker';
 import { webFiles } from './webFiles';
+import { WebMapMarker } from './WebMapMarker';
 import { WebMapView } from './WebMapView';
 import { webNotifications } from './webNotifications';
 import { WebPager } from './WebPager';
@@ -13,6 +14,7 @@ import { webTokenStorage } from './webTokenStorage';
 
 export const webAdapters: NativeAdapters = {
   DatePicker: WebDatePicker,
+  MapMarker: WebMapMarker,
   MapView: WebMapView,
   Pager: WebPager,
   SignaturePad: WebSignaturePad,

@@ -1,0 +1,134 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { CategoryChips } from '@/components/discover/CategoryChips';
+import { type FilterControlProps, toggleFilterValue } from '@/components/discover/clubFilters';
+import { ParticipantChips } from '@/components/discover/ParticipantChips';
+import { PriceFilter } from '@/components/discover/PriceFilter';
+import { SteppedSlider } from '@/components/discover/SteppedSlider';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { FieldLayout } from '@/components/ui/FieldLayout';
+import { Inline } from '@/components/ui/Inline';
+import { Sheet } from '@/components/ui/Sheet';
+import { Stack } from '@/components/ui/Stack';
+import { ACTIVITIES, ACTIVITY_KEYS } from '@/constants/activities';
+import { useActivityName } from '@/hooks/useActivityName';
+import { useFormatters } from '@/hooks/useFormatters';
+import { WEEKDAYS } from '@/utils/dates';
+
+const MAX_AGE = 80;
+const FORMATS = ['group', 'individual', 'online'] as const;
+
+interface FilterSheetProps extends FilterControlProps {
+  onClear: () => void;
+  onDismiss: () => void;
+}
+
+/** Each change applies at once, so dismissing the sheet loses nothing. */
+export function FilterSheet({
+  filters,
+  onChange,
+  onClear,
+  onDismiss,
+}: FilterSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatWeekdayShort, formatWeekdayLong } = useFormatters();
+  const getActivityName = useActivityName();
+  const { categories, activityAreas = [], weekdays = [] } = filters;
+  const visibleActivities = ACTIVITY_KEYS.filter(
+    (activity) =>
+      !categories ||
+      categories.includes(ACTIVITIES[activity].category) ||
+      activityAreas.includes(activity),
+  );
+
+  return (
+    <Sheet
+      visible
+      title={t('discover.filters.title')}
+      onDismiss={onDismiss}
+      footer={
+        <Inline>
+          <Button
+            variant="secondary"
+            label={t('discover.filters.reset')}
+            onPress={onClear}
+            style={styles.button}
+          />
+          <Button
+            label={t('discover.filters.showClubs')}
+            onPress={onDismiss}
+            style={styles.button}
+          />
+        </Inline>
+      }
+    >
+      <Stack gap="none">
+        <SteppedSlider
+          label={t('discover.filters.age')}
+          min={0}
+          max={MAX_AGE}
+          value={filters.age ?? 0}
+          formatValue={(age) => String(age || t('discover.filters.anyValue'))}
+          onChange={(age) => onChange({ age: age || undefined, participantId: undefined })}
+        />
+        <ChipRow wrap>
+          <ParticipantChips filters={filters} onChange={onChange} />
+        </ChipRow>
+      </Stack>
+      <FieldLayout label={t('discover.filters.weekdays')}>
+        <ChipRow wrap>
+          {WEEKDAYS.map((weekday) => (
+            <Chip
+              key={weekday}
+              label={formatWeekdayShort(weekday)}
+              aria-label={formatWeekdayLong(weekday)}
+              selected={weekdays.includes(weekday)}
+              onPress={() => onChange({ weekdays: toggleFilterValue(weekdays, weekday) })}
+            />
+          ))}
+        </ChipRow>
+      </FieldLayout>
+      <FieldLayout label={t('discover.filters.format')}>
+        <ChipRow wrap>
+          {FORMATS.map((format) => (
+            <Chip
+              key={format}
+              label={t(`activities.formats.${format}`)}
+              selected={format === filters.format}
+              onPress={() => onChange({ format: format === filters.format ? undefined : format })}
+            />
+          ))}
+        </ChipRow>
+      </FieldLayout>
+      <PriceFilter filters={filters} onChange={onChange} />
+      <FieldLayout label={t('discover.filters.category')}>
+        <ChipRow wrap>
+          <CategoryChips filters={filters} onChange={onChange} />
+        </ChipRow>
+      </FieldLayout>
+      <FieldLayout label={t('discover.filters.activity')}>
+        <ChipRow wrap>
+          {visibleActivities.map((activity) => (
+            <Chip
+              key={activity}
+              icon={ACTIVITIES[activity].icon}
+              label={getActivityName(activity)}
+              selected={activityAreas.includes(activity)}
+              onPress={() =>
+                onChange({ activityAreas: toggleFilterValue(activityAreas, activity) })
+              }
+            />
+          ))}
+        </ChipRow>
+      </FieldLayout>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

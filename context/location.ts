@@ -1,0 +1,117 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as Location from 'expo-location';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { containsPoint, createBoundsAround, type GeoPoint } from '@/utils/geometry';
+
+const LOCATION_TIMEOUT_MS = 8_000;
+const MAX_POSITION_AGE_MS = 60_000;
+/** A shorter move keeps the stored position, and with it the key of the cached club list. */
+const MIN_MOVE_METERS = 75;
+
+export interface City extends GeoPoint {
+  name: string;
+  nameEn: string;
+}
+
+const DEFAULT_CITY: City = { name: 'Київ', nameEn: 'Kyiv', lat: 50.45, lng: 30.523 };
+
+/** `slow` also covers a position that could not be determined. */
+export type LocationStatus = 'located' | 'denied' | 'disabled' | 'slow';
+
+interface LocationState {
+  isHydrated: boolean;
+  /** Null until the first attempt has a result. */
+  status: LocationStatus | null;
+  devicePosition: GeoPoint | null;
+  city: City | null;
+  /** `city` outranks `devicePosition` until the user asks to be located or the app restarts. */
+  prefersCity: boolean;
+}
+
+export const useLocationStore = create<LocationState>()(
+  persist(
+    (): LocationState => ({
+      isHydrated: false,
+      status: null,
+      devicePosition: null,
+      city: null,
+      prefersCity: false,
+    }),
+    {
+      name: 'search-origin',
+      storage: createJSONStorage(() => AsyncStorage),
+      partialize: ({ devicePosition, city }) => ({ devicePosition, city }),
+      onRehydrateStorage: () => markHydrated,
+    },
+  ),
+);
+
+function markHydrated(): void {
+  useLocationStore.setState({ isHydrated: true });
+}
+
+export function selectSearchOrigin({
+  prefersCity,
+  devicePosition,
+  city,
+}: LocationState): GeoPoint | City {
+  return (prefersCity ? city : (devicePosition ?? city)) ?? DEFAULT_CITY;
+}
+
+/** The point that distances are measured from. It is known before the device is located. */
+export function useSearchOrigin(): GeoPoint | City {
+  return useLocationStore(selectSearchOrigin);
+}
+
+export function chooseCity({ name, nameEn, lat, lng }: City): void {
+  useLocationStore.setState({ city: { name, nameEn, lat, lng }, prefersCity: true });
+}
+
+async function readDevicePosition(mayPrompt: boolean): Promise<GeoPoint | 'denied' | 'disabled'> {
+  if (!(await Location.hasServicesEnabledAsync())) return 'disabled';
+  let permission = await Location.getForegroundPermissionsAsync();
+  if (
+    !permission.granted &&
+    (mayPrompt || permission.status === Location.PermissionStatus.UNDETERMINED)
+  ) {
+    permission = await Location.requestForegroundPermissionsAsync();
+  }
+  if (!permission.granted) return 'denied';
+  const { coords } =
+    (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
+    (await Location.getCurrentPositionAsync({ mayShowUserSettingsDialog: mayPrompt }));
+  return { lat: coords.latitude, lng: coords.longitude };
+}
+
+function storeLocationResult(
+  result: GeoPoint | Exclude<LocationStatus, 'located'>,
+): LocationStatus {
+  const { devicePosition } = useLocationStore.getState();
+  if (typeof result === 'string') {
+    useLocationStore.setState({
+      status: result,
+      devicePosition: result === 'slow' ? devicePosition : null,
+    });
+    return result;
+  }
+  const isUnmoved =
+    devicePosition && containsPoint(createBoundsAround(devicePosition, MIN_MOVE_METERS), result);
+  useLocationStore.setState({
+    status: 'located',
+    devicePosition: isUnmoved ? devicePosition : result,
+  });
+  return 'located';
+}
+
+/**
+ * Updates the device's position. Without `mayPrompt`, the system asks for the permission only if it
+ * never has. After the timeout the status is `slow`, and a later result still applies.
+ */
+export async function locateDevice({ mayPrompt }: { mayPrompt: boolean }): Promise<LocationStatus> {
+  const timer = setTimeout(() => storeLocationResult('slow'), LOCATION_TIMEOUT_MS);
+  const result = await readDevicePosition(mayPrompt).catch(() => 'slow' as const);
+  clearTimeout(timer);
+  return storeLocationResult(result);
+}
