@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { patchClub } from './requests.js';
 import { clubRules } from '../../src/models/clubs.js';
 import {
   addCoach,
@@ -10,10 +11,6 @@ import {
   createUser,
 } from '../support/factories.js';
 import { requestAs, testServer } from '../support/testServer.js';
-
-function patchClub(club, body, user = club.owner) {
-  return requestAs(user).patch(`/clubs/${club.id}`).send(body);
-}
 
 async function postClub(body) {
   return requestAs(await createUser())

@@ -1,53 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
-import { applications } from '../../src/models/applications.js';
-import {
-  createClub,
-  createGroup,
-  createMembership,
-  createParticipant,
-  insertRow,
-} from '../support/factories.js';
-import { requestAs, TODAY } from '../support/testServer.js';
-
-const MONDAY_SLOT = { weekday: 1, startTime: '17:00', durationMin: 60 };
-
-function postGroup(club, body = {}) {
-  return requestAs(club.owner)
-    .post('/groups')
-    .send({
-      clubId: club.id,
-      name: 'Sharks',
-      ageMin: 10,
-      ageMax: 14,
-      capacity: 12,
-      priceMinor: 180_000,
-      priceUnit: 'month',
-      slots: [MONDAY_SLOT],
-      ...body,
-    });
-}
-
-function patchGroup(group, body) {
-  return requestAs(group.club.owner).patch(`/groups/${group.id}`).send(body);
-}
-
-function archiveGroup(group) {
-  return requestAs(group.club.owner).post(`/groups/${group.id}/archive`);
-}
+import { archiveGroup, MONDAY_SLOT, patchGroup, postGroup } from './requests.js';
+import { createApplication } from '../support/enrollmentFactories.js';
+import { createClub, createGroup, createMembership } from '../support/factories.js';
+import { requestAs } from '../support/testServer.js';
 
 function restoreGroup(group) {
   return requestAs(group.club.owner).post(`/groups/${group.id}/restore`);
-}
-
-async function insertPendingApplication(group) {
-  const participant = await createParticipant();
-  await insertRow(applications, {
-    clubId: group.clubId,
-    groupId: group.id,
-    participantId: participant.id,
-    desiredStart: TODAY,
-  });
 }
 
 describe('POST /groups', () => {
@@ -145,7 +104,7 @@ describe('archiving', () => {
 
   it('returns 422 while an application is pending', async () => {
     const group = await createGroup();
-    await insertPendingApplication(group);
+    await createApplication({ group });
 
     expect((await archiveGroup(group)).body.code).toBe('group_has_applications');
   });
@@ -167,7 +126,7 @@ describe('archiving', () => {
 describe('GET /clubs/:id/groups', () => {
   it('lists active and archived groups with their counts', async () => {
     const { group, club } = await createMembership();
-    await insertPendingApplication(group);
+    await createApplication({ group });
     await createGroup({ club, ageMin: 10, archivedAt: new Date() });
 
     const { body } = await requestAs(club.owner).get(`/clubs/${club.id}/groups`);
