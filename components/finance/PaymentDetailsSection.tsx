@@ -31,7 +31,11 @@ export function PaymentDetailsSection({ source }: PaymentDetailsSectionProps): R
             clipboardText={isOnlyIban ? bankTransfer.iban : undefined}
           />
           {bankTransfer && !isOnlyIban && (
-            <CopyableValue label={t('finance.details.iban')} value={bankTransfer.iban} />
+            <CopyableValue
+              label={t('finance.details.iban')}
+              value={bankTransfer.iban.replace(/.{4}(?=.)/g, '$& ')}
+              clipboardText={bankTransfer.iban}
+            />
           )}
           {bankTransfer && bankTransfer.amountMinor > 0 && (
             <CopyableValue
