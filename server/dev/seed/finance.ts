@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { and, desc, eq, lte } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { groupBy, union } from 'es-toolkit';
 
 import { createActorContext } from './actors.js';
 import { getSeedGroup } from './members.js';
@@ -73,14 +73,17 @@ function planPayments(
   dueCharges: ChargeRow[],
 ): (typeof payments.$inferInsert & typeof paymentAllocations.$inferInsert)[] {
   const chargesByMembership = groupBy(dueCharges, (charge) => charge.membershipId);
-  return seed.memberships.flatMap(({ id: membershipId, clubId }, memberIndex) => {
+  const membershipIds = union(
+    seed.memberships.map(({ id }) => id),
+    Object.keys(chargesByMembership),
+  );
+  return membershipIds.flatMap((membershipId, memberIndex) => {
     const memberCharges = chargesByMembership[membershipId] ?? [];
     const isDebtor = memberIndex % 12 === 8;
     const debtCount = memberIndex % 36 === 8 ? 2 : 1;
     const paidCharges = isDebtor
       ? memberCharges.filter(({ dueDate }) => dueDate < today).slice(0, -debtCount)
       : memberCharges;
-    const recordedBy = seed.clubs.all.find((club) => club.id === clubId)?.ownerUserId;
 
     return paidCharges.flatMap((charge, chargeIndex) => {
       const creationDate = getDateInZone(charge.createdAt, DEFAULT_TIME_ZONE);
@@ -92,12 +95,12 @@ function planPayments(
         id,
         paymentId: id,
         chargeId: charge.id,
-        clubId,
+        clubId: charge.clubId,
         membershipId,
         amountMinor: charge.amountMinor - charge.paidMinor,
         paymentDate,
         method: choosePaymentMethod(memberIndex + chargeIndex),
-        recordedBy,
+        recordedBy: seed.clubs.all.find((club) => club.id === charge.clubId)?.ownerUserId,
         createdAt: convertToInstant(paymentDate, '00:00', DEFAULT_TIME_ZONE),
       };
     });
