@@ -7,7 +7,6 @@ import type { PackageList, PackageWithLessons } from '@/api/generated/api.schema
 import { useCancelPackage } from '@/api/generated/packages';
 import { LessonCountBadges } from '@/components/lessons/LessonCountBadges';
 import { EntryStatusBadge } from '@/components/schedule/EntryStatusBadge';
-import { createToastOptions } from '@/components/schedule/toastOptions';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Inline } from '@/components/ui/Inline';
@@ -15,7 +14,7 @@ import { LinkButton } from '@/components/ui/LinkButton';
 import { SegmentedBar } from '@/components/ui/SegmentedBar';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { useConfirm } from '@/hooks/useConfirm';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getDateInZone } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
@@ -30,23 +29,22 @@ export function PackageCard({ lessonPackage, student }: PackageCardProps): React
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDayMonth } = useFormatters();
-  const confirm = useConfirm();
-  const cancelPackage = useCancelPackage(createToastOptions(t('lessons.package.cancelledToast')));
+  const runConfirmedAction = useConfirmedAction();
+  const cancelPackage = useCancelPackage();
   const { id, membershipId, counts, lessonCount, payMode } = lessonPackage;
   const isEditable = student.isCoach && student.membershipStatus !== 'left';
   const remainingCount = counts.plannedCount + counts.unscheduledCount;
   const creationDate = formatDayMonth(getDateInZone(lessonPackage.createdAt, student.timeZone));
 
-  async function confirmCancellation(): Promise<void> {
-    const title = t('lessons.package.cancel');
-    const isConfirmed = await confirm({
-      title,
+  function confirmCancellation(): void {
+    void runConfirmedAction({
+      title: t('lessons.package.cancel'),
       message: t(`lessons.package.cancelConsequence.${payMode}`),
-      confirmLabel: title,
+      confirmLabel: t('lessons.package.cancel'),
       cancelLabel: t('lessons.package.keep'),
-      destructive: true,
+      runAction: () => cancelPackage.mutateAsync({ id }),
+      successMessage: t('lessons.package.cancelledToast'),
     });
-    if (isConfirmed) cancelPackage.mutate({ id });
   }
 
   return (
@@ -82,7 +80,7 @@ export function PackageCard({ lessonPackage, student }: PackageCardProps): React
           tone="onDarkSecondary"
           label={t('lessons.package.cancel')}
           disabled={cancelPackage.isPending}
-          onPress={() => void confirmCancellation()}
+          onPress={confirmCancellation}
           style={styles.cancelLink}
         />
       )}

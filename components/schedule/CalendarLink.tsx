@@ -1,9 +1,7 @@
-import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api/errors';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -11,7 +9,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Inline';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { showErrorToast, showSuccessToast } from '@/utils/toast';
+import { copyText } from '@/utils/clipboard';
+import { showErrorToast } from '@/utils/toast';
 
 export function CalendarLink({ url }: { url: string }): ReactElement {
   const { t } = useTranslation();
@@ -19,13 +18,6 @@ export function CalendarLink({ url }: { url: string }): ReactElement {
   function openInCalendar(): void {
     openURL(url.replace(/^https?:/, 'webcal:')).catch(() =>
       showErrorToast(t('schedule.calendar.openFailed')),
-    );
-  }
-
-  function copyUrl(): void {
-    setStringAsync(url).then(
-      () => showSuccessToast(t('common.copied')),
-      (error) => showErrorToast(getErrorMessage(error)),
     );
   }
 
@@ -45,7 +37,7 @@ export function CalendarLink({ url }: { url: string }): ReactElement {
             icon="content-copy"
             tone="primary"
             label={t('schedule.calendar.copy')}
-            onPress={copyUrl}
+            onPress={() => void copyText(url)}
           />
         </Inline>
       </Card>

@@ -3,29 +3,28 @@ import { useTranslation } from 'react-i18next';
 
 import type { Holiday } from '@/api/generated/api.schemas';
 import { useDeleteHoliday } from '@/api/generated/schedule';
-import { createToastOptions } from '@/components/schedule/toastOptions';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
-import { useConfirm } from '@/hooks/useConfirm';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/utils/text';
 
 export function HolidayRow({ holiday }: { holiday: Holiday }): ReactElement {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
-  const confirm = useConfirm();
-  const deleteHoliday = useDeleteHoliday(createToastOptions(t('schedule.holidays.removedToast')));
+  const runConfirmedAction = useConfirmedAction();
+  const deleteHoliday = useDeleteHoliday();
   const range = formatDateRange(holiday.startDate, holiday.endDate);
   const removeLabel = t('schedule.holidays.remove', { range });
 
-  async function removeHoliday(): Promise<void> {
-    const isConfirmed = await confirm({
+  function removeHoliday(): void {
+    void runConfirmedAction({
       title: removeLabel,
       message: t('schedule.holidays.removeConsequence'),
       confirmLabel: t('common.remove'),
-      destructive: true,
+      runAction: () => deleteHoliday.mutateAsync({ id: holiday.id }),
+      successMessage: t('schedule.holidays.removedToast'),
     });
-    if (isConfirmed) deleteHoliday.mutate({ id: holiday.id });
   }
 
   return (
@@ -38,7 +37,7 @@ export function HolidayRow({ holiday }: { holiday: Holiday }): ReactElement {
           icon="trash-can-outline"
           label={removeLabel}
           disabled={deleteHoliday.isPending}
-          onPress={() => void removeHoliday()}
+          onPress={removeHoliday}
         />
       }
     />

@@ -4,24 +4,25 @@ import { useTranslation } from 'react-i18next';
 
 import type { SessionDetails } from '@/api/generated/api.schemas';
 import { useUpdateSession } from '@/api/generated/sessions';
-import { createToastOptions } from '@/components/schedule/toastOptions';
 import { Button } from '@/components/ui/Button';
-import { useConfirm } from '@/hooks/useConfirm';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 
 /** A coach's main action on a session: restore a cancelled one, or open the sheet of any other. */
 export function SessionCoachButton({ session }: { session: SessionDetails }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const updateSession = useUpdateSession(createToastOptions(t('schedule.session.restoredToast')));
+  const runConfirmedAction = useConfirmedAction();
+  const updateSession = useUpdateSession();
 
-  async function restoreSession(): Promise<void> {
-    const isConfirmed = await confirm({
+  function restoreSession(): void {
+    void runConfirmedAction({
       title: t('schedule.session.restore'),
       message: t('schedule.session.restoreConsequence'),
       confirmLabel: t('schedule.session.restoreConfirm'),
+      destructive: false,
+      runAction: () => updateSession.mutateAsync({ id: session.id, data: { status: 'planned' } }),
+      successMessage: t('schedule.session.restoredToast'),
     });
-    if (isConfirmed) updateSession.mutate({ id: session.id, data: { status: 'planned' } });
   }
 
   if (session.status === 'cancelled') {
@@ -30,7 +31,7 @@ export function SessionCoachButton({ session }: { session: SessionDetails }): Re
         variant="form"
         label={t('schedule.session.restore')}
         busy={updateSession.isPending}
-        onPress={() => void restoreSession()}
+        onPress={restoreSession}
       />
     );
   }

@@ -32,5 +32,5 @@ export function StatTile({ icon, value, label, tone, onPress }: StatTileProps): 
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: '30%', gap: 0, paddingVertical: 10, borderRadius: RADIUS.control },
+  tile: { flexGrow: 1, minWidth: '24%', gap: 0, paddingVertical: 10, borderRadius: RADIUS.control },
 });

@@ -5,7 +5,6 @@ import type { AppContext } from '../../config/context.js';
 import { type IndividualLessonRow, individualLessons } from '../../models/lessons.js';
 import type { DateRange } from '../../schemas/common.js';
 import { lockMemberships } from '../locks.js';
-import { publishEvents } from '../notifications/publishEvents.js';
 
 // Callers run in a transaction.
 
@@ -24,18 +23,6 @@ export async function cancelMatchingLessons(
   return lessons;
 }
 
-/** Notifies the families of the lessons that have not started. */
-export function publishLessonCancellations(
-  context: AppContext,
-  lessons: IndividualLessonRow[],
-): Promise<void> {
-  const upcomingLessons = lessons.filter(({ startsAt }) => startsAt > context.clock.getNow());
-  return publishEvents(
-    context,
-    upcomingLessons.map(({ id }) => ({ type: 'lesson_cancelled', lessonId: id })),
-  );
-}
-
 /** Cancels the memberships' planned lessons and their charges. The caller holds the memberships' locks. */
 export async function cancelPlannedLessons(
   context: AppContext,
@@ -44,13 +31,13 @@ export async function cancelPlannedLessons(
   await cancelMatchingLessons(context, inArray(individualLessons.membershipId, membershipIds));
 }
 
-/** Cancels a club's planned lessons in a date range and returns their number. */
+/** Cancels a club's planned lessons in a date range, with their charges. */
 export async function cancelLessonsInRange(
   context: AppContext,
   clubId: string,
   range: DateRange,
   cancelReason?: string,
-): Promise<number> {
+): Promise<IndividualLessonRow[]> {
   const isInRange = and(
     eq(individualLessons.clubId, clubId),
     between(individualLessons.date, range.startDate, range.endDate),
@@ -61,11 +48,9 @@ export async function cancelLessonsInRange(
     .where(isInRange);
   const membershipIds = membershipRows.map(({ id }) => id);
   await lockMemberships(context, membershipIds);
-  const lessons = await cancelMatchingLessons(
+  return cancelMatchingLessons(
     context,
     and(isInRange, inArray(individualLessons.membershipId, membershipIds)),
     cancelReason,
   );
-  await publishLessonCancellations(context, lessons);
-  return lessons.length;
 }

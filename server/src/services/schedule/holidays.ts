@@ -15,6 +15,8 @@ import { cancelLessonsInRange } from '../lessons/lessonCancellation.js';
 import { lockGroups } from '../locks.js';
 import { publishEvents } from '../notifications/publishEvents.js';
 
+type DatedRow = Pick<SessionRow, 'id' | 'date'>;
+
 async function lockCoveredGroups(
   context: AppContext,
   clubId: string,
@@ -36,7 +38,7 @@ async function cancelCoveredSessions(
   holiday: HolidayRow,
   groupIds: string[],
 ): Promise<SessionRow[]> {
-  const { clubId, startDate, endDate } = holiday;
+  const { startDate, endDate } = holiday;
   // A range beyond the generated weeks has no sessions yet that families could see or be told about.
   await insertSlotSessions(
     context,
@@ -52,19 +54,25 @@ async function cancelCoveredSessions(
     .update(sessions)
     .set({ status: 'cancelled', cancelReason: holiday.reason, holidayId: holiday.id })
     .where(isCovered);
+  return context.database.select().from(sessions).where(eq(sessions.holidayId, holiday.id));
+}
 
-  const cancelledSessions = await context.database
-    .select()
-    .from(sessions)
-    .where(eq(sessions.holidayId, holiday.id));
+/** Publishes one event for everything that the holiday cancelled from today on. */
+async function publishHoliday(
+  context: AppContext,
+  { clubId, startDate, endDate }: HolidayRow,
+  cancelledSessions: DatedRow[],
+  cancelledLessons: DatedRow[],
+): Promise<void> {
   const { today } = await getClubSettings(context, clubId);
-  const sessionIds = cancelledSessions.filter(({ date }) => date >= today).map(({ id }) => id);
-  if (sessionIds.length > 0) {
-    await publishEvents(context, [
-      { type: 'session_range_cancelled', clubId, sessionIds, startDate, endDate },
-    ]);
-  }
-  return cancelledSessions;
+  const listUpcomingIds = (rows: DatedRow[]): string[] =>
+    rows.filter(({ date }) => date >= today).map(({ id }) => id);
+  const sessionIds = listUpcomingIds(cancelledSessions);
+  const lessonIds = listUpcomingIds(cancelledLessons);
+  if (sessionIds.length + lessonIds.length === 0) return;
+  await publishEvents(context, [
+    { type: 'session_range_cancelled', clubId, sessionIds, lessonIds, startDate, endDate },
+  ]);
 }
 
 /** Cancels the planned sessions of a date range. They have no visits, so billing is unaffected. */
@@ -86,13 +94,14 @@ export function createHoliday(
       holiday,
       groupRows.map(({ id }) => id),
     );
-    const cancelledLessonCount = includesLessons
+    const cancelledLessons = includesLessons
       ? await cancelLessonsInRange(context, clubId, input, reason)
-      : 0;
+      : [];
+    await publishHoliday(context, holiday, cancelledSessions, cancelledLessons);
     return {
       ...holiday,
       groupName: input.groupId ? getSingleRow(groupRows).name : null,
-      cancelledCount: cancelledSessions.length + cancelledLessonCount,
+      cancelledCount: cancelledSessions.length + cancelledLessons.length,
     };
   });
 }
