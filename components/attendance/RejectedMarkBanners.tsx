@@ -37,7 +37,7 @@ export function RejectedMarkBanners({ marks }: { marks: RejectedMark[] }): React
         key={key}
         tone="error"
         title={t('attendance.queue.rejectedTitle', { className })}
-        message={`${message}: ${group.map(describeMark).join(', ')}`}
+        message={`${group.map(describeMark).join(', ')}. ${message}.`}
         action={{
           label: t('attendance.queue.dismiss'),
           onPress: () => userId && void dismissRejectedMarks(userId, group),

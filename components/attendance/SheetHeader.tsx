@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,6 +18,9 @@ export function SheetHeader({ session }: SheetHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDateTime } = useFormatters();
+  const isOpenedFromTab = useNavigationState(
+    (state) => state.routes[1]?.name === 'AttendanceSheet',
+  );
 
   function listActions({ id, clubId, groupId }: SheetSession): SheetAction[] {
     return [
@@ -46,6 +49,7 @@ export function SheetHeader({ session }: SheetHeaderProps): ReactElement {
         session &&
         joinDetails(session.groupName, formatDateTime(session.startsAt, session.timeZone))
       }
+      backLabel={isOpenedFromTab ? t('common.tabs.manage') : undefined}
       watermarkText={t('attendance.watermark')}
       actions={session && <HeaderMenu title={session.groupName} actions={listActions(session)} />}
     />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { AttendanceSheet } from '@/api/generated/api.schemas';
 import { Badge } from '@/components/ui/Badge';
@@ -22,7 +23,7 @@ export function SheetListRow({ sheet }: { sheet: AttendanceSheet }): ReactElemen
       title={groupName}
       subtitle={joinDetails(clubName, formatZoneName(startsAt, timeZone))}
       leading={
-        <Text variant="section" tone="primary">
+        <Text variant="section" tone="primary" style={styles.time}>
           {formatTime(startsAt, timeZone)}
         </Text>
       }
@@ -39,3 +40,7 @@ export function SheetListRow({ sheet }: { sheet: AttendanceSheet }): ReactElemen
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  time: { minWidth: 52 },
+});

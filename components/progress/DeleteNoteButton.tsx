@@ -1,30 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api/errors';
 import { useDeleteProgressNote } from '@/api/generated/progress-notes';
 import { IconButton } from '@/components/ui/IconButton';
-import { useConfirm } from '@/hooks/useConfirm';
-import { showErrorToast, showSuccessToast } from '@/utils/toast';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 
 export function DeleteNoteButton({ noteId }: { noteId: string }): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const deleteNote = useDeleteProgressNote({
-    mutation: {
-      onSuccess: () => showSuccessToast(t('students.notes.deleted')),
-      onError: (error) => showErrorToast(getErrorMessage(error)),
-    },
-  });
+  const runConfirmedAction = useConfirmedAction();
+  const deleteNote = useDeleteProgressNote();
 
-  async function confirmAndDelete(): Promise<void> {
-    const isConfirmed = await confirm({
+  function confirmDeletion(): void {
+    void runConfirmedAction({
       title: t('students.notes.deleteTitle'),
       message: t('students.notes.deleteMessage'),
       confirmLabel: t('common.delete'),
-      destructive: true,
+      successMessage: t('students.notes.deleted'),
+      runAction: () => deleteNote.mutateAsync({ id: noteId }),
     });
-    if (isConfirmed) deleteNote.mutate({ id: noteId });
   }
 
   return (
@@ -33,7 +26,7 @@ export function DeleteNoteButton({ noteId }: { noteId: string }): ReactElement {
       tone="secondary"
       label={t('students.notes.delete')}
       disabled={deleteNote.isPending || deleteNote.isSuccess}
-      onPress={() => void confirmAndDelete()}
+      onPress={confirmDeletion}
     />
   );
 }

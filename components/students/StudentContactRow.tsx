@@ -6,7 +6,8 @@ import type { StudentContact } from '@/api/generated/api.schemas';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { formatPhone, getPhoneUrl } from '@/utils/phone';
+import { startCall } from '@/utils/calls';
+import { formatPhone } from '@/utils/phone';
 import { showErrorToast } from '@/utils/toast';
 
 export function StudentContactRow({ contact }: { contact: StudentContact }): ReactElement {
@@ -15,8 +16,10 @@ export function StudentContactRow({ contact }: { contact: StudentContact }): Rea
   const typeName = t(`students.profile.contactTypes.${contact.contactType}`);
   const name = contact.name || typeName;
 
-  function openContactUrl(url: string): void {
-    openURL(url).catch(() => showErrorToast(t('students.profile.linkFailed')));
+  function composeEmail(): void {
+    openURL(`mailto:${email}`).catch(() =>
+      showErrorToast(t('students.profile.emailFailed', { email })),
+    );
   }
 
   return (
@@ -29,7 +32,7 @@ export function StudentContactRow({ contact }: { contact: StudentContact }): Rea
             <IconButton
               icon="email-outline"
               label={t('students.profile.sendEmail', { name })}
-              onPress={() => openContactUrl(`mailto:${email}`)}
+              onPress={composeEmail}
             />
           ) : null}
           {phone ? (
@@ -37,7 +40,7 @@ export function StudentContactRow({ contact }: { contact: StudentContact }): Rea
               variant="inverse"
               icon="phone"
               label={t('students.profile.call', { name })}
-              onPress={() => openContactUrl(getPhoneUrl(phone))}
+              onPress={() => startCall(phone)}
             />
           ) : null}
         </>

@@ -60,9 +60,14 @@ async function saveBatch(context: UserContext, batch: MarkBatch): Promise<void> 
   const changedMarks = [...batch.changedMarks.values()];
   if (changedMarks.length === 0) return;
 
+  // One JSON parameter is cheaper to build and plan than six per mark. Columns follow the model's order.
   await database
     .insert(attendance)
-    .values(changedMarks.map((changedMark) => ({ ...changedMark, markedBy: userId })))
+    .select(
+      sql`select "sessionId", "membershipId", mark, ${userId}::uuid, "markedAt", "futureTimestamps", null
+        from json_to_recordset(${JSON.stringify(changedMarks)}) as marks("sessionId" uuid,
+          "membershipId" uuid, mark attendance_mark, "markedAt" timestamptz, "futureTimestamps" timestamptz[])`,
+    )
     .onConflictDoUpdate({
       target: [attendance.sessionId, attendance.membershipId],
       set: {
