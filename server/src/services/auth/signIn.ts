@@ -5,6 +5,7 @@ import { createLogin, revokeUserLogins } from './logins.js';
 import { consumeCode, trySendCode } from './oneTimeCodes.js';
 import { verifyPassword } from './passwords.js';
 import { type RequestContext, runInTransaction } from '../../config/context.js';
+import { invitations } from '../../models/invitations.js';
 import { type UserRow, users } from '../../models/users.js';
 import type {
   AuthResult,
@@ -15,6 +16,7 @@ import type {
 import { RuleError } from '../../utils/errors.js';
 import { getSingleRow } from '../../utils/queries.js';
 import { createEmailTakenError, lockUser, updateUser } from '../account/users.js';
+import { deleteCalendarSubscription } from '../calendar/subscriptions.js';
 
 function createCredentialsError(): RuleError {
   return new RuleError('credentials_invalid', 'email and password match no user');
@@ -73,6 +75,12 @@ async function upsertUser(
   );
 }
 
+/** A calendar URL and an invitation code grant access without a login. */
+async function revokeSharedLinks(context: RequestContext, userId: string): Promise<void> {
+  await deleteCalendarSubscription(context, userId);
+  await context.database.delete(invitations).where(eq(invitations.createdBy, userId));
+}
+
 /**
  * Signs in the owner of `email`. Anyone could have registered an unverified account, so its
  * password and logins are revoked, as they are when `newPassword` is given.
@@ -86,6 +94,7 @@ export async function signInWithCode(
 
   return runInTransaction(requestContext, async (context) => {
     const user = await upsertUser(context, email);
+    if (!user.emailVerifiedAt) await revokeSharedLinks(context, user.id);
     if (passwordHash || !user.emailVerifiedAt) {
       const emailVerifiedAt = user.emailVerifiedAt ?? context.clock.getNow();
       await updateUser(context, user.id, { passwordHash, emailVerifiedAt });

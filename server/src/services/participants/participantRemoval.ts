@@ -4,6 +4,7 @@ import { runInTransaction, type UserContext } from '../../config/context.js';
 import type { ErrorCode } from '../../locales/index.js';
 import { applications } from '../../models/applications.js';
 import { charges } from '../../models/finance.js';
+import { invitations } from '../../models/invitations.js';
 import { memberships } from '../../models/memberships.js';
 import { guardians, type ParticipantRow, participants } from '../../models/participants.js';
 import { NotFoundError, RuleError } from '../../utils/errors.js';
@@ -64,6 +65,9 @@ async function unlinkGuardian(
   await database
     .delete(guardians)
     .where(and(eq(guardians.participantId, participantId), eq(guardians.userId, userId)));
+  await database
+    .delete(invitations)
+    .where(and(eq(invitations.participantId, participantId), eq(invitations.createdBy, userId)));
   await database
     .update(participants)
     .set({ ownerUserId: nextOwnerUserId })
