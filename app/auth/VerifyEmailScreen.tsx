@@ -6,6 +6,7 @@ import { EmailVerificationForm } from '@/components/auth/EmailVerificationForm';
 import { FormSkeleton } from '@/components/ui/FormSkeleton';
 import { Header } from '@/components/ui/Header';
 import { ScreenLoader } from '@/components/ui/ScreenLoader';
+import { showSuccessToast } from '@/utils/toast';
 
 import type { ScreenProps } from '../navigation/types';
 
@@ -20,6 +21,11 @@ export function VerifyEmailScreen({ navigation }: ScreenProps<'VerifyEmail'>): R
     />
   );
 
+  function handleVerified(): void {
+    showSuccessToast(t('auth.verification.done'));
+    navigation.goBack();
+  }
+
   return (
     <ScreenLoader header={header} query={query} skeleton={<FormSkeleton count={2} />}>
       {({ email }) => (
@@ -27,7 +33,7 @@ export function VerifyEmailScreen({ navigation }: ScreenProps<'VerifyEmail'>): R
           key={email}
           header={header}
           email={email}
-          onVerified={navigation.goBack}
+          onVerified={handleVerified}
         />
       )}
     </ScreenLoader>

@@ -3,10 +3,8 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { FieldProps } from '@/components/form/types';
-import { Card } from '@/components/ui/Card';
 import { CodeInput } from '@/components/ui/CodeInput';
-import { IconButton } from '@/components/ui/IconButton';
-import { Inline } from '@/components/ui/Inline';
+import { LinkButton } from '@/components/ui/LinkButton';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 
@@ -35,24 +33,17 @@ export function CodeField<TValues extends FieldValues, TOutput>({
 
   return (
     <>
-      <Card variant="filled">
-        <Inline>
-          <Stack fill gap="xxs">
-            <Text variant="caption" tone="secondary">
-              {t('auth.code.sentTo')}
-            </Text>
-            <Text variant="bodyBold">{email}</Text>
-          </Stack>
-          {onChangeEmail && (
-            <IconButton
-              icon="pencil-outline"
-              tone="primary"
-              label={t('auth.code.changeEmail')}
-              onPress={onChangeEmail}
-            />
-          )}
-        </Inline>
-      </Card>
+      <Stack gap="none" align="flex-start">
+        <Text tone="secondary">{t('auth.code.sentTo')}</Text>
+        <Text variant="bodyBold">{email}</Text>
+        {onChangeEmail && (
+          <LinkButton
+            icon="pencil-outline"
+            label={t('auth.code.changeEmail')}
+            onPress={onChangeEmail}
+          />
+        )}
+      </Stack>
       <CodeInput
         ref={ref}
         autoFocus

@@ -10,7 +10,6 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useSetCachedUser } from '@/hooks/useSetCachedUser';
 import { oneTimeCodeSchema } from '@/utils/accountValidation';
-import { showSuccessToast } from '@/utils/toast';
 
 const schema = z.object({ code: oneTimeCodeSchema });
 
@@ -34,7 +33,6 @@ export function EmailVerificationForm({
     defaultValues: { code: '' },
     onSubmit: async (data) => {
       setCachedUser(await verifyEmail.mutateAsync({ data }));
-      showSuccessToast(t('auth.verification.done'));
       onVerified?.();
     },
   });

@@ -33,7 +33,7 @@ export function WelcomeArtwork(): ReactElement {
         <View style={styles.layer}>
           <Svg width={size} height={size} viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}>
             <Circle cx={172} cy={54} r={22} fill={colors.onDarkSurface} />
-            <Path d="M160 92 136 178" stroke={colors.onDarkSurface} strokeWidth={40} />
+            <Polygon points="136,100 180,104 160,168 122,170" fill={colors.onDarkSurface} />
             <Path
               d="M80 128 112 92 160 98 208 98 248 40M44 268 108 232 136 168 200 180 180 242"
               fill="none"

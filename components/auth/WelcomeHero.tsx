@@ -32,7 +32,10 @@ export function WelcomeHero(): ReactElement {
       </View>
       <Inline justify="space-between">
         <Logo size={28} tone="onDark" markTone="accent" />
-        <Touchable style={styles.languageButton} onPress={() => void saveLanguage(otherLanguage)}>
+        <Touchable
+          style={[styles.languageButton, { borderColor: colors.onDarkSurfaceVariant }]}
+          onPress={() => void saveLanguage(otherLanguage)}
+        >
           <Icon name="web" size={18} tone="onDark" />
           <Text variant="captionBold" tone="onDark">
             {LANGUAGE_NAMES[otherLanguage]}
@@ -59,6 +62,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     minHeight: MIN_TOUCH_TARGET,
     paddingHorizontal: SPACING.md,
+    borderWidth: 1,
     borderRadius: RADIUS.full,
     backgroundColor: BRAND_PALETTE.background,
   },

@@ -25,8 +25,10 @@ export function AccountCard({ user }: AccountCardProps): ReactElement {
         <Inline gap="md">
           <ProfilePhotoPicker name={user.displayName} photoUrl={user.photoUrl} />
           <Stack fill gap="xxs">
-            <Text variant="section">{user.displayName}</Text>
-            <Text variant="caption" tone="secondary">
+            <Text variant="section" numberOfLines={3}>
+              {user.displayName}
+            </Text>
+            <Text variant="caption" tone="secondary" numberOfLines={1} ellipsizeMode="middle">
               {user.email}
             </Text>
             {user.phone ? (

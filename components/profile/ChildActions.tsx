@@ -5,28 +5,28 @@ import { useTranslation } from 'react-i18next';
 import type { Participant } from '@/api/generated/api.schemas';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
-import { useConfirm } from '@/hooks/useConfirm';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 
 interface ChildActionsProps {
   child: Participant;
   isRemoving: boolean;
   /** Called after the user confirms the removal. */
-  onRemove: () => void;
+  onRemove: () => Promise<unknown>;
 }
 
 export function ChildActions({ child, isRemoving, onRemove }: ChildActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const runConfirmedAction = useConfirmedAction();
 
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await confirm({
+  function confirmRemoval(): Promise<void> {
+    return runConfirmedAction({
       title: t('profile.children.removeTitle'),
       message: t('profile.children.removeMessage', { name: child.name }),
       confirmLabel: t('common.remove'),
-      destructive: true,
+      runAction: onRemove,
+      successMessage: t('profile.children.removed'),
     });
-    if (isConfirmed) onRemove();
   }
 
   return (

@@ -3,7 +3,6 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { getErrorMessage } from '@/api/errors';
 import type { Participant } from '@/api/generated/api.schemas';
 import {
   useCreateParticipant,
@@ -16,7 +15,7 @@ import { TextField } from '@/components/form/TextField';
 import { ChildActions } from '@/components/profile/ChildActions';
 import { useAppForm } from '@/hooks/useAppForm';
 import { personNameSchema } from '@/utils/accountValidation';
-import { showErrorToast, showSuccessToast } from '@/utils/toast';
+import { showSuccessToast } from '@/utils/toast';
 import { createDateSchema } from '@/utils/validation';
 
 const schema = z.object({ name: personNameSchema, birthDate: createDateSchema() });
@@ -32,12 +31,7 @@ export function ChildForm({ header, child }: ChildFormProps): ReactElement {
   const navigation = useNavigation();
   const createParticipant = useCreateParticipant();
   const updateParticipant = useUpdateParticipant();
-  const deleteParticipant = useDeleteParticipant({
-    mutation: {
-      onSuccess: () => showSuccessToast(t('profile.children.removed')),
-      onError: (error) => showErrorToast(getErrorMessage(error)),
-    },
-  });
+  const deleteParticipant = useDeleteParticipant();
   const form = useAppForm({
     schema,
     defaultValues: { name: child?.name ?? '', birthDate: child?.birthDate ?? '' },
@@ -75,7 +69,7 @@ export function ChildForm({ header, child }: ChildFormProps): ReactElement {
         <ChildActions
           child={child}
           isRemoving={deleteParticipant.isPending}
-          onRemove={() => deleteParticipant.mutate({ id: child.id })}
+          onRemove={() => deleteParticipant.mutateAsync({ id: child.id })}
         />
       )}
     </FormScreen>

@@ -1,0 +1,252 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { navigationRef } from '@/app/navigation/navigationRef';
+import { LINK_PREFIX } from '@/constants/links';
+import { loadLanguage } from '@/context/language';
+import { SAMPLE_CHILD, SAMPLE_USER } from '@/dev/mockApi/accounts';
+import {
+  createErrorHandler,
+  createHandler,
+  createNetworkErrorHandler,
+} from '@/dev/mockApi/handlers';
+import { usePendingMarkCount } from '@/hooks/usePendingMarkCount';
+import { i18n } from '@/locales/i18n';
+
+import { createTokens, mockApi } from '../support/mockApi';
+import { renderApp, renderScreen } from '../support/renderApp';
+
+jest.mock('@/hooks/usePendingMarkCount');
+
+const SIGNED_OUT = { tokens: null };
+const { email } = SAMPLE_USER;
+
+beforeEach(() => jest.mocked(usePendingMarkCount).mockReturnValue(0));
+
+/** Answers a route with `result` and returns the list that its request bodies are appended to. */
+function recordBodies(method, path, result = undefined) {
+  const bodies = [];
+  mockApi.use(
+    createHandler(method, path, ({ body }) => {
+      bodies.push(body);
+      return result;
+    }),
+  );
+  return bodies;
+}
+
+async function fillField(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+async function pressText(text) {
+  const elements = await screen.findAllByText(text);
+  await act(async () => fireEvent.press(elements.at(-1)));
+}
+
+function renderProfile() {
+  return renderScreen('Home', { screen: 'Profile' });
+}
+
+function waitForRoute(routeName) {
+  return waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe(routeName));
+}
+
+describe('signed out', () => {
+  it('shows a field error for a short password on sign-up', async () => {
+    await renderScreen('SignUp', undefined, SIGNED_OUT);
+
+    await fillField('Password', 'short');
+    await pressText('Create account');
+
+    expect(await screen.findByText('Use at least 8 characters')).toBeOnTheScreen();
+  });
+
+  it('opens a link that arrived before the sign-in', async () => {
+    await renderScreen('SignIn', undefined, SIGNED_OUT);
+    const [, handleUrl] = jest.mocked(Linking.addEventListener).mock.lastCall;
+    act(() => handleUrl({ url: `${LINK_PREFIX}invitations/ABCD2345` }));
+
+    await fillField('E-mail', email);
+    await fillField('Password', 'first-password');
+    await pressText('Sign in');
+
+    await waitForRoute('Invitation');
+  });
+
+  it('opens the code entry when a code was requested less than a minute ago', async () => {
+    mockApi.use(
+      createErrorHandler('post', '/auth/code/request', 429, {
+        code: 'code_requested_recently',
+        message: 'Wait',
+      }),
+    );
+    await renderScreen('RequestCode', { intent: 'signIn', email }, SIGNED_OUT);
+
+    await pressText('Send code');
+
+    expect(await screen.findByRole('button', { name: /^New code in \d+ s$/ })).toBeDisabled();
+  });
+});
+
+describe('onboarding', () => {
+  it('asks for the code of the corrected address', async () => {
+    let user = { ...SAMPLE_USER, email: 'iryna@exmaple.com', isEmailVerified: false, roles: [] };
+    mockApi.use(
+      createHandler('get', '/me', () => user),
+      createHandler('put', '/me/email', ({ body }) => (user = { ...user, email: body.email })),
+    );
+    await renderApp({ roles: [] });
+
+    fireEvent.press(await screen.findByLabelText('Change e-mail'));
+    await fillField('E-mail', email);
+    await pressText('Send code');
+
+    expect(await screen.findByText(email)).toBeOnTheScreen();
+  });
+
+  it('requires a birth date of a student', async () => {
+    await renderApp({ roles: [] });
+
+    await pressText('Student');
+    await pressText('Continue');
+
+    expect(await screen.findByText('A date is required')).toBeOnTheScreen();
+  });
+});
+
+describe('profile', () => {
+  it('shows the Manage tab right after the coach role is saved', async () => {
+    mockApi.use(
+      createHandler('post', '/auth/refresh', () => createTokens({ roles: ['parent', 'coach'] })),
+    );
+    await renderScreen('Roles');
+
+    await pressText('Coach');
+    await pressText('Save');
+
+    expect(await screen.findByText('Manage')).toBeOnTheScreen();
+  });
+
+  it('sends a cleared phone as null', async () => {
+    const bodies = recordBodies('patch', '/me', SAMPLE_USER);
+    await renderScreen('ProfileEditor');
+
+    await fillField('Phone', '');
+    await pressText('Save');
+
+    await screen.findByText('Saved');
+    expect(bodies).toEqual([{ displayName: 'Iryna Melnyk', phone: null }]);
+  });
+
+  it('sets a first password without a current one', async () => {
+    mockApi.use(createHandler('get', '/me', () => ({ ...SAMPLE_USER, hasPassword: false })));
+    const bodies = recordBodies('put', '/me/password');
+    await renderScreen('ChangePassword');
+
+    await fillField('New password', 'second-password');
+    await pressText('Save');
+
+    await screen.findByText('Password saved');
+    expect(bodies).toEqual([{ newPassword: 'second-password' }]);
+  });
+
+  it('returns to the tabs after a password recovery', async () => {
+    await renderScreen('ResetPassword', { email });
+
+    await fillField('Code from the e-mail', '123456');
+    await fillField('New password', 'second-password');
+    await pressText('Save');
+
+    await waitForRoute('Discover');
+  });
+
+  it('submits a verification code on its sixth digit and shows the refusal', async () => {
+    mockApi.use(
+      createErrorHandler('post', '/me/email/verify', 422, {
+        code: 'code_incorrect',
+        message: 'Wrong code',
+      }),
+    );
+    await renderScreen('VerifyEmail');
+
+    await fillField('Code from the e-mail', '123456');
+
+    expect(await screen.findByText('Wrong code')).toBeOnTheScreen();
+  });
+
+  it('sends the chosen language to the server', async () => {
+    const bodies = recordBodies('patch', '/me', SAMPLE_USER);
+    await renderProfile();
+
+    await pressText('Language');
+    await pressText('Українська');
+
+    await waitFor(() => expect(bodies).toEqual([{ language: 'uk' }]));
+  });
+
+  it('restores the chosen language on the next start', async () => {
+    await renderApp(SIGNED_OUT);
+    await pressText('Українська');
+    await screen.findByText('Знайди свій гурток');
+    await act(() => i18n.changeLanguage('en'));
+
+    await act(loadLanguage);
+
+    expect(i18n.language).toBe('uk');
+  });
+});
+
+describe('child removal', () => {
+  it('closes an edited form without asking to discard it', async () => {
+    mockApi.use(createHandler('delete', '/participants/:id', () => undefined));
+    await renderScreen('ChildEditor', { participantId: SAMPLE_CHILD.id });
+    await fillField('Child’s name', 'Sofiia');
+
+    await pressText('Remove child');
+    await pressText('Remove');
+
+    await waitForRoute('Discover');
+  });
+
+  it('shows the reason of a refusal', async () => {
+    mockApi.use(
+      createErrorHandler('delete', '/participants/:id', 422, {
+        code: 'participant_enrolled',
+        message: 'Still enrolled',
+      }),
+    );
+    await renderScreen('ChildEditor', { participantId: SAMPLE_CHILD.id });
+
+    await pressText('Remove child');
+    await pressText('Remove');
+
+    expect(await screen.findByText('Still enrolled')).toBeOnTheScreen();
+  });
+});
+
+describe('sign-out', () => {
+  it('warns of unsent attendance marks', async () => {
+    jest.mocked(usePendingMarkCount).mockReturnValue(3);
+    await renderProfile();
+
+    await pressText('Sign out');
+
+    expect(await screen.findByText(/^3 attendance marks have not been sent/)).toBeOnTheScreen();
+  });
+
+  it('works after an offline start, and revokes the login on reconnection', async () => {
+    mockApi.use(createNetworkErrorHandler());
+    await renderProfile();
+
+    await pressText('Sign out');
+    await screen.findByText('Sign out?');
+    await pressText('Sign out');
+    await screen.findByText('Find your club');
+    const bodies = recordBodies('post', '/auth/logout');
+    act(() => onlineManager.setOnline(true));
+
+    await waitFor(() => expect(bodies).toEqual([{ refreshToken: 'refresh-1' }]));
+  });
+});
