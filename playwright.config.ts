@@ -1,7 +1,13 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first: it opens a page several times faster than the full browser.
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 const APP_PORT = Number(process.env.E2E_APP_PORT ?? 8099);
 
 /** A running browser preview to test instead of a new export, such as `http://localhost:8081`. */
