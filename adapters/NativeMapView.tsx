@@ -1,5 +1,5 @@
 import { type ReactElement, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import MapView, { type MapPressEvent, type Region } from 'react-native-maps';
 
 import {
@@ -35,13 +35,19 @@ export function NativeMapView({
   children,
 }: MapViewProps): ReactElement {
   const { width } = useWindowDimensions();
-  const colorScheme = useColorScheme();
   const mapRef = useRef<MapView>(null);
+  const zoomRef = useRef(initialCamera.zoom);
   // Android can apply a padding only to a map that is ready.
   const [isReady, setIsReady] = useState(false);
 
+  function moveCamera(camera: MapCamera): void {
+    mapRef.current?.animateToRegion(convertToRegion(camera, width));
+  }
+
   useImperativeHandle(ref, () => ({
-    moveCamera: (camera) => mapRef.current?.animateToRegion(convertToRegion(camera, width)),
+    moveCamera,
+    // `animateCamera` would keep the zoom by itself, but on iOS it suppresses the region events.
+    centerOnPoint: (point) => moveCamera({ ...point, zoom: zoomRef.current }),
   }));
 
   function handleRegionChange({
@@ -52,13 +58,14 @@ export function NativeMapView({
   }: Region): void {
     // Android reports a span of zero before layout, and a negative one across the antimeridian.
     if (longitudeDelta <= 0) return;
+    zoomRef.current = convertSpanToZoom(longitudeDelta, width);
     onViewportChange?.({
       bounds: createBounds(
         [{ lat: latitude, lng: longitude }],
         latitudeDelta / 2,
         longitudeDelta / 2,
       ),
-      zoom: convertSpanToZoom(longitudeDelta, width),
+      zoom: zoomRef.current,
     });
   }
 
@@ -72,7 +79,6 @@ export function NativeMapView({
       ref={mapRef}
       accessibilityLabel={label}
       initialRegion={convertToRegion(initialCamera, width)}
-      userInterfaceStyle={colorScheme === 'dark' ? 'dark' : 'light'}
       mapPadding={isReady ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
       scrollEnabled={!isStatic}
       zoomEnabled={!isStatic}

@@ -4,6 +4,8 @@ import type { GeoPoint, MapCamera, MapViewport } from '@/utils/geometry';
 
 export interface MapViewHandle {
   moveCamera: (camera: MapCamera) => void;
+  /** Keeps the zoom. */
+  centerOnPoint: (point: GeoPoint) => void;
 }
 
 /** The map fills its parent. */

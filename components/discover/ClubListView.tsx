@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { ClubSort } from '@/api/generated/api.schemas';
 import { ClubListingCard } from '@/components/discover/ClubListingCard';
@@ -18,6 +19,9 @@ import { useSearchOrigin } from '@/context/location';
 import { useClubListings } from '@/hooks/useClubListings';
 import { createBoundsAround, formatBounds } from '@/utils/geometry';
 
+/** In a shorter window, the full header pushes the empty state's action under the tab bar. */
+const MIN_EMPTY_STATE_WINDOW_HEIGHT = 700;
+
 interface ClubListViewProps {
   search: ClubSearch;
   sort: ClubSort;
@@ -33,6 +37,7 @@ export function ClubListView({
 }: ClubListViewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { height } = useWindowDimensions();
   const origin = useSearchOrigin();
   // The cheapest club in another city is of no use, unless it teaches online.
   const isLimitedToNearby = sort === 'price' && search.filters.format !== 'online';
@@ -43,6 +48,8 @@ export function ClubListView({
     { ...search.params, sort, bbox },
     { keepsPreviousData: true, skipsPersistence: search.hasConditions },
   );
+  const needsRoomForEmptyState =
+    height < MIN_EMPTY_STATE_WINDOW_HEIGHT && query.data?.items.length === 0;
   const emptyAction = search.hasConditions
     ? { label: t('discover.filters.clear'), onPress: search.clearSearch }
     : {
@@ -53,7 +60,11 @@ export function ClubListView({
   return (
     <ListScreen
       header={
-        <DiscoverHeader loadedClubs={query.data?.items ?? []} hasNextPage={query.hasNextPage} />
+        <DiscoverHeader
+          loadedClubs={query.data?.items ?? []}
+          hasNextPage={query.hasNextPage}
+          collapsed={needsRoomForEmptyState}
+        />
       }
       tabStrip={
         <TabStrip

@@ -64,7 +64,8 @@ export function ClubMapView({ search, onShowList }: ClubMapViewProps): ReactElem
   const handleClusterPress = useCallback(({ id, lat, lng, expansionZoom }: ClubCluster) => {
     Keyboard.dismiss();
     setSelectedId(expansionZoom === undefined ? id : undefined);
-    if (expansionZoom !== undefined) mapRef.current?.moveCamera({ lat, lng, zoom: expansionZoom });
+    if (expansionZoom === undefined) mapRef.current?.centerOnPoint({ lat, lng });
+    else mapRef.current?.moveCamera({ lat, lng, zoom: expansionZoom });
   }, []);
 
   function clearSelection(): void {

@@ -79,7 +79,12 @@ export function ClubSummary({ club }: { club: ClubListing }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  cover: { width: COVER_SIZE, minHeight: COVER_SIZE, borderRadius: RADIUS.control },
+  cover: {
+    width: '29%',
+    maxWidth: COVER_SIZE,
+    minHeight: COVER_SIZE,
+    borderRadius: RADIUS.control,
+  },
   name: { letterSpacing: 0 },
   price: { flexGrow: 1, flexShrink: 1 },
 });

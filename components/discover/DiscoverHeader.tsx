@@ -13,9 +13,14 @@ import { containsPoint, createBoundsAround } from '@/utils/geometry';
 interface DiscoverHeaderProps {
   loadedClubs: ClubListing[];
   hasNextPage: boolean;
+  collapsed: boolean;
 }
 
-export function DiscoverHeader({ loadedClubs, hasNextPage }: DiscoverHeaderProps): ReactElement {
+export function DiscoverHeader({
+  loadedClubs,
+  hasNextPage,
+  collapsed,
+}: DiscoverHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getCityName = useCityName();
@@ -40,6 +45,7 @@ export function DiscoverHeader({ loadedClubs, hasNextPage }: DiscoverHeaderProps
       subtitle={formatSubtitle()}
       onSubtitlePress={() => navigation.navigate('CityPicker')}
       watermarkText={t('discover.watermark')}
+      collapsed={collapsed}
       actions={<InboxButton />}
     />
   );

@@ -25,7 +25,7 @@ export function WebMapMarker({
       interactive: isInteractive,
       keyboard: isInteractive,
       draggable: Boolean(onDragEnd),
-      zIndexOffset: isRaised ? 1_000 : 0,
+      zIndexOffset: (isRaised ? 2_000 : 0) + (isInteractive ? 1_000 : 0),
     });
   });
 

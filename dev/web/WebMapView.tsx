@@ -1,5 +1,3 @@
-import 'leaflet/dist/leaflet.css';
-
 import { type LeafletEventHandlerFnMap, Map as LeafletMap } from 'leaflet';
 import {
   createContext,
@@ -15,6 +13,18 @@ import type { MapViewProps } from '@/adapters/types/map';
 import { createBounds, type MapViewport } from '@/utils/geometry';
 
 import { SchematicLayer } from './map/SchematicLayer';
+
+/** The part of `leaflet.css` that tiles and markers need. Metro does not link that file in every mode. */
+const LEAFLET_STYLES = `
+  .leaflet-container { overflow: hidden; touch-action: none; user-select: none; cursor: grab; }
+  .leaflet-pane, .leaflet-layer, .leaflet-tile-container, .leaflet-tile, .leaflet-marker-icon {
+    position: absolute; top: 0; left: 0;
+  }
+  .leaflet-tile-pane { z-index: 1; }
+  .leaflet-marker-pane { z-index: 2; }
+  .leaflet-marker-icon { pointer-events: none; }
+  .leaflet-interactive { pointer-events: auto; cursor: pointer; }
+`;
 
 export const LeafletMapContext = createContext<LeafletMap | null>(null);
 
@@ -63,7 +73,10 @@ export function WebMapView({
     [firstCamera],
   );
 
-  useImperativeHandle(ref, () => ({ moveCamera: (camera) => map?.setView(camera, camera.zoom) }));
+  useImperativeHandle(ref, () => ({
+    moveCamera: (camera) => map?.setView(camera, camera.zoom),
+    centerOnPoint: (point) => map?.panTo(point),
+  }));
 
   useEffect(() => {
     if (!map) return undefined;
@@ -83,6 +96,7 @@ export function WebMapView({
 
   return (
     <>
+      <style>{LEAFLET_STYLES}</style>
       <div
         ref={attachMap}
         role="region"

@@ -1,0 +1,66 @@
+import * as Location from 'expo-location';
+
+import { chooseCity, locateDevice, selectSearchOrigin, useLocationStore } from '@/context/location';
+
+const LVIV = { name: 'Львів', nameEn: 'Lviv', lat: 49.84, lng: 24.03 };
+
+function getOrigin() {
+  return selectSearchOrigin(useLocationStore.getState());
+}
+
+/** Starts to locate a device that reports its position in Odesa after 20 seconds. */
+function startSlowLocation() {
+  Location.getForegroundPermissionsAsync.mockResolvedValueOnce({ granted: true });
+  Location.getCurrentPositionAsync.mockReturnValueOnce(
+    new Promise((resolve) =>
+      setTimeout(resolve, 20_000, { coords: { latitude: 46.48, longitude: 30.74 } }),
+    ),
+  );
+  void locateDevice({ mayPrompt: false });
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  useLocationStore.setState(useLocationStore.getInitialState());
+});
+
+afterEach(() => jest.clearAllTimers());
+
+it('has the status slow after 8 seconds without a position', async () => {
+  startSlowLocation();
+
+  await jest.advanceTimersByTimeAsync(8_000);
+
+  expect(useLocationStore.getState().status).toBe('slow');
+});
+
+it('uses a position that arrives after the timeout', async () => {
+  startSlowLocation();
+
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  expect(getOrigin()).toEqual({ lat: 46.48, lng: 30.74 });
+});
+
+it('keeps a city that was chosen before the position arrived', async () => {
+  startSlowLocation();
+  chooseCity(LVIV);
+
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  expect(getOrigin()).toEqual(LVIV);
+});
+
+it('discards the stored position when the permission is revoked', async () => {
+  useLocationStore.setState({ devicePosition: { lat: 46.48, lng: 30.74 }, city: LVIV });
+
+  await locateDevice({ mayPrompt: false });
+
+  expect(getOrigin()).toEqual(LVIV);
+});
+
+it('does not request a denied permission again by itself', async () => {
+  await locateDevice({ mayPrompt: false });
+
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
