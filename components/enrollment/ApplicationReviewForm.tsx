@@ -63,26 +63,27 @@ export function ApplicationReviewForm({
         />
       }
     >
-      {application.remainingCapacity === 0 && (
-        <Banner
-          tone="warning"
-          title={t('enrollment.groupFull')}
-          message={t('enrollment.application.fullMessage')}
-          action={{
-            label: t('enrollment.application.editGroup'),
-            onPress: () => navigation.navigate('GroupEditor', { clubId, groupId }),
-          }}
-        />
-      )}
-      {firstChargeOffer && (
-        <FirstChargeField
-          control={form.control}
-          name="firstChargeMinor"
-          offer={firstChargeOffer}
-          currency={application.currency}
-        />
-      )}
-      <ApplicationSummary application={application} />
+      <ApplicationSummary application={application}>
+        {application.remainingCapacity === 0 && (
+          <Banner
+            tone="warning"
+            title={t('enrollment.groupFull')}
+            message={t('enrollment.application.fullMessage')}
+            action={{
+              label: t('enrollment.application.editGroup'),
+              onPress: () => navigation.navigate('GroupEditor', { clubId, groupId }),
+            }}
+          />
+        )}
+        {firstChargeOffer && (
+          <FirstChargeField
+            control={form.control}
+            name="firstChargeMinor"
+            offer={firstChargeOffer}
+            currency={application.currency}
+          />
+        )}
+      </ApplicationSummary>
     </FormScreen>
   );
 }

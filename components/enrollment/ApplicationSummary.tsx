@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ApplicationDetails } from '@/api/generated/api.schemas';
@@ -15,11 +15,16 @@ import { getDateInZone } from '@/utils/dates';
 import { ApplicationBadges } from './ApplicationBadges';
 import { SignatureImage } from './SignatureImage';
 
+interface ApplicationSummaryProps {
+  application: ApplicationDetails;
+  /** Content between the badges and the details. */
+  children?: ReactNode;
+}
+
 export function ApplicationSummary({
   application,
-}: {
-  application: ApplicationDetails;
-}): ReactElement {
+  children,
+}: ApplicationSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { formatDayMonth } = useFormatters();
   const { note, rejectReason, signaturePng, signerName, signerPhone } = application;
@@ -29,6 +34,7 @@ export function ApplicationSummary({
       <Inline wrap gap="xs">
         <ApplicationBadges application={application} />
       </Inline>
+      {children}
       {rejectReason ? (
         <Banner
           tone="error"

@@ -2,7 +2,7 @@ import { createPublishedClub } from '../support/factories';
 import { expect } from '../support/fixtures';
 import { openScreen } from '../support/navigation';
 import { defineScenes } from '../support/scenes';
-import { drawSignature } from '../support/signing';
+import { acceptRules, drawSignature } from '../support/signing';
 
 async function listItems(account, path) {
   return (await account.api.get(path)).items;
@@ -27,7 +27,7 @@ async function signApplication(scene) {
   await page.reload();
   await openApplyScreen(scene);
   await page.getByRole('radio', { name: /Софія/ }).click();
-  await page.getByRole('checkbox', { name: t('enrollment.rules.agree') }).click();
+  await acceptRules(page);
   await drawSignature(page);
 }
 
