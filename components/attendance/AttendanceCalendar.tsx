@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
   day: {
     flexGrow: 1,
     minHeight: 38,
-    justifyContent: 'center',
+    paddingTop: SPACING.xxs,
     borderWidth: 1.5,
     borderRadius: RADIUS.chip,
   },

@@ -5,8 +5,8 @@ import type { AttendanceHistory, AttendanceRecord } from '@/api/generated/api.sc
 import { CardsSkeleton } from '@/components/ui/CardsSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListContent } from '@/components/ui/ListContent';
-import { type QueryResult, useQueryState } from '@/hooks/useQueryState';
 import { useFormatters } from '@/hooks/useFormatters';
+import { type QueryResult, useQueryState } from '@/hooks/useQueryState';
 import { addMonths, getMonthEnd, getToday } from '@/utils/dates';
 
 import { AttendanceCalendar } from './AttendanceCalendar';
