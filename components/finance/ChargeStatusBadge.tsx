@@ -9,7 +9,11 @@ export function ChargeStatusBadge({ charge }: { charge: Charge }): ReactElement 
   const { t } = useTranslation();
   const { formatDayMonth } = useFormatters();
 
-  if (charge.status === 'cancelled') return <Badge label={t('finance.charge.cancelled')} />;
+  if (charge.status === 'cancelled') {
+    // Beside "Class on 4 January", "Cancelled" would read as a cancelled class.
+    const isVisit = charge.chargeType === 'visit';
+    return <Badge label={t(isVisit ? 'finance.charge.notCharged' : 'finance.charge.cancelled')} />;
+  }
   if (charge.status === 'paid')
     return <Badge tone="success" icon="check" label={t('finance.paid')} />;
   if (charge.overdueDayCount > 0) {

@@ -57,6 +57,7 @@ export function ClubFinanceContent({
           tone={debtMinor > 0 ? 'error' : 'secondary'}
         />
       </Inline>
+      <PendingPaymentNotices clubId={clubId} />
       <Stack gap="sm">
         <Row
           icon="alert-circle-outline"
@@ -81,7 +82,6 @@ export function ClubFinanceContent({
           onPress={() => navigation.navigate('GroupCharge', { clubId })}
         />
       </Stack>
-      <PendingPaymentNotices clubId={clubId} />
       <Stack gap="sm">
         <SectionHeader title={t('finance.club.chartTitle')} />
         <ReceivedChart months={finance.months} currency={currency} />

@@ -18,7 +18,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 
 export function PassDetailsContent({ pass }: { pass: PassDetails }): ReactElement {
   const { t } = useTranslation();
-  const { formatDateRange, formatDateTime } = useFormatters();
+  const { formatDate, formatDateTime } = useFormatters();
   const confirmAction = useConfirmedAction();
   const cancellation = useCancelPass();
 
@@ -37,10 +37,7 @@ export function PassDetailsContent({ pass }: { pass: PassDetails }): ReactElemen
     <>
       <PassCard pass={pass} today={pass.today} />
       <Card>
-        <DetailRow
-          label={t('finance.pass.validity')}
-          value={formatDateRange(pass.validFrom, pass.validTo)}
-        />
+        <DetailRow label={t('finance.sale.validFrom')} value={formatDate(pass.validFrom)} />
         <RecordOriginRows record={pass} />
       </Card>
       <Stack gap="sm">

@@ -18,8 +18,9 @@ import type {
   Payment,
   PaymentPage,
 } from '@/api/generated/api.schemas';
-import { createHandler } from './handlers';
 import { addMonths } from '@/utils/dates';
+
+import { createHandler } from './handlers';
 
 const MEMBERSHIP_CONTEXT = {
   membershipId: 'membership-1',

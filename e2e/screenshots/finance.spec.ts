@@ -28,7 +28,9 @@ async function getFamilyParams(account) {
 async function getDebtorParams(account) {
   const clubId = (await account.api.get('/me/clubs')).items[0].id;
   const { items: debtors } = await account.api.get(`/clubs/${clubId}/debts`);
-  const { membershipId } = debtors.find((debtor) => debtor.groupName === 'Юніори');
+  const { membershipId } = debtors.find(
+    (debtor) => debtor.groupName === 'Юніори' && debtor.membershipStatus === 'active',
+  );
   const { charges } = await account.api.get(`/memberships/${membershipId}/finance`);
   return {
     clubId,
@@ -100,7 +102,7 @@ defineScenes('finance', [
     PARENT,
     'FinanceHistory',
     getFamilyParams,
-    'finance.charge.cancelled',
+    'finance.charge.notCharged',
   ),
   createScene(
     'history-payments',
@@ -120,6 +122,14 @@ defineScenes('finance', [
   ),
   createScene('membership', OWNER, 'MembershipFinance', getDebtorParams, 'finance.paidHistory'),
   createScene('club', OWNER, 'ClubFinance', getDebtorParams, 'finance.club.received'),
+  {
+    name: 'club-chart',
+    ...OWNER,
+    async openScene({ page, account }) {
+      await openScreen(page, 'ClubFinance', await getDebtorParams(account));
+      await page.getByRole('img', { name: '₴' }).last().scrollIntoViewIfNeeded();
+    },
+  },
   createScene('club-empty', NEW_COACH, 'ClubFinance', createEmptyClub, 'finance.club.received'),
   createScene('debts', OWNER, 'Debts', getDebtorParams, 'finance.payment.record'),
   createScene('debts-empty', NEW_COACH, 'Debts', createEmptyClub, 'finance.club.noDebtsMessage'),
@@ -134,7 +144,7 @@ defineScenes('finance', [
     createEmptyClub,
     'finance.groupCharge.emptyTitle',
   ),
-  createScene('record-payment', OWNER, 'RecordPayment', getDebtorParams, 'finance.payment.hint'),
+  createScene('record-payment', OWNER, 'RecordPayment', getDebtorParams, 'finance.payment.method'),
   createScene('sell-pass', OWNER, 'SellPass', getPassBuyerParams, 'finance.sale.visitsAfterSale'),
   createScene('sell-pass-empty', OWNER, 'SellPass', getDebtorParams, 'finance.sale.emptyTitle'),
   createScene('billing', OWNER, 'Billing', getDebtorParams, 'finance.billing.mode'),
