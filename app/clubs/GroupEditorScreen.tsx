@@ -26,7 +26,11 @@ export function GroupEditorScreen({ route }: ScreenProps<'GroupEditor'>): ReactE
   const groupTitle = t(groupId ? 'clubs.groupEditor.title' : 'clubs.groupEditor.newTitle');
   const header =
     groupType === 'individual' ? (
-      <Header title={t('clubs.individualLessons')} subtitle={t('clubs.groups.addOfferHint')} />
+      <Header
+        title={t('clubs.individualLessons')}
+        subtitle={t('clubs.groups.addOfferHint')}
+        watermarkText={t('clubs.watermark')}
+      />
     ) : (
       <Header
         title={groupTitle}

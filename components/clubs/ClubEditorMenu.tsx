@@ -17,6 +17,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Stack } from '@/components/ui/Stack';
 import { useClubUpdate } from '@/hooks/useClubUpdate';
 import { useConfirmedAction } from '@/hooks/useConfirmedAction';
+import { useNotificationPermissionPrompt } from '@/hooks/useNotificationPermissionPrompt';
 import { showErrorToast, showSuccessToast } from '@/utils/toast';
 
 /** The editor of an existing club: its photos, a row per section, and publishing. */
@@ -24,6 +25,7 @@ export function ClubEditorMenu({ clubId }: { clubId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runConfirmedAction = useConfirmedAction();
+  const promptForNotificationPermission = useNotificationPermissionPrompt();
   const query = useGetClub(clubId);
   const clubUpdate = useClubUpdate(clubId);
   const { name, published, coachRole, completion } = query.data ?? {};
@@ -33,7 +35,10 @@ export function ClubEditorMenu({ clubId }: { clubId: string }): ReactElement {
     clubUpdate.mutate(
       { published: true },
       {
-        onSuccess: () => showSuccessToast(t('clubs.editor.publishedToast')),
+        onSuccess: () => {
+          showSuccessToast(t('clubs.editor.publishedToast'));
+          void promptForNotificationPermission();
+        },
         onError: (error) => showErrorToast(getErrorMessage(error)),
       },
     );
