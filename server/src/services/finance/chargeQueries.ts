@@ -1,10 +1,22 @@
-import { and, desc, eq, getTableColumns, lt, ne, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  lt,
+  ne,
+  type SQL,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm';
 
 import { describeCharge } from './descriptions.js';
 import { isChargeAwaitingConfirmation } from './sqlFragments.js';
 import type { UserContext } from '../../config/context.js';
 import { clubs } from '../../models/clubs.js';
 import { type ChargeRow, charges, paymentAllocations, payments } from '../../models/finance.js';
+import { memberships } from '../../models/memberships.js';
+import { guardians } from '../../models/participants.js';
 import { users } from '../../models/users.js';
 import type { Charge } from '../../schemas/charges.js';
 import { NotFoundError } from '../../utils/errors.js';
@@ -86,19 +98,28 @@ export const listPassCharges = defineChargeQuery<{ passId: string }>(
   eq(charges.passId, sql.placeholder('passId')),
 );
 
-/** Lists each membership's due charges, and its latest `historyLimit` paid and cancelled ones. */
-export const listCurrentCharges = defineChargeQuery<{
-  membershipIds: string[];
-  historyLimit: number;
-}>(
-  'list_current_charges',
-  sql`${charges.id} in (
+/** The `charges` row is due, or among its membership's latest `historyLimit` paid or cancelled ones. */
+function isChargeCurrent(membershipIds: SQLWrapper): SQL {
+  return sql`${charges.id} in (
     select id from (
       select id, status, row_number() over (
         partition by membership_id, status order by due_date desc, sequence_number desc) as recency
-      from ${charges} where membership_id = any(${sql.placeholder('membershipIds')})
+      from ${charges} where membership_id in (${membershipIds})
     ) as ranked_charges
-    where status = 'due' or recency <= ${sql.placeholder('historyLimit')})`,
+    where status = 'due' or recency <= ${sql.placeholder('historyLimit')})`;
+}
+
+// With an array of membership ids as the parameter, PostgreSQL would plan every execution again.
+export const listMembershipCharges = defineChargeQuery<{
+  membershipId: string;
+  historyLimit: number;
+}>('list_current_membership_charges', isChargeCurrent(sql.placeholder('membershipId')));
+
+export const listFamilyCharges = defineChargeQuery<{ userId: string; historyLimit: number }>(
+  'list_current_family_charges',
+  isChargeCurrent(sql`select ${memberships.id} from ${memberships}
+    join ${guardians} on ${guardians.participantId} = ${memberships.participantId}
+    where ${guardians.userId} = ${sql.placeholder('userId')}`),
 );
 
 export async function getCharge(context: UserContext, chargeId: string): Promise<ListedCharge> {

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { groupBy, sumBy } from 'es-toolkit';
 
-import { listCurrentCharges } from './chargeQueries.js';
+import { listFamilyCharges, listMembershipCharges } from './chargeQueries.js';
 import {
   getMembershipHeader,
   listFamilyHeaders,
@@ -33,13 +33,11 @@ function sumRemainingMinor(charges: Charge[]): number {
 async function listFinances(
   context: UserContext,
   headers: MembershipHeader[],
+  allCharges: Charge[],
   historyLimit: number,
 ): Promise<MembershipFinance[]> {
   const membershipIds = headers.map((header) => header.membershipId);
-  const [allCharges, allPasses] = await Promise.all([
-    listCurrentCharges(context, { membershipIds, historyLimit }),
-    listMembershipPasses(context, membershipIds),
-  ]);
+  const allPasses = await listMembershipPasses(context, membershipIds);
   const translate = getTranslator(context.language);
 
   return headers.map((header) => {
@@ -67,16 +65,19 @@ export async function getMembershipFinance(
   context: UserContext,
   membershipId: string,
 ): Promise<MembershipFinance> {
-  const header = await getMembershipHeader(context, membershipId);
-  return getSingleRow(await listFinances(context, [header], PAGE_SIZE));
+  const [header, charges] = await Promise.all([
+    getMembershipHeader(context, membershipId),
+    listMembershipCharges(context, { membershipId, historyLimit: PAGE_SIZE }),
+  ]);
+  return getSingleRow(await listFinances(context, [header], charges, PAGE_SIZE));
 }
 
 export async function getFamilyFinance(context: UserContext): Promise<FamilyFinance> {
-  const finances = await listFinances(
-    context,
-    await listFamilyHeaders(context),
-    FAMILY_HISTORY_LIMIT,
-  );
+  const [headers, charges] = await Promise.all([
+    listFamilyHeaders(context),
+    listFamilyCharges(context, { userId: context.userId, historyLimit: FAMILY_HISTORY_LIMIT }),
+  ]);
+  const finances = await listFinances(context, headers, charges, FAMILY_HISTORY_LIMIT);
   const financesByCurrency = groupBy(finances, (finance) => finance.currency);
   return {
     totals: Object.entries(financesByCurrency).map(([currency, currencyFinances]) => ({

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, lte, notExists, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, lte, notExists, or, type SQL, sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 
 import { addCharges, type NewCharge } from './ledger.js';
@@ -55,16 +55,28 @@ async function listUnprocessedMembershipIds(
   return rows.map((row) => row.id);
 }
 
+/** Lists the month starts from the earliest entry among `membershipRows` up to today. */
+function listCandidateMonths(
+  membershipRows: MembershipRow[],
+  { timeZone, today }: ZoneDate,
+): string[] {
+  const firstEntry = new Date(Math.min(...membershipRows.map((row) => row.createdAt.getTime())));
+  const firstMonth = getMonthStart(getDateInZone(firstEntry, timeZone));
+  const months: string[] = [];
+  for (let month = firstMonth; month <= today; month = addMonths(month, 1)) months.push(month);
+  return months;
+}
+
 /** Lists a charge for each unprocessed month on whose 1st the member was active in a monthly group. */
 async function listMissingCharges(
   { database }: AppContext,
-  membershipIds: string[],
-  { timeZone, today }: ZoneDate,
+  membershipRows: MembershipRow[],
+  zoneDate: ZoneDate,
 ): Promise<NewCharge[]> {
-  const entryMonth = sql`date_trunc('month', ${memberships.createdAt} at time zone ${timeZone})`;
-  const unprocessedMonths = sql`generate_series(greatest(${billingCursors.nextMonth}, ${entryMonth}),
-    ${today}::timestamp, interval '1 month') as month_start`;
-  const billingMonth = sql<string>`month_start::date`;
+  const membershipIds = membershipRows.map((row) => row.id);
+  const months = sql.param(listCandidateMonths(membershipRows, zoneDate));
+  const billingMonth = sql<string>`candidate_month`;
+  const entryMonth = sql`date_trunc('month', ${memberships.createdAt} at time zone ${zoneDate.timeZone})`;
   const existingCharge = database
     .select({ id: charges.id })
     .from(charges)
@@ -81,12 +93,13 @@ async function listMissingCharges(
     .leftJoin(billingCursors, eq(billingCursors.membershipId, memberships.id))
     .innerJoin(membershipPeriods, eq(membershipPeriods.membershipId, memberships.id))
     .innerJoin(groups, eq(groups.id, membershipPeriods.groupId))
-    .innerJoin(unprocessedMonths, isPeriodActiveOn(billingMonth))
+    .innerJoin(sql`unnest(${months}::date[]) as candidate_month`, isPeriodActiveOn(billingMonth))
     .where(
       and(
         inArray(memberships.id, membershipIds),
         eq(memberships.billingMode, 'groupPrice'),
         eq(groups.priceUnit, 'month'),
+        gte(billingMonth, sql`coalesce(${billingCursors.nextMonth}, ${entryMonth})`),
         notExists(existingCharge),
       ),
     )
@@ -123,7 +136,8 @@ function billMemberships(
 ): Promise<void> {
   return runInTransaction(appContext, async (context) => {
     const membershipRows = await lockMemberships(context, membershipIds);
-    await addCharges(context, await listMissingCharges(context, membershipIds, zoneDate));
+    if (membershipRows.length === 0) return;
+    await addCharges(context, await listMissingCharges(context, membershipRows, zoneDate));
     await advanceCursors(context, membershipRows, zoneDate.today);
   });
 }
