@@ -14,7 +14,7 @@ const HEXAGON_POINTS = '0,-29 25,-14.5 25,14.5 0,29 -25,14.5 -25,-14.5';
 const ACTIVITY_BADGES: { icon: IconName; x: number; y: number }[] = [
   { icon: 'palette', x: 62, y: 38 },
   { icon: 'music', x: 32, y: 178 },
-  { icon: 'chess-knight', x: 262, y: 150 },
+  { icon: 'chess-knight', x: 258, y: 228 },
 ];
 
 /** A jumping athlete among activity icons, scaled to fit the free space of its parent. */
