@@ -29,7 +29,8 @@ export function ChargeScreen({ route, navigation }: ScreenProps<'Charge'>): Reac
       }
       footer={
         data?.isCoach &&
-        data.status === 'due' && (
+        data.status === 'due' &&
+        !data.isAwaitingConfirmation && (
           <Button
             label={t('finance.charge.markPaid')}
             onPress={() =>

@@ -41,6 +41,7 @@ export function ChargeDetailsContent({ charge }: { charge: ChargeDetails }): Rea
           />
         )}
       </Inline>
+      <PaymentNoticeSection chargeId={charge.id} />
       <Card>
         <DetailRow label={t('finance.status')} value={<ChargeStatusBadge charge={charge} />} />
         <DetailRow label={t('finance.charge.dueDate')} value={formatDate(charge.dueDate)} />
@@ -49,7 +50,6 @@ export function ChargeDetailsContent({ charge }: { charge: ChargeDetails }): Rea
           <DetailRow label={t('finance.charge.cancelledBy')} value={charge.cancelledByName} />
         ) : null}
       </Card>
-      <PaymentNoticeSection chargeId={charge.id} />
       {passId && (
         <Row
           icon="ticket-confirmation-outline"
