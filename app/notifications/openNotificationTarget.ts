@@ -19,9 +19,8 @@ export function openNotificationTarget({
 
   switch (type) {
     case 'application_received':
-      return navigate('Application', { applicationId: subjectId });
     case 'application_rejected':
-      return navigate('MyApplications');
+      return navigate('Application', { applicationId: subjectId });
     case 'vacancy_opened':
       return navigate('Applications', { clubId });
     case 'application_accepted':
@@ -29,12 +28,15 @@ export function openNotificationTarget({
     case 'group_schedule_changed':
       return openMyClasses({ section: 'schedule', date: target.date ?? undefined });
     case 'progress_note_added':
-      return openMyClasses({ section: 'progress' });
+      return openMyClasses({
+        section: 'progress',
+        participantId: target.participantId ?? undefined,
+      });
     case 'session_cancelled':
     case 'session_moved':
     case 'session_restored':
     case 'session_added':
-      return navigate('Session', { sessionId: subjectId, membershipId: membershipId ?? undefined });
+      return navigate('Session', { sessionId: subjectId });
     case 'lesson_cancelled':
     case 'lesson_moved':
       return navigate('Lesson', { lessonId: subjectId });

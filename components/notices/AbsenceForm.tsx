@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -61,8 +61,12 @@ export function AbsenceForm({ header, membershipId, overview }: AbsenceFormProps
       navigation.goBack();
     },
   });
-  const { control } = form;
+  const { control, getValues, setValue } = form;
   const [scope, startDate] = useWatch({ control, name: ['scope', 'startDate'] });
+
+  useEffect(() => {
+    if (getValues('endDate') < startDate) setValue('endDate', startDate);
+  }, [getValues, setValue, startDate]);
 
   return (
     <FormScreen header={header} form={form} submitLabel={t('notices.absence.submit')}>

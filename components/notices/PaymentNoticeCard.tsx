@@ -22,7 +22,7 @@ export function PaymentNoticeCard({ notice, children }: PaymentNoticeCardProps):
   const { formatDayMonth } = useFormatters();
   const details = joinDetails(
     notice.chargeDescription,
-    t(`notices.payment.methods.${notice.method}`),
+    t(`finance.methods.${notice.method}`),
     formatDayMonth(notice.paymentDate),
   );
 

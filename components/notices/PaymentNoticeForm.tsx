@@ -53,7 +53,7 @@ export function PaymentNoticeForm({
   });
   const methodOptions = Object.values(PaymentMethod).map((method) => ({
     value: method,
-    label: t(`notices.payment.methods.${method}`),
+    label: t(`finance.methods.${method}`),
   }));
 
   return (

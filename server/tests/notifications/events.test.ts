@@ -35,6 +35,25 @@ async function insertApplication(group, values = {}) {
   return { ...application, guardian: participant.guardian };
 }
 
+async function insertCancelledLesson(membership) {
+  const ids = { clubId: membership.clubId, membershipId: membership.id };
+  const lessonPackage = await insertRow(individualPackages, {
+    ...ids,
+    lessonCount: 4,
+    priceMinor: 80_000,
+    payMode: 'upfront',
+  });
+  return insertRow(individualLessons, {
+    ...ids,
+    packageId: lessonPackage.id,
+    date: TODAY,
+    startsAt: new Date('2027-03-10T16:00:00Z'),
+    durationMin: 45,
+    status: 'cancelled',
+    cancelReason: 'Vacation',
+  });
+}
+
 describe('schedule events', () => {
   it('sends a cancellation to both guardians by push and e-mail', async () => {
     const { club, group, guardian, participant } = await createMembership();
@@ -137,27 +156,37 @@ describe('schedule events', () => {
     expect(testServer.context.mailer.sentMessages).toHaveLength(1);
   });
 
+  it('sends one message for the lessons of a holiday range', async () => {
+    const membership = await createMembership({ group: null });
+    const { club } = membership;
+    const lessons = [
+      await insertCancelledLesson(membership),
+      await insertCancelledLesson(membership),
+    ];
+
+    await publishAs(club.owner, {
+      type: 'session_range_cancelled',
+      clubId: club.id,
+      sessionIds: [],
+      lessonIds: lessons.map((lesson) => lesson.id),
+      startDate: TODAY,
+      endDate: '2027-03-14',
+    });
+
+    expect(await deliverNotifications()).toMatchObject([
+      { body: 'No classes: 10 March – 14 March.\nVacation' },
+    ]);
+  });
+
   it('names the student of a cancelled lesson', async () => {
-    const { id, club } = await createMembership({ group: null });
-    const ids = { clubId: club.id, membershipId: id };
-    const lessonPackage = await insertRow(individualPackages, {
-      ...ids,
-      lessonCount: 4,
-      priceMinor: 80_000,
-      payMode: 'upfront',
-    });
-    const lesson = await insertRow(individualLessons, {
-      ...ids,
-      packageId: lessonPackage.id,
-      date: TODAY,
-      startsAt: new Date('2027-03-10T16:00:00Z'),
-      durationMin: 45,
-    });
+    const membership = await createMembership({ group: null });
+    const { club } = membership;
+    const lesson = await insertCancelledLesson(membership);
 
     await publishAs(club.owner, { type: 'lesson_cancelled', lessonId: lesson.id });
 
     expect(await deliverNotifications()).toMatchObject([
-      { subtitle: 'Sofia Melnyk · Dnipro Swim School', body: 'Wed 10 March, 18:00.' },
+      { subtitle: 'Sofia Melnyk · Dnipro Swim School', body: 'Wed 10 March, 18:00.\nVacation' },
     ]);
   });
 });

@@ -19,9 +19,9 @@ export const ABSENCE_DATE_COLUMNS = {
   endDate: sql<string>`coalesce(${sessions.date}, ${absenceNotices.endDate})`,
 };
 
-/** Lists the member's non-cancelled sessions from `today` on, or only `sessionId` among them. */
+/** Lists the member's non-cancelled sessions that have not started, or `sessionId` until its day ends. */
 export function listReportableSessions(
-  { database }: AppContext,
+  { database, clock }: AppContext,
   { membershipId, today, sessionId }: { membershipId: string; today: string; sessionId?: string },
 ): Promise<ReportableSession[]> {
   return database
@@ -42,7 +42,7 @@ export function listReportableSessions(
         eq(membershipPeriods.membershipId, membershipId),
         gte(sessions.date, today),
         ne(sessions.status, 'cancelled'),
-        sessionId ? eq(sessions.id, sessionId) : undefined,
+        sessionId ? eq(sessions.id, sessionId) : gte(sessions.startsAt, clock.getNow()),
       ),
     )
     .orderBy(sessions.startsAt, sessions.id)

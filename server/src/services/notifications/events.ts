@@ -15,6 +15,7 @@ export type DomainEvent =
       type: 'session_range_cancelled';
       clubId: string;
       sessionIds: string[];
+      lessonIds?: string[];
       startDate: string;
       endDate: string;
     }

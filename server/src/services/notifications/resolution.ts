@@ -24,7 +24,7 @@ import { sessions } from '../../models/sessions.js';
 const SUBJECT_TEXT_SOURCES: [PgColumn, NotificationType[]][] = [
   [applications.rejectReason, ['application_rejected']],
   [sessions.cancelReason, ['session_cancelled', 'session_range_cancelled']],
-  [individualLessons.cancelReason, ['lesson_cancelled']],
+  [individualLessons.cancelReason, ['lesson_cancelled', 'session_range_cancelled']],
   [charges.description, ['charge_created', 'charge_due_tomorrow', 'charge_overdue']],
   [passes.name, ['pass_visits_low', 'pass_expiring']],
   [progressNotes.text, ['progress_note_added']],
@@ -49,9 +49,10 @@ function selectById(column: PgColumn, id: PgColumn): SQL<string | null> {
 
 const subjectTextCases = SUBJECT_TEXT_SOURCES.map(
   ([column, types]) =>
-    sql`when ${inArray(notifications.type, types)} then ${selectById(column, notifications.subjectId)}`,
+    sql`case when ${inArray(notifications.type, types)}
+      then ${selectById(column, notifications.subjectId)} end`,
 );
-const subjectText = sql<string | null>`case ${sql.join(subjectTextCases, sql` `)} end`;
+const subjectText = sql<string | null>`coalesce(${sql.join(subjectTextCases, sql`, `)})`;
 
 const hasAccess = sql`case when ${inArray(notifications.type, COACH_TYPES)}
   then exists (select from ${clubCoaches}

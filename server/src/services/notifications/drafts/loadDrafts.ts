@@ -67,7 +67,7 @@ const DRAFT_LOADERS: DraftLoaders = {
   absence_withdrawn: loadAbsenceNoticeDrafts,
 };
 
-/** Loads the drafts of `events`, which all have `type`, in one query. */
+/** Loads the drafts of `events`, which all have `type`, in a fixed number of queries. */
 export function loadDrafts<Type extends NotificationType>(
   database: Database,
   type: Type,

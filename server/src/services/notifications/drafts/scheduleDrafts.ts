@@ -17,8 +17,12 @@ function convertToDraft({ startsAt, originalStartsAt, ...ids }: TimedRow): Notif
   };
 }
 
-function listSessionMembers(database: Database, sessionIds: string[]): Promise<TimedRow[]> {
-  return database
+export async function loadSessionDrafts(
+  database: Database,
+  events: { sessionId: string }[],
+): Promise<NotificationDraft[]> {
+  const sessionIds = events.map((event) => event.sessionId);
+  const rows = await database
     .select({
       ...MEMBERSHIP_DRAFT_COLUMNS,
       subjectId: sessions.id,
@@ -30,36 +34,7 @@ function listSessionMembers(database: Database, sessionIds: string[]): Promise<T
     .innerJoin(membershipPeriods, isPeriodOnSheet)
     .innerJoin(memberships, eq(memberships.id, membershipPeriods.membershipId))
     .where(inArray(sessions.id, sessionIds));
-}
-
-export async function loadSessionDrafts(
-  database: Database,
-  events: { sessionId: string }[],
-): Promise<NotificationDraft[]> {
-  const sessionIds = events.map((event) => event.sessionId);
-  return (await listSessionMembers(database, sessionIds)).map(convertToDraft);
-}
-
-/** The drafts of one range share a subject, so that each guardian gets one message for it. */
-export async function loadSessionRangeDrafts(
-  database: Database,
-  events: { sessionIds: string[]; startDate: string; endDate: string }[],
-): Promise<NotificationDraft[]> {
-  const allSessionIds = events.flatMap((event) => event.sessionIds);
-  const allRows = await listSessionMembers(database, allSessionIds);
-  return events.flatMap((event) => {
-    const sessionIds = new Set(event.sessionIds);
-    const rows = allRows.filter((row) => sessionIds.has(row.subjectId));
-    const [firstRow] = rows;
-    if (!firstRow) return [];
-    const isSingleGroup = rows.every((row) => row.groupId === firstRow.groupId);
-    return rows.map((row) => ({
-      ...convertToDraft(row),
-      subjectId: firstRow.subjectId,
-      groupId: isSingleGroup ? row.groupId : null,
-      values: { date: event.startDate, endDate: event.endDate },
-    }));
-  });
+  return rows.map(convertToDraft);
 }
 
 export function loadGroupScheduleDrafts(
@@ -90,4 +65,35 @@ export async function loadLessonDrafts(
     .innerJoin(memberships, eq(memberships.id, individualLessons.membershipId))
     .where(inArray(individualLessons.id, lessonIds));
   return rows.map(convertToDraft);
+}
+
+/** The drafts of one range share a subject, so that each guardian gets one message for it. */
+export async function loadSessionRangeDrafts(
+  database: Database,
+  events: { sessionIds: string[]; lessonIds?: string[]; startDate: string; endDate: string }[],
+): Promise<NotificationDraft[]> {
+  const sessionEvents = events.flatMap(({ sessionIds }) =>
+    sessionIds.map((sessionId) => ({ sessionId })),
+  );
+  const lessonEvents = events.flatMap(({ lessonIds = [] }) =>
+    lessonIds.map((lessonId) => ({ lessonId })),
+  );
+  const allDrafts = [
+    ...(await loadSessionDrafts(database, sessionEvents)),
+    ...(await loadLessonDrafts(database, lessonEvents)),
+  ];
+
+  return events.flatMap(({ sessionIds, lessonIds = [], startDate, endDate }) => {
+    const subjectIds = new Set([...sessionIds, ...lessonIds]);
+    const drafts = allDrafts.filter((draft) => subjectIds.has(draft.subjectId));
+    const [firstDraft] = drafts;
+    if (!firstDraft) return [];
+    const isSingleGroup = drafts.every((draft) => draft.groupId === firstDraft.groupId);
+    return drafts.map((draft) => ({
+      ...draft,
+      subjectId: firstDraft.subjectId,
+      groupId: isSingleGroup ? draft.groupId : null,
+      values: { date: startDate, endDate },
+    }));
+  });
 }
