@@ -1,6 +1,7 @@
 import { focusManager, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import type { NotificationAdapter } from '@/adapters/types/notifications';
 import {
@@ -8,6 +9,7 @@ import {
   registerDeviceToken,
   useGetUnreadCount,
 } from '@/api/generated/notifications';
+import { tokenStore } from '@/api/tokens';
 import { useAdapters } from '@/context/adapters';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 
@@ -37,6 +39,8 @@ function useDeviceRegistration(): void {
     ...BACKGROUND_MUTATION_OPTIONS,
     mutationFn: registerDevice,
   });
+  // A device token belongs to a sign-in, which a password reset replaces.
+  const loginId = useStore(tokenStore, (state) => state.claims?.sid);
   const channelName = t('notifications.channelName');
 
   useEffect(() => {
@@ -44,8 +48,8 @@ function useDeviceRegistration(): void {
   }, [channelName, notifications]);
 
   useEffect(() => {
-    if (permission === 'granted') startRegistration(notifications);
-  }, [notifications, permission, startRegistration]);
+    if (loginId && permission === 'granted') startRegistration(notifications);
+  }, [loginId, notifications, permission, startRegistration]);
 }
 
 function useInboxPolling(): void {
