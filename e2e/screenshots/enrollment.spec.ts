@@ -22,7 +22,7 @@ async function openApplyScreen({ page, createAccount }) {
 }
 
 async function signApplication(scene) {
-  const { page, account, t } = scene;
+  const { page, account } = scene;
   await account.api.post('/participants', { name: 'Софія Мельник', birthDate: '2016-05-20' });
   await page.reload();
   await openApplyScreen(scene);

@@ -3,8 +3,8 @@ import { and, desc, eq, isNull } from 'drizzle-orm';
 import { getMembershipGroupId, lockEnrollingGroup } from './admission.js';
 import { enrollParticipant } from './membershipCreation.js';
 import { getMembership } from './membershipQueries.js';
-import { insertUnclaimedStudent } from './unclaimedStudents.js';
 import { assertParticipantNotRemoved } from './removedParticipants.js';
+import { insertUnclaimedStudent } from './unclaimedStudents.js';
 import { type AppContext, runInTransaction, type UserContext } from '../../config/context.js';
 import { type MembershipRow, memberships } from '../../models/memberships.js';
 import type {
