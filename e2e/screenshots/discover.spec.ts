@@ -28,6 +28,15 @@ function openMap(page, t) {
   return page.getByRole('tab', { name: t('discover.map') }).click();
 }
 
+async function typeAddress({ page, account, t }) {
+  const club = await account.api.post('/clubs', { name: 'Шаховий клуб' });
+  await openScreen(page, 'ClubSectionEditor', { clubId: club.id, section: 'contacts' });
+  await page.getByPlaceholder(t('discover.address.placeholder')).fill('шевченка 12');
+  const suggestion = page.getByRole('button', { name: 'Шевченка, 12, Львів' });
+  await expect(suggestion).toBeAttached();
+  return suggestion;
+}
+
 defineScenes('discover', [
   createScene('list', PODIL),
   createScene('list-location-denied', undefined),
@@ -69,4 +78,10 @@ defineScenes('discover', [
     await openScreen(page, 'CityPicker');
     await expect(page.getByText('Львівська область')).toBeAttached();
   }),
+  { name: 'address-suggestions', newAccount: { roles: ['coach'] }, openScene: typeAddress },
+  {
+    name: 'address-pin',
+    newAccount: { roles: ['coach'] },
+    openScene: async (scene) => (await typeAddress(scene)).click(),
+  },
 ]);

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   doublePrecision,
   index,
@@ -36,7 +37,9 @@ export const clubListings = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.clubId, table.priceRank] }),
-    index('club_listings_distance_idx').using('gist', table.mercatorPoint),
+    index('club_listings_distance_idx')
+      .using('gist', table.mercatorPoint)
+      .where(sql`${table.priceRank} = 0`),
     index('club_listings_price_idx').on(table.priceKey, table.clubId),
     index('club_listings_box_idx').on(table.lat, table.lng),
     index('club_listings_age_idx').on(table.ageMin, table.ageMax),

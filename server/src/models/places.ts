@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
@@ -7,7 +8,6 @@ import {
   pgTable,
   text,
 } from 'drizzle-orm/pg-core';
-import { sql } from 'drizzle-orm';
 
 import { tsvector } from './tsvector.js';
 

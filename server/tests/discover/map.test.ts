@@ -1,8 +1,9 @@
 import { sumBy } from 'es-toolkit';
 import { expect, it } from 'vitest';
 
+import { removeClubListings } from '../../src/services/discover/clubListings.js';
 import { createListedClub, createListedClubs } from '../support/discoverFactories.js';
-import { requestAnonymously, requestAs } from '../support/testServer.js';
+import { requestAnonymously, requestAs, testServer } from '../support/testServer.js';
 
 const KYIV_BOX = '30.2,50.2,30.9,50.6';
 
@@ -84,11 +85,11 @@ it('stops counting a club that moves out of the box', async () => {
   expect(countClubs(await fetchMap())).toBe(600);
 });
 
-it('stops counting a deleted club', async () => {
+it('stops counting a club whose listings are removed', async () => {
   await createKyivClubs(600);
   const club = await createListedClub();
 
-  await requestAs(club.owner).delete(`/clubs/${club.id}`).expect(204);
+  await removeClubListings(testServer.context, [club.id]);
 
   expect(countClubs(await fetchMap())).toBe(600);
 });

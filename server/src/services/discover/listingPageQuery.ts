@@ -1,7 +1,7 @@
-import { and, eq, lt, notExists, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, lte, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
-import { matchesFilters, matchesGroupFilters } from './listingFilters.js';
+import { matchesFilters, matchesGroupFilters, mayMatchFilters } from './listingFilters.js';
 import type { Database } from '../../config/database.js';
 import { type ClubRow, clubs } from '../../models/clubs.js';
 import { clubListings } from '../../models/discover.js';
@@ -19,7 +19,7 @@ import { definePreparedQuery, UNNAMED_STATEMENT } from '../../utils/queries.js';
 const { placeholder } = sql;
 
 export const CLUB_PAGE_SIZE = 24;
-const MAX_SCANNED_ROW_COUNT = 2_000;
+const MAX_SCANNED_ROW_COUNT = 2_500;
 
 export interface ListingPageRow
   extends
@@ -41,16 +41,37 @@ const SORT_KEYS = {
   price: sql<number>`${clubListings.priceKey}`,
 };
 
-/** A GiST index cannot break ties by id; `with ties` passes all of them to the outer sort. */
-function createIndexOrder(sort: ClubSort): SQL {
-  const columns = sort === 'distance' ? sql`sort_key` : sql`sort_key, ${clubListings.clubId}`;
-  return sql`${columns} fetch first ${sql.raw(String(MAX_SCANNED_ROW_COUNT))} rows with ties`;
+interface CandidateClauses {
+  sortKey: SQL<number>;
+  condition?: SQL;
+  order: SQL;
+  isMatch: SQL;
+  /** The candidates are each club's first row, which stands for all its groups. */
+  isPerClub?: boolean;
+}
+
+function createCandidateClauses(sort: ClubSort, strategy: SearchStrategy): CandidateClauses {
+  const sortKey = SORT_KEYS[sort];
+  const order = sql`sort_key, ${clubListings.clubId}`;
+  if (strategy === 'filtered') {
+    // Adding zero hides the sort's index from the planner.
+    return { sortKey: sql`${sortKey} + 0`, condition: matchesFilters, order, isMatch: sql`true` };
+  }
+  // A GiST index cannot break ties by id; `with ties` passes all of them to the outer sort.
+  const scanLimit = sql.raw(`fetch first ${MAX_SCANNED_ROW_COUNT} rows with ties`);
+  if (sort === 'price')
+    return { sortKey, order: sql`${order} ${scanLimit}`, isMatch: matchesFilters };
+  return {
+    sortKey,
+    condition: sql`${clubListings.priceRank} = 0`,
+    order: sql`sort_key ${scanLimit}`,
+    isMatch: mayMatchFilters,
+    isPerClub: true,
+  };
 }
 
 function buildPageQuery(database: Database, sort: ClubSort, strategy: SearchStrategy): PageQuery {
-  const isOrdered = strategy === 'ordered';
-  // Adding zero hides the sort's index from the planner.
-  const sortKey = isOrdered ? SORT_KEYS[sort] : sql<number>`${SORT_KEYS[sort]} + 0`;
+  const { sortKey, condition, order, isMatch, isPerClub } = createCandidateClauses(sort, strategy);
   const isAfterCursor = sql`(${sortKey}, ${clubListings.clubId}) > (${placeholder('sortKey')}, ${placeholder('clubId')})`;
 
   const candidates = database
@@ -61,56 +82,53 @@ function buildPageQuery(database: Database, sort: ClubSort, strategy: SearchStra
       ageMin: clubListings.clubAgeMin,
       ageMax: clubListings.clubAgeMax,
       coverPhotoId: clubListings.coverPhotoId,
-      priceKey: clubListings.priceKey,
       priceRank: clubListings.priceRank,
       sortKey: sortKey.as('sort_key'),
-      isMatch: (isOrdered ? matchesFilters : sql`true`).as('is_match'),
+      isMatch: isMatch.as('is_match'),
     })
     .from(clubListings)
-    .where(isOrdered ? isAfterCursor : and(isAfterCursor, matchesFilters))
-    .orderBy(isOrdered ? createIndexOrder(sort) : sql`sort_key, ${clubListings.clubId}`)
+    .where(and(isAfterCursor, condition))
+    .orderBy(order)
     .as('candidates');
 
-  const cheaperListings = alias(clubListings, 'cheaper_listings');
-  const cheaperMatches = database
-    .select({ clubId: cheaperListings.clubId })
-    .from(cheaperListings)
+  // The limits are literals: with parameters, PostgreSQL would not reuse the statement's plan.
+  const groupListings = alias(clubListings, 'group_listings');
+  const cheapestMatch = database
+    .select({ priceKey: groupListings.priceKey, priceRank: groupListings.priceRank })
+    .from(groupListings)
+    .where(and(eq(groupListings.clubId, candidates.clubId), matchesGroupFilters(groupListings)))
+    .orderBy(sql`${groupListings.priceRank} limit 1`)
+    .as('cheapest_match');
+
+  return database
+    .select({
+      id: clubs.id,
+      name: clubs.name,
+      categories: clubs.categories,
+      activityAreas: clubs.activityAreas,
+      format: clubs.format,
+      currency: clubs.currency,
+      lat: candidates.lat,
+      lng: candidates.lng,
+      ageMin: candidates.ageMin,
+      ageMax: candidates.ageMax,
+      coverPhotoId: candidates.coverPhotoId,
+      priceKey: cheapestMatch.priceKey,
+      sortKey: candidates.sortKey,
+    })
+    .from(candidates)
+    .crossJoinLateral(cheapestMatch)
+    .innerJoin(clubs, eq(clubs.id, candidates.clubId))
     .where(
       and(
-        eq(cheaperListings.clubId, candidates.clubId),
-        lt(cheaperListings.priceRank, candidates.priceRank),
-        matchesGroupFilters(cheaperListings),
+        sql`${candidates.isMatch}`,
+        isPerClub ? undefined : lte(candidates.priceRank, cheapestMatch.priceRank),
       ),
-    );
-
-  return (
-    database
-      .select({
-        id: clubs.id,
-        name: clubs.name,
-        categories: clubs.categories,
-        activityAreas: clubs.activityAreas,
-        format: clubs.format,
-        currency: clubs.currency,
-        lat: candidates.lat,
-        lng: candidates.lng,
-        ageMin: candidates.ageMin,
-        ageMax: candidates.ageMax,
-        coverPhotoId: candidates.coverPhotoId,
-        priceKey: candidates.priceKey,
-        sortKey: candidates.sortKey,
-      })
-      .from(candidates)
-      .innerJoin(clubs, eq(clubs.id, candidates.clubId))
-      .where(
-        and(sql`${candidates.isMatch}`, or(eq(candidates.priceRank, 0), notExists(cheaperMatches))),
-      )
-      // The limit is a literal: with a parameter, PostgreSQL would never reuse the statement's plan.
-      .orderBy(
-        sql`${candidates.sortKey}, ${candidates.clubId} limit ${sql.raw(String(CLUB_PAGE_SIZE + 1))}`,
-      )
-      .prepare(isOrdered ? `list_clubs_by_${sort}` : UNNAMED_STATEMENT)
-  );
+    )
+    .orderBy(
+      sql`${candidates.sortKey}, ${candidates.clubId} limit ${sql.raw(String(CLUB_PAGE_SIZE + 1))}`,
+    )
+    .prepare(strategy === 'ordered' ? `list_clubs_by_${sort}` : UNNAMED_STATEMENT);
 }
 
 /** Each query yields up to `CLUB_PAGE_SIZE + 1` clubs, each with its cheapest matching group. */

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { gunzipSync } from 'node:zlib';
 
-import Papa from 'papaparse';
 import moment from 'moment-timezone';
+import Papa from 'papaparse';
 import { z } from 'zod';
 
 import { createTextSchema } from '../../schemas/common.js';

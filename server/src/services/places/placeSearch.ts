@@ -2,8 +2,8 @@ import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
 
 import { type AddressTerms, parseAddress } from './addressTerms.js';
-import { createMatchTsquery, createRankingTsqueries } from './placeLexemes.js';
 import { calculateDistanceKilometers } from './placeDistance.js';
+import { createMatchTsquery, createRankingTsqueries } from './placeLexemes.js';
 import { matchPlace, PENALTIES } from './placeMatching.js';
 import { type Corrections, findCorrections } from './spelling.js';
 import type { AppContext } from '../../config/context.js';

@@ -37,9 +37,13 @@ export async function addToVocabulary(database: Database, words: string[]): Prom
 
 const getSimilarWordsQuery = definePreparedQuery((database) =>
   database
-    .select({ word: placeWords.word })
+    .selectDistinct({ word: placeWords.word })
     .from(placeWords)
-    .where(sql`${placeWords.deletionVariants} && ${sql.placeholder('variants')}`)
+    // With one `&&` condition the planner overestimates the matches and scans the table.
+    .innerJoin(
+      sql`unnest(${sql.placeholder('variants')}::text[]) as variant`,
+      sql`${placeWords.deletionVariants} @> array[variant]`,
+    )
     .prepare(UNNAMED_STATEMENT),
 );
 
