@@ -37,17 +37,12 @@ export function FamilyScheduleSection({
     label: t('schedule.family.findClub'),
     onPress: () => navigation.navigate('Home', { screen: 'Discover' }),
   };
-  const listHeader = (
-    <>
-      {topContent}
-      {pendingCount > 0 && (
-        <Row
-          icon="file-clock-outline"
-          title={t('schedule.family.pendingApplications', { count: pendingCount })}
-          onPress={() => navigation.navigate('MyApplications')}
-        />
-      )}
-    </>
+  const pendingApplicationsRow = pendingCount > 0 && (
+    <Row
+      icon="file-clock-outline"
+      title={t('schedule.family.pendingApplications', { count: pendingCount })}
+      onPress={() => navigation.navigate('MyApplications')}
+    />
   );
 
   if (query.data?.membershipCount === 0 && !query.isPlaceholderData) {
@@ -55,7 +50,8 @@ export function FamilyScheduleSection({
       <ScrollContent query={query} skeleton={<RowsSkeleton />}>
         {() => (
           <>
-            {listHeader}{' '}
+            {topContent}
+            {pendingApplicationsRow}{' '}
             <EmptyState
               icon="calendar-blank-outline"
               title={t('schedule.family.emptyTitle')}
@@ -77,9 +73,10 @@ export function FamilyScheduleSection({
       query={query}
       selectedDate={selectedDate}
       onSelectDate={onSelectDate}
-      listHeader={listHeader}
+      listHeader={topContent}
       listFooter={
         <Stack gap="sm">
+          {pendingApplicationsRow}
           <Row
             icon="bullhorn-outline"
             title={t('manage.sections.Announcements')}

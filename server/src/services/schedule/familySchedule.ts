@@ -1,5 +1,6 @@
 import { and, between, eq, gt, gte, sql } from 'drizzle-orm';
 
+import { getEarliestCurrentDate } from './entryRules.js';
 import { membershipEntries } from './membershipEntries.js';
 import type { AppContext, UserContext } from '../../config/context.js';
 import { applications } from '../../models/applications.js';
@@ -8,7 +9,6 @@ import { memberships } from '../../models/memberships.js';
 import { guardians, participants } from '../../models/participants.js';
 import type { FamilyEntry, FamilySchedule, FamilyScheduleQuery } from '../../schemas/schedule.js';
 import { collateUkrainian, definePreparedQuery, getSingleRow } from '../../utils/queries.js';
-import { getEarliestCurrentDate } from './entryRules.js';
 
 /** The `guardians` row is the user's, for `participantId` or, when that is null, for anyone. */
 const isSelectedParticipant = and(

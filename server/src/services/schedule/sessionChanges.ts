@@ -1,5 +1,6 @@
-import { and, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
+
+import { and, eq } from 'drizzle-orm';
 
 import { calculateTiming, hasStartChanged, resolveCancelReason } from './entryRules.js';
 import { type AppContext, runInTransaction } from '../../config/context.js';
