@@ -17,7 +17,7 @@ CREATE TYPE "public"."membership_status" AS ENUM('active', 'paused', 'left');-->
 CREATE TYPE "public"."payment_notice_status" AS ENUM('pending', 'confirmed', 'declined');--> statement-breakpoint
 CREATE TYPE "public"."delivery_channel" AS ENUM('push', 'email');--> statement-breakpoint
 CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-breakpoint
-CREATE TYPE "public"."notification_type" AS ENUM('application_received', 'application_accepted', 'application_rejected', 'vacancy_opened', 'member_left', 'student_claimed', 'club_deleted', 'session_cancelled', 'session_moved', 'session_restored', 'session_added', 'session_range_cancelled', 'group_schedule_changed', 'lesson_cancelled', 'lesson_moved', 'charge_created', 'charge_due_tomorrow', 'charge_overdue', 'debt_reminder', 'payment_recorded', 'payment_reported', 'payment_declined', 'pass_visits_low', 'pass_expiring', 'progress_note_added', 'announcement_posted', 'absence_reported', 'absence_withdrawn');--> statement-breakpoint
+CREATE TYPE "public"."notification_type" AS ENUM('application_received', 'application_accepted', 'application_rejected', 'vacancy_opened', 'member_left', 'student_claimed', 'club_deleted', 'session_cancelled', 'session_moved', 'session_restored', 'session_added', 'session_range_cancelled', 'group_schedule_changed', 'lesson_cancelled', 'lesson_moved', 'lesson_restored', 'charge_created', 'charge_due_tomorrow', 'charge_overdue', 'debt_reminder', 'payment_recorded', 'payment_reported', 'payment_declined', 'pass_visits_low', 'pass_expiring', 'progress_note_added', 'announcement_posted', 'absence_reported', 'absence_withdrawn');--> statement-breakpoint
 CREATE TYPE "public"."place_type" AS ENUM('city', 'street');--> statement-breakpoint
 CREATE TYPE "public"."session_status" AS ENUM('planned', 'held', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."user_language" AS ENUM('en', 'uk');--> statement-breakpoint
@@ -254,6 +254,12 @@ CREATE TABLE "holidays" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "imported_memberships" (
+	"membership_id" uuid PRIMARY KEY NOT NULL,
+	"student_hash" text NOT NULL,
+	"group_key" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "invitations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"kind" "invitation_kind" NOT NULL,
@@ -432,6 +438,7 @@ CREATE TABLE "participants" (
 	"guardian_name" text,
 	"guardian_phone" text,
 	"guardian_email" text,
+	"erased_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -568,6 +575,7 @@ ALTER TABLE "pass_types" ADD CONSTRAINT "pass_types_group_id_groups_id_fk" FOREI
 ALTER TABLE "schedule_slots" ADD CONSTRAINT "schedule_slots_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holidays" ADD CONSTRAINT "holidays_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holidays" ADD CONSTRAINT "holidays_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imported_memberships" ADD CONSTRAINT "imported_memberships_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_participant_id_participants_id_fk" FOREIGN KEY ("participant_id") REFERENCES "public"."participants"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -628,6 +636,7 @@ CREATE INDEX "applications_membership_idx" ON "applications" USING btree ("membe
 CREATE INDEX "applications_signature_idx" ON "applications" USING btree ("signature_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "applications_pending_key" ON "applications" USING btree ("group_id","participant_id") WHERE "applications"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "attendance_membership_idx" ON "attendance" USING btree ("membership_id");--> statement-breakpoint
+CREATE INDEX "attendance_marked_by_idx" ON "attendance" USING btree ("marked_by") WHERE "attendance"."marked_by" is not null;--> statement-breakpoint
 CREATE INDEX "attendance_pass_idx" ON "attendance" USING btree ("pass_id") WHERE "attendance"."pass_id" is not null;--> statement-breakpoint
 CREATE INDEX "logins_user_idx" ON "logins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_login_idx" ON "refresh_tokens" USING btree ("login_id");--> statement-breakpoint
@@ -642,15 +651,18 @@ CREATE INDEX "club_listings_age_idx" ON "club_listings" USING btree ("age_min","
 CREATE INDEX "club_listings_search_idx" ON "club_listings" USING gin ("search_vector") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "charges_membership_idx" ON "charges" USING btree ("membership_id","status");--> statement-breakpoint
 CREATE INDEX "charges_club_idx" ON "charges" USING btree ("club_id","status","due_date");--> statement-breakpoint
-CREATE UNIQUE INDEX "charges_billing_month_key" ON "charges" USING btree ("membership_id","billing_month");--> statement-breakpoint
+CREATE UNIQUE INDEX "charges_billing_month_key" ON "charges" USING btree ("membership_id","billing_month") WHERE "charges"."status" <> 'cancelled';--> statement-breakpoint
 CREATE INDEX "charges_session_idx" ON "charges" USING btree ("session_id") WHERE "charges"."session_id" is not null;--> statement-breakpoint
 CREATE INDEX "charges_pass_idx" ON "charges" USING btree ("pass_id") WHERE "charges"."pass_id" is not null;--> statement-breakpoint
 CREATE INDEX "charges_package_idx" ON "charges" USING btree ("package_id") WHERE "charges"."package_id" is not null;--> statement-breakpoint
 CREATE INDEX "charges_lesson_idx" ON "charges" USING btree ("lesson_id") WHERE "charges"."lesson_id" is not null;--> statement-breakpoint
 CREATE INDEX "charges_batch_idx" ON "charges" USING btree ("batch_id") WHERE "charges"."batch_id" is not null;--> statement-breakpoint
+CREATE INDEX "charges_created_by_idx" ON "charges" USING btree ("created_by") WHERE "charges"."created_by" is not null;--> statement-breakpoint
 CREATE INDEX "charges_cancelled_by_idx" ON "charges" USING btree ("cancelled_by") WHERE "charges"."cancelled_by" is not null;--> statement-breakpoint
 CREATE INDEX "payment_allocations_charge_idx" ON "payment_allocations" USING btree ("charge_id");--> statement-breakpoint
 CREATE INDEX "payments_membership_idx" ON "payments" USING btree ("membership_id");--> statement-breakpoint
+CREATE INDEX "payments_recorded_by_idx" ON "payments" USING btree ("recorded_by") WHERE "payments"."recorded_by" is not null;--> statement-breakpoint
+CREATE INDEX "payments_voided_by_idx" ON "payments" USING btree ("voided_by") WHERE "payments"."voided_by" is not null;--> statement-breakpoint
 CREATE INDEX "payments_club_date_idx" ON "payments" USING btree ("club_id","payment_date");--> statement-breakpoint
 CREATE INDEX "groups_club_idx" ON "groups" USING btree ("club_id");--> statement-breakpoint
 CREATE INDEX "pass_types_club_idx" ON "pass_types" USING btree ("club_id");--> statement-breakpoint
@@ -665,6 +677,7 @@ CREATE INDEX "individual_lessons_club_date_idx" ON "individual_lessons" USING bt
 CREATE INDEX "individual_lessons_membership_date_idx" ON "individual_lessons" USING btree ("membership_id","date");--> statement-breakpoint
 CREATE INDEX "individual_lessons_package_idx" ON "individual_lessons" USING btree ("package_id");--> statement-breakpoint
 CREATE INDEX "individual_packages_club_idx" ON "individual_packages" USING btree ("club_id");--> statement-breakpoint
+CREATE INDEX "individual_packages_created_by_idx" ON "individual_packages" USING btree ("created_by") WHERE "individual_packages"."created_by" is not null;--> statement-breakpoint
 CREATE INDEX "individual_packages_membership_idx" ON "individual_packages" USING btree ("membership_id");--> statement-breakpoint
 CREATE INDEX "membership_periods_group_idx" ON "membership_periods" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "memberships_club_idx" ON "memberships" USING btree ("club_id");--> statement-breakpoint
@@ -677,10 +690,14 @@ CREATE INDEX "signatures_participant_idx" ON "signatures" USING btree ("particip
 CREATE INDEX "signatures_signer_idx" ON "signatures" USING btree ("signer_user_id");--> statement-breakpoint
 CREATE INDEX "absence_notices_membership_idx" ON "absence_notices" USING btree ("membership_id","end_date");--> statement-breakpoint
 CREATE INDEX "absence_notices_club_idx" ON "absence_notices" USING btree ("club_id","end_date");--> statement-breakpoint
+CREATE INDEX "absence_notices_reported_by_idx" ON "absence_notices" USING btree ("reported_by");--> statement-breakpoint
 CREATE INDEX "absence_notices_session_idx" ON "absence_notices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "payment_notices_club_idx" ON "payment_notices" USING btree ("club_id","status");--> statement-breakpoint
+CREATE INDEX "payment_notices_membership_idx" ON "payment_notices" USING btree ("membership_id");--> statement-breakpoint
+CREATE INDEX "payment_notices_reported_by_idx" ON "payment_notices" USING btree ("reported_by") WHERE "payment_notices"."reported_by" is not null;--> statement-breakpoint
 CREATE INDEX "payment_notices_charge_idx" ON "payment_notices" USING btree ("charge_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "payment_notices_pending_key" ON "payment_notices" USING btree ("charge_id") WHERE "payment_notices"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "deleted_clubs_owner_idx" ON "deleted_clubs" USING btree ("owner_user_id");--> statement-breakpoint
 CREATE INDEX "device_tokens_login_idx" ON "device_tokens" USING btree ("login_id");--> statement-breakpoint
 CREATE INDEX "inbox_entries_user_idx" ON "inbox_entries" USING btree ("user_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "inbox_entries_unread_idx" ON "inbox_entries" USING btree ("user_id") WHERE not "inbox_entries"."is_read";--> statement-breakpoint
@@ -690,14 +707,19 @@ CREATE INDEX "notifications_club_idx" ON "notifications" USING btree ("club_id")
 CREATE INDEX "notifications_created_idx" ON "notifications" USING btree ("created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_pass_visits_low_key" ON "notifications" USING btree ("subject_id","user_id") WHERE "notifications"."type" = 'pass_visits_low';--> statement-breakpoint
 CREATE INDEX "guardians_user_idx" ON "guardians" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "participants_guardian_email_idx" ON "participants" USING btree ("guardian_email") WHERE "participants"."guardian_email" is not null;--> statement-breakpoint
 CREATE INDEX "participants_owner_idx" ON "participants" USING btree ("owner_user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "participants_self_key" ON "participants" USING btree ("owner_user_id") WHERE "participants"."is_self";--> statement-breakpoint
 CREATE INDEX "passes_club_idx" ON "passes" USING btree ("club_id");--> statement-breakpoint
+CREATE INDEX "passes_pass_type_idx" ON "passes" USING btree ("pass_type_id") WHERE "passes"."pass_type_id" is not null;--> statement-breakpoint
+CREATE INDEX "passes_created_by_idx" ON "passes" USING btree ("created_by") WHERE "passes"."created_by" is not null;--> statement-breakpoint
 CREATE INDEX "passes_membership_idx" ON "passes" USING btree ("membership_id","valid_to");--> statement-breakpoint
 CREATE INDEX "place_words_variants_idx" ON "place_words" USING gin ("deletion_variants") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "places_search_idx" ON "places" USING gin ("search_vector") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "places_city_population_idx" ON "places" USING btree ("population") WHERE "places"."place_type" = 'city';--> statement-breakpoint
 CREATE INDEX "progress_notes_membership_idx" ON "progress_notes" USING btree ("membership_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "progress_notes_club_idx" ON "progress_notes" USING btree ("club_id");--> statement-breakpoint
+CREATE INDEX "progress_notes_author_idx" ON "progress_notes" USING btree ("author_id") WHERE "progress_notes"."author_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_slot_date_key" ON "sessions" USING btree ("slot_id","slot_date");--> statement-breakpoint
 CREATE INDEX "sessions_club_date_idx" ON "sessions" USING btree ("club_id","date");--> statement-breakpoint
 CREATE INDEX "sessions_group_date_idx" ON "sessions" USING btree ("group_id","date");--> statement-breakpoint

@@ -1,9 +1,136 @@
 const en = {
-  errors: {},
+  individualLessons: 'Individual lessons',
+  titles: { roster: 'Students', attendance: 'Attendance', payments: 'Payments' },
+  headers: {
+    name: 'Name',
+    birthDate: 'Birth date',
+    group: 'Group',
+    guardianName: 'Guardian',
+    guardianPhone: 'Phone',
+    guardianEmail: 'E-mail',
+    openingDebt: 'Debt',
+    passVisitsLeft: 'Visits left',
+    passValidTo: 'Pass valid until',
+    status: 'Status',
+    date: 'Date',
+    time: 'Time',
+    amount: 'Amount',
+    method: 'Method',
+    recordedBy: 'Recorded by',
+    total: 'Total',
+  },
+  membershipStatuses: { active: 'Active', paused: 'Paused' },
+  marks: { present: 'Present', absent: 'Absent', excused: 'Excused' },
+  markSymbols: { present: '+', absent: 'A', excused: 'E' },
+  lessonStatuses: { planned: 'Planned', held: 'Held', missed: 'Missed', cancelled: 'Cancelled' },
+  paymentMethods: { cash: 'Cash', transfer: 'Transfer', other: 'Other' },
+  issues: {
+    name_missing: 'Enter the student’s name',
+    text_invalid: 'Use at most 100 ordinary characters',
+    formula_error: 'The formula has no result. Fix it or type the value',
+    cell_outside_table:
+      'The row has more cells than the header. Put values that contain the separator in quotes',
+    date_invalid: 'Write a full date, such as 25.03.2016',
+    date_ambiguous:
+      'The day and the month can be read both ways. Choose their order, or write the date as 25.03.2016',
+    birth_date_in_future: 'The birth date is in the future. Check the year',
+    phone_invalid: 'Write one full number, such as 067 123 45 67',
+    email_invalid: 'Write one address, such as name@example.com',
+    amount_invalid: 'Write an amount in the club’s currency, such as 1200 or 1200.50',
+    amount_ambiguous: 'This can mean thousands or a fraction. Write it as 1200 or 1.20',
+    amount_negative:
+      'Write a debt without the minus. For an overpayment, clear the cell and record a payment after the import',
+    visits_invalid: 'Write a whole number of visits, such as 4, or “unlimited”',
+    status_invalid: 'Write “active” or “paused”, or do not import this column',
+    group_missing: 'Choose a group for the rows without one',
+    group_unknown: 'Choose which of your groups this is, or create it',
+    student_ambiguous: 'Several students have this name. Add the birth date',
+    row_conflict:
+      'Another row has this name in the same group with other details. Keep one row, or add birth dates if these are two students',
+  },
+  errors: {
+    import_file_unreadable:
+      'The file could not be read. Save it as .xlsx or .csv, without a password',
+    import_file_empty: 'The file has no rows',
+    import_quote_invalid: 'Row {{rowNumber}} has a misplaced quotation mark. Remove it',
+    import_too_many_rows: 'The file has more than {{limit}} rows. Split it into several files',
+    import_workbook_too_large: 'The workbook is too large. Copy only the students into a new file',
+    import_field_repeated: 'Choose each field for one column only',
+    import_name_column_missing: 'Choose the column with the students’ names',
+    import_has_faulty_rows: 'Some rows have errors. Fix them, or import without them',
+    import_capacity_exceeded:
+      'The group “{{name}}” would have {{memberCount}} students, over its capacity. Raise the capacity or choose another group',
+  },
 };
 
 const uk: typeof en = {
-  errors: {},
+  individualLessons: 'Індивідуальні заняття',
+  titles: { roster: 'Учні', attendance: 'Відвідування', payments: 'Оплати' },
+  headers: {
+    name: 'Учень',
+    birthDate: 'Дата народження',
+    group: 'Група',
+    guardianName: 'Батьки',
+    guardianPhone: 'Телефон',
+    guardianEmail: 'Ел. пошта',
+    openingDebt: 'Борг',
+    passVisitsLeft: 'Залишок занять',
+    passValidTo: 'Абонемент до',
+    status: 'Статус',
+    date: 'Дата',
+    time: 'Час',
+    amount: 'Сума',
+    method: 'Спосіб',
+    recordedBy: 'Хто записав',
+    total: 'Разом',
+  },
+  membershipStatuses: { active: 'Відвідує', paused: 'На паузі' },
+  marks: { present: 'На занятті', absent: 'Пропуск', excused: 'Поважна причина' },
+  markSymbols: { present: '+', absent: 'н', excused: 'пп' },
+  lessonStatuses: {
+    planned: 'Заплановано',
+    held: 'Проведено',
+    missed: 'Пропущено',
+    cancelled: 'Скасовано',
+  },
+  paymentMethods: { cash: 'Готівка', transfer: 'Переказ', other: 'Інше' },
+  issues: {
+    name_missing: 'Впишіть ім’я учня',
+    text_invalid: 'Залиште щонайбільше 100 звичайних символів',
+    formula_error: 'Формула не має результату. Виправте її або впишіть значення',
+    cell_outside_table:
+      'У рядку більше клітинок, ніж у заголовку. Візьміть у лапки значення з роздільником',
+    date_invalid: 'Впишіть повну дату, наприклад 25.03.2016',
+    date_ambiguous:
+      'Незрозуміло, де день, а де місяць. Виберіть їхній порядок або запишіть дату як 25.03.2016',
+    birth_date_in_future: 'Дата народження ще не настала. Перевірте рік',
+    phone_invalid: 'Впишіть один повний номер, наприклад 067 123 45 67',
+    email_invalid: 'Впишіть одну адресу, наприклад name@example.com',
+    amount_invalid: 'Впишіть суму у валюті гуртка, наприклад 1200 або 1200,50',
+    amount_ambiguous: 'Це можуть бути і тисячі, і дріб. Запишіть як 1200 або 1,20',
+    amount_negative:
+      'Запишіть борг без мінуса. Якщо це переплата, очистіть клітинку й внесіть оплату після імпорту',
+    visits_invalid: 'Впишіть ціле число занять, наприклад 4, або «безліміт»',
+    status_invalid: 'Впишіть «відвідує» чи «на паузі» або не імпортуйте цей стовпець',
+    group_missing: 'Виберіть групу для рядків, де її не вказано',
+    group_unknown: 'Виберіть, яка це з ваших груп, або створіть її',
+    student_ambiguous: 'Таке ім’я мають кілька учнів. Додайте дату народження',
+    row_conflict:
+      'В іншому рядку є це ім’я в тій самій групі, але з іншими даними. Залиште один рядок або додайте дати народження, якщо це двоє учнів',
+  },
+  errors: {
+    import_file_unreadable:
+      'Не вдалося прочитати файл. Збережіть його як .xlsx або .csv без пароля',
+    import_file_empty: 'У файлі немає жодного рядка',
+    import_quote_invalid: 'У рядку {{rowNumber}} є зайві лапки. Приберіть їх',
+    import_too_many_rows: 'У файлі понад {{limit}} рядків. Розділіть його на кілька файлів',
+    import_workbook_too_large: 'Таблиця завелика. Скопіюйте в новий файл лише список учнів',
+    import_field_repeated: 'Кожне поле можна вибрати лише для одного стовпця',
+    import_name_column_missing: 'Виберіть стовпець з іменами учнів',
+    import_has_faulty_rows: 'У деяких рядках є помилки. Виправте їх або імпортуйте без них',
+    import_capacity_exceeded:
+      'У групі «{{name}}» забракне місць: потрібно {{memberCount}}. Додайте місця або виберіть іншу групу',
+  },
 };
 
 export const spreadsheets = { en, uk };
