@@ -1,4 +1,4 @@
-import { and, between, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, between, eq, gt, inArray, type SQL } from 'drizzle-orm';
 
 import { cancelLessonCharges } from './lessonCharges.js';
 import type { AppContext } from '../../config/context.js';
@@ -23,12 +23,21 @@ export async function cancelMatchingLessons(
   return lessons;
 }
 
-/** Cancels the memberships' planned lessons and their charges. The caller holds the memberships' locks. */
-export async function cancelPlannedLessons(
+/**
+ * Cancels the memberships' future lessons and their charges. A past lesson that is still `planned`
+ * may have been held, so its charge stays. The caller holds the memberships' locks.
+ */
+export async function cancelFutureLessons(
   context: AppContext,
   membershipIds: string[],
 ): Promise<void> {
-  await cancelMatchingLessons(context, inArray(individualLessons.membershipId, membershipIds));
+  await cancelMatchingLessons(
+    context,
+    and(
+      inArray(individualLessons.membershipId, membershipIds),
+      gt(individualLessons.startsAt, context.clock.getNow()),
+    ),
+  );
 }
 
 /** Cancels a club's planned lessons in a date range, with their charges. */

@@ -2,22 +2,37 @@ import { assertNotMember, getMembershipGroupId, lockEnrollingGroup } from './adm
 import { assertCapacity } from './capacity.js';
 import { endMemberships, publishVacancies } from './membershipEnding.js';
 import { getPauseDate, type MembershipState, setMembershipState } from './membershipPeriods.js';
-import { getMembership } from './membershipQueries.js';
+import { getMembership, getProrationStartDate } from './membershipQueries.js';
 import { assertParticipantNotRemoved } from './removedParticipants.js';
 import { runInTransaction, type UserContext } from '../../config/context.js';
 import type { MembershipRow } from '../../models/memberships.js';
 import type { Membership, UpdateMembershipInput } from '../../schemas/memberships.js';
+import { getMonthStart } from '../../utils/dates.js';
 import { RuleError } from '../../utils/errors.js';
 import { acceptFulfilledApplications } from '../applications/applicationFulfillment.js';
+import { getClubSettings } from '../clubSettings.js';
+import { cancelCharges } from '../finance/ledger.js';
 import { extendPassesAfterPause } from '../finance/passExtension.js';
-import { addProratedCharge } from '../finance/proration.js';
+import { addProratedCharge, findMonthlyCharge } from '../finance/proration.js';
 import { lockClub, lockMembership } from '../locks.js';
 import { publishEvents } from '../notifications/publishEvents.js';
+
+/** The first month is charged on enrollment, which can precede `joinDate`. */
+async function cancelFirstChargeBeforeJoinDate(
+  context: UserContext,
+  { id, clubId, joinDate }: MembershipRow,
+): Promise<void> {
+  const { today } = await getClubSettings(context, clubId);
+  if (joinDate <= today) return;
+  const firstCharge = await findMonthlyCharge(context, id, getMonthStart(joinDate));
+  if (firstCharge) await cancelCharges(context, [firstCharge.id]);
+}
 
 async function leaveClub(context: UserContext, membershipId: string): Promise<void> {
   const membership = await lockMembership(context, membershipId);
   if (membership.status === 'left') return;
   await endMemberships(context, [membershipId]);
+  await cancelFirstChargeBeforeJoinDate(context, membership);
   await publishEvents(context, [{ type: 'member_left', membershipId }]);
 }
 
@@ -25,20 +40,13 @@ async function leaveClub(context: UserContext, membershipId: string): Promise<vo
 async function resumeMembership(
   context: UserContext,
   membership: MembershipRow,
-  { groupId, firstChargeMinor }: { groupId: string | null; firstChargeMinor?: number },
+  groupId: string | null,
 ): Promise<void> {
   const state: MembershipState = { status: 'active', groupId };
   const pauseDate = membership.status === 'paused' ? await getPauseDate(context, membership) : null;
   const resumeDate = await setMembershipState(context, membership, state);
   if (pauseDate && pauseDate < resumeDate) {
     await extendPassesAfterPause(context, { membershipId: membership.id, pauseDate, resumeDate });
-  }
-  if (firstChargeMinor !== undefined) {
-    await addProratedCharge(context, {
-      membership: { ...membership, ...state },
-      startDate: resumeDate,
-      amountMinor: firstChargeMinor,
-    });
   }
 }
 
@@ -48,7 +56,8 @@ async function changeMembership(
   membershipId: string,
   input: UpdateMembershipInput,
 ): Promise<void> {
-  const { clubId, groupId: currentGroupId } = await getMembership(context, membershipId);
+  const summary = await getMembership(context, membershipId);
+  const { clubId, groupId: currentGroupId } = summary;
   const targetGroupId = input.groupId === undefined ? currentGroupId : input.groupId;
   const group = targetGroupId ? await lockEnrollingGroup(context, clubId, targetGroupId) : null;
   const membership = await lockMembership(context, membershipId);
@@ -66,9 +75,16 @@ async function changeMembership(
   if (group && status === 'active') await assertCapacity(context, group);
 
   if (status === 'active' && membership.status !== 'active') {
-    await resumeMembership(context, membership, { ...input, groupId });
+    await resumeMembership(context, membership, groupId);
   } else {
     await setMembershipState(context, membership, { status, groupId });
+  }
+  if (status === 'active' && input.firstChargeMinor !== undefined) {
+    await addProratedCharge(context, {
+      membership,
+      startDate: getProrationStartDate(context, summary),
+      amountMinor: input.firstChargeMinor,
+    });
   }
   await acceptFulfilledApplications(context, membership);
   await publishVacancies(context, [membership]);

@@ -1,7 +1,7 @@
 import { setMembershipState } from './membershipPeriods.js';
 import type { AppContext } from '../../config/context.js';
 import type { MembershipRow } from '../../models/memberships.js';
-import { cancelPlannedLessons } from '../lessons/lessonCancellation.js';
+import { cancelFutureLessons } from '../lessons/lessonCancellation.js';
 import { lockMemberships } from '../locks.js';
 import { publishEvents } from '../notifications/publishEvents.js';
 
@@ -19,13 +19,13 @@ export function publishVacancies(
   );
 }
 
-/** Sets memberships to `left` and cancels their planned lessons, inside the caller's transaction. */
+/** Sets memberships to `left` and cancels their future lessons, inside the caller's transaction. */
 export async function endMemberships(context: AppContext, membershipIds: string[]): Promise<void> {
   const lockedRows = await lockMemberships(context, membershipIds);
   const currentRows = lockedRows.filter((membership) => membership.status !== 'left');
   for (const membership of currentRows) {
     await setMembershipState(context, membership, { status: 'left', groupId: membership.groupId });
   }
-  await cancelPlannedLessons(context, membershipIds);
+  await cancelFutureLessons(context, membershipIds);
   await publishVacancies(context, currentRows);
 }
