@@ -34,7 +34,8 @@ function setTokens(tokens: AuthTokens | null): void {
 /** Reads the tokens from `storage`, which `saveTokens` writes to from then on. */
 export async function loadTokens(storage: TokenStorage): Promise<void> {
   tokenStorage = storage;
-  setTokens(await storage.readTokens());
+  // A keystore failure counts as signed out. Unhandled, it would keep the splash screen up.
+  setTokens(await storage.readTokens().catch(() => null));
 }
 
 /** Signs in with `tokens`, or signs out with null. */

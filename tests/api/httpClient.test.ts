@@ -36,6 +36,14 @@ beforeEach(async () => {
   await saveTokens(EXPIRED_TOKENS);
 });
 
+it('starts signed out when the token storage cannot be read', async () => {
+  const readTokens = () => Promise.reject(new Error('Keystore unavailable'));
+
+  await loadTokens({ ...secureTokenStorage, readTokens });
+
+  expect(tokenStore.getState()).toMatchObject({ isLoaded: true, tokens: null });
+});
+
 describe('after a 401', () => {
   beforeEach(() => acceptOnlyTokens(NEW_TOKENS));
 
