@@ -71,10 +71,31 @@ it.each([
   expect(place.houseNumber).toBe(expectedHouseNumber);
 });
 
-it('returns the city as a partial match for a street that it lacks', async () => {
-  const [place] = await fetchPlaces({ q: 'вул. Садова 3, Львів' });
+it.each([
+  'вул. Садова 3, Львів',
+  'вул. Степана Бандери 3, Львів',
+  'Львів, вул. Героїв Небесної Сотні 3',
+  'вул. Івана Мазепи 3, Львів',
+])('returns the city as a partial match for the unlisted street of "%s"', async (q) => {
+  const [place] = await fetchPlaces({ q, ...NEAR_KYIV });
 
   expect(place).toMatchObject({ placeType: 'city', name: 'Львів', isPartialMatch: true });
+});
+
+it('prefers the named city to a street of the same name in another city', async () => {
+  await createPlaces([{ ...LVIV, placeType: 'city', name: 'Стрий', city: 'Стрий' }]);
+
+  const [place] = await fetchPlaces({ q: 'вул. Івана Франка 3, Стрий', ...NEAR_KYIV });
+
+  expect(place.name).toBe('Стрий');
+});
+
+it('does not take one word of a street name for a city of two words', async () => {
+  await createPlaces([{ placeType: 'city', name: 'Нова Каховка', city: 'Нова Каховка' }]);
+
+  const [place] = await fetchPlaces({ q: 'вул. Нова Дорога 3, Львів', ...NEAR_KYIV });
+
+  expect(place.name).toBe('Львів');
 });
 
 it('does not return former names', async () => {

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { isSubset, minBy } from 'es-toolkit';
 
 import { type AddressTerms, type NameTerms, parseSearchNames } from './addressTerms.js';
 import type { Corrections } from './spelling.js';
@@ -18,7 +18,10 @@ export const PENALTIES = {
   unmatchedWord: 20,
 };
 
-type MatchablePlace = Pick<PlaceRow, 'placeType' | 'region' | 'searchNames' | 'searchCityNames'>;
+export type MatchablePlace = Pick<
+  PlaceRow,
+  'placeType' | 'region' | 'searchNames' | 'searchCityNames'
+>;
 
 export interface PlaceMatch {
   penalty: number;
@@ -151,4 +154,13 @@ export function matchPlace(
     if (match.isPartialMatch) match.penalty += PENALTIES.namedCity;
   }
   return match;
+}
+
+/** Returns whether `address` has every word of the place's name and of its city's name. */
+export function isFullyNamed(place: MatchablePlace, address: AddressTerms): boolean {
+  return [place.searchNames, place.searchCityNames].every((searchNames) =>
+    parseSearchNames(searchNames).some(
+      ({ words }) => words.length > 0 && isSubset(address.words, words),
+    ),
+  );
 }

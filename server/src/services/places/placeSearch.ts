@@ -1,10 +1,10 @@
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
-import { sortBy } from 'es-toolkit';
+import { sortBy, uniqBy } from 'es-toolkit';
 
 import { type AddressTerms, parseAddress } from './addressTerms.js';
 import { calculateDistanceKilometers } from './placeDistance.js';
 import { createMatchTsquery, createRankingTsqueries } from './placeLexemes.js';
-import { matchPlace, PENALTIES } from './placeMatching.js';
+import { isFullyNamed, type MatchablePlace, matchPlace, PENALTIES } from './placeMatching.js';
 import { type Corrections, findCorrections } from './spelling.js';
 import type { AppContext } from '../../config/context.js';
 import type { Database } from '../../config/database.js';
@@ -97,11 +97,19 @@ async function findPlaces(
     placeType: query.placeType ?? (isShortQuery ? 'city' : null),
   };
 
-  async function rankPlaces(wordSets: string[][], corrections: Corrections): Promise<Place[]> {
+  async function rankPlaces(
+    wordSets: string[][],
+    corrections: Corrections,
+    placeType = parameters.placeType,
+  ): Promise<(Place & MatchablePlace)[]> {
     const matchTsquery = wordSets
       .map((wordSet) => createMatchTsquery(wordSet, corrections))
       .join(' | ');
-    const candidates = await getCandidatesQuery(database).execute({ ...parameters, matchTsquery });
+    const candidates = await getCandidatesQuery(database).execute({
+      ...parameters,
+      placeType,
+      matchTsquery,
+    });
     const matches = candidates.flatMap((place) => {
       const match = matchPlace(place, address, corrections);
       return match ? [{ place, match }] : [];
@@ -118,10 +126,20 @@ async function findPlaces(
   const correctedPlaces = await rankPlaces([words], corrections);
   if (correctedPlaces.length > 0 || words.length === 1) return correctedPlaces;
 
-  return rankPlaces(
+  const partialPlaces = await rankPlaces(
     words.map((_word, index) => words.toSpliced(index, 1)),
     corrections,
   );
+  if (words.length === 2 || query.placeType === 'street') return partialPlaces;
+
+  // An unlisted street with a name of several words must still yield its city.
+  const cities = await rankPlaces(
+    words.map((word) => [word]),
+    NO_CORRECTIONS,
+    'city',
+  );
+  const namedPlaces = [...partialPlaces, ...cities].filter((place) => isFullyNamed(place, address));
+  return uniqBy([...namedPlaces, ...partialPlaces], ({ id }) => id).slice(0, MAX_RESULT_COUNT);
 }
 
 export async function searchPlaces(
