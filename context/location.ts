@@ -69,7 +69,9 @@ export function chooseCity({ name, nameEn, lat, lng }: City): void {
   useLocationStore.setState({ city: { name, nameEn, lat, lng }, prefersCity: true });
 }
 
-async function readDevicePosition(mayPrompt: boolean): Promise<GeoPoint | 'denied' | 'disabled'> {
+async function requestLocationAccess(
+  mayPrompt: boolean,
+): Promise<'granted' | 'denied' | 'disabled'> {
   if (!(await Location.hasServicesEnabledAsync())) return 'disabled';
   let permission = await Location.getForegroundPermissionsAsync();
   if (
@@ -78,7 +80,10 @@ async function readDevicePosition(mayPrompt: boolean): Promise<GeoPoint | 'denie
   ) {
     permission = await Location.requestForegroundPermissionsAsync();
   }
-  if (!permission.granted) return 'denied';
+  return permission.granted ? 'granted' : 'denied';
+}
+
+async function readDevicePosition(mayPrompt: boolean): Promise<GeoPoint> {
   const { coords } =
     (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
     (await Location.getCurrentPositionAsync({ mayShowUserSettingsDialog: mayPrompt }));
@@ -107,11 +112,20 @@ function storeLocationResult(
 
 /**
  * Updates the device's position. Without `mayPrompt`, the system asks for the permission only if it
- * never has. After the timeout the status is `slow`, and a later result still applies.
+ * never has. The timeout starts after the prompt and resolves to `slow`; a later position is still
+ * stored.
  */
 export async function locateDevice({ mayPrompt }: { mayPrompt: boolean }): Promise<LocationStatus> {
-  const timer = setTimeout(() => storeLocationResult('slow'), LOCATION_TIMEOUT_MS);
-  const result = await readDevicePosition(mayPrompt).catch(() => 'slow' as const);
-  clearTimeout(timer);
-  return storeLocationResult(result);
+  const access = await requestLocationAccess(mayPrompt).catch(() => 'slow' as const);
+  if (access !== 'granted') return storeLocationResult(access);
+
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(storeLocationResult('slow')), LOCATION_TIMEOUT_MS);
+    void readDevicePosition(mayPrompt)
+      .catch(() => 'slow' as const)
+      .then((result) => {
+        clearTimeout(timer);
+        resolve(storeLocationResult(result));
+      });
+  });
 }

@@ -16,7 +16,9 @@ function startSlowLocation() {
       setTimeout(resolve, 20_000, { coords: { latitude: 46.48, longitude: 30.74 } }),
     ),
   );
-  void locateDevice({ mayPrompt: false });
+  const handleStatus = jest.fn();
+  void locateDevice({ mayPrompt: false }).then(handleStatus);
+  return handleStatus;
 }
 
 beforeEach(() => {
@@ -32,6 +34,23 @@ it('has the status slow after 8 seconds without a position', async () => {
   await jest.advanceTimersByTimeAsync(8_000);
 
   expect(useLocationStore.getState().status).toBe('slow');
+});
+
+it('resolves at the timeout, which enables the locate button again', async () => {
+  const handleStatus = startSlowLocation();
+
+  await jest.advanceTimersByTimeAsync(8_000);
+
+  expect(handleStatus).toHaveBeenCalledWith('slow');
+});
+
+it('does not time out while the permission prompt is open', async () => {
+  Location.requestForegroundPermissionsAsync.mockReturnValueOnce(new Promise(() => {}));
+  void locateDevice({ mayPrompt: true });
+
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  expect(useLocationStore.getState().status).toBeNull();
 });
 
 it('uses a position that arrives after the timeout', async () => {
