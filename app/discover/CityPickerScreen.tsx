@@ -14,10 +14,12 @@ import { chooseCity } from '@/context/location';
 import { useCityName } from '@/hooks/useCityName';
 import { useLocateAction } from '@/hooks/useLocateAction';
 import { usePlaceSearch } from '@/hooks/usePlaceSearch';
+import { useRegionName } from '@/hooks/useRegionName';
 
 export function CityPickerScreen({ navigation }: ScreenProps<'CityPicker'>): ReactElement {
   const { t } = useTranslation();
   const getCityName = useCityName();
+  const getRegionName = useRegionName();
   const [text, setText] = useState('');
   const query = usePlaceSearch(text, 'city');
   const { requestLocation, isLocating } = useLocateAction(() => {
@@ -73,7 +75,7 @@ export function CityPickerScreen({ navigation }: ScreenProps<'CityPicker'>): Rea
       renderItem={(city) => (
         <Row
           title={getCityName(city)}
-          subtitle={city.region === city.name ? null : city.region}
+          subtitle={getRegionName(city)}
           onPress={() => selectCity(city)}
         />
       )}

@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ActivityFilter } from '@/components/discover/ActivityFilter';
 import { CategoryChips } from '@/components/discover/CategoryChips';
-import { type FilterControlProps, toggleFilterValue } from '@/components/discover/clubFilters';
+import type { FilterControlProps } from '@/components/discover/clubFilters';
 import { ParticipantChips } from '@/components/discover/ParticipantChips';
 import { PriceFilter } from '@/components/discover/PriceFilter';
 import { SteppedSlider } from '@/components/discover/SteppedSlider';
+import { WeekdayFilter } from '@/components/discover/WeekdayFilter';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -14,10 +16,6 @@ import { FieldLayout } from '@/components/ui/FieldLayout';
 import { Inline } from '@/components/ui/Inline';
 import { Sheet } from '@/components/ui/Sheet';
 import { Stack } from '@/components/ui/Stack';
-import { ACTIVITIES, ACTIVITY_KEYS } from '@/constants/activities';
-import { useActivityName } from '@/hooks/useActivityName';
-import { useFormatters } from '@/hooks/useFormatters';
-import { WEEKDAYS } from '@/utils/dates';
 
 const MAX_AGE = 80;
 const FORMATS = ['group', 'individual', 'online'] as const;
@@ -35,15 +33,6 @@ export function FilterSheet({
   onDismiss,
 }: FilterSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { formatWeekdayShort, formatWeekdayLong } = useFormatters();
-  const getActivityName = useActivityName();
-  const { categories, activityAreas = [], weekdays = [] } = filters;
-  const visibleActivities = ACTIVITY_KEYS.filter(
-    (activity) =>
-      !categories ||
-      categories.includes(ACTIVITIES[activity].category) ||
-      activityAreas.includes(activity),
-  );
 
   return (
     <Sheet
@@ -66,6 +55,12 @@ export function FilterSheet({
         </Inline>
       }
     >
+      <FieldLayout label={t('discover.filters.category')}>
+        <ChipRow wrap>
+          <CategoryChips filters={filters} onChange={onChange} />
+        </ChipRow>
+      </FieldLayout>
+      <ActivityFilter filters={filters} onChange={onChange} />
       <Stack gap="none">
         <SteppedSlider
           label={t('discover.filters.age')}
@@ -79,19 +74,7 @@ export function FilterSheet({
           <ParticipantChips filters={filters} onChange={onChange} />
         </ChipRow>
       </Stack>
-      <FieldLayout label={t('discover.filters.weekdays')}>
-        <ChipRow wrap>
-          {WEEKDAYS.map((weekday) => (
-            <Chip
-              key={weekday}
-              label={formatWeekdayShort(weekday)}
-              aria-label={formatWeekdayLong(weekday)}
-              selected={weekdays.includes(weekday)}
-              onPress={() => onChange({ weekdays: toggleFilterValue(weekdays, weekday) })}
-            />
-          ))}
-        </ChipRow>
-      </FieldLayout>
+      <WeekdayFilter filters={filters} onChange={onChange} />
       <FieldLayout label={t('discover.filters.format')}>
         <ChipRow wrap>
           {FORMATS.map((format) => (
@@ -105,26 +88,6 @@ export function FilterSheet({
         </ChipRow>
       </FieldLayout>
       <PriceFilter filters={filters} onChange={onChange} />
-      <FieldLayout label={t('discover.filters.category')}>
-        <ChipRow wrap>
-          <CategoryChips filters={filters} onChange={onChange} />
-        </ChipRow>
-      </FieldLayout>
-      <FieldLayout label={t('discover.filters.activity')}>
-        <ChipRow wrap>
-          {visibleActivities.map((activity) => (
-            <Chip
-              key={activity}
-              icon={ACTIVITIES[activity].icon}
-              label={getActivityName(activity)}
-              selected={activityAreas.includes(activity)}
-              onPress={() =>
-                onChange({ activityAreas: toggleFilterValue(activityAreas, activity) })
-              }
-            />
-          ))}
-        </ChipRow>
-      </FieldLayout>
     </Sheet>
   );
 }

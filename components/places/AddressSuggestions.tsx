@@ -10,6 +10,7 @@ import { Stack } from '@/components/ui/Stack';
 import { RADIUS } from '@/constants/theme';
 import { useSearchOrigin } from '@/context/location';
 import { usePlaceSearch } from '@/hooks/usePlaceSearch';
+import { useRegionName } from '@/hooks/useRegionName';
 import type { GeoPoint } from '@/utils/geometry';
 
 const MAX_SUGGESTION_COUNT = 4;
@@ -31,6 +32,7 @@ export function AddressSuggestions({
   onSelect,
 }: AddressSuggestionsProps): ReactElement {
   const { t } = useTranslation();
+  const getRegionName = useRegionName();
   const origin = useSearchOrigin();
   const query = usePlaceSearch(text);
 
@@ -57,7 +59,7 @@ export function AddressSuggestions({
                 key={place.id}
                 icon={place.placeType === 'city' ? 'city-variant-outline' : 'map-marker-outline'}
                 title={formatAddress(place)}
-                subtitle={place.region === place.city ? null : place.region}
+                subtitle={getRegionName(place)}
                 showChevron={false}
                 onPress={() => selectPlace(place)}
               />

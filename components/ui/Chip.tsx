@@ -16,6 +16,8 @@ interface ChipProps {
   role?: 'button' | 'checkbox' | 'radio';
   icon?: IconName;
   trailingIcon?: IconName;
+  /** Reduces the padding around a short label. */
+  compact?: boolean;
   disabled?: boolean;
   'aria-label'?: string;
 }
@@ -27,6 +29,7 @@ export function Chip({
   role,
   icon,
   trailingIcon,
+  compact = false,
   disabled = false,
   'aria-label': ariaLabel,
 }: ChipProps): ReactElement {
@@ -50,7 +53,11 @@ export function Chip({
         disabled && styles.disabled,
       ]}
     >
-      <Inline gap="xs" justify="center" style={[styles.chip, colorStyle]}>
+      <Inline
+        gap="xs"
+        justify="center"
+        style={[styles.chip, compact && styles.compact, colorStyle]}
+      >
         {icon && <Icon name={icon} size={18} tone={tone} />}
         <Text tone={tone} numberOfLines={1} style={styles.label}>
           {label}
@@ -69,6 +76,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.chip,
   },
+  compact: { paddingHorizontal: SPACING.xs },
   pressed: { opacity: OPACITY.pressed },
   disabled: { opacity: OPACITY.disabled },
   label: { flexShrink: 1, fontSize: 14 },

@@ -50,10 +50,16 @@ defineScenes('discover', [
   }),
   createScene('filters', PODIL, async (page, t) => {
     await page.getByRole('button', { name: t('discover.filters.title') }).click();
-    await page.getByRole('dialog').getByRole('checkbox').first().click();
+    await page.getByRole('dialog').getByRole('checkbox', { name: 'Софія' }).click();
+  }),
+  createScene('filters-price', PODIL, async (page, t) => {
+    await page.getByRole('button', { name: t('discover.filters.title') }).click();
     await page.getByRole('checkbox', { name: t('discover.filters.month') }).click();
   }),
-  createScene('map', PODIL, openMap),
+  createScene('map', PODIL, async (page, t) => {
+    await openMap(page, t);
+    await expect(page.getByRole('button', { name: 'Теніс на Трухановому' })).toBeAttached();
+  }),
   createScene('map-preview', PODIL, async (page, t) => {
     await openMap(page, t);
     await page.getByRole('button', { name: 'Теніс на Трухановому' }).click();
@@ -76,7 +82,7 @@ defineScenes('discover', [
   createScene('map-location-denied', undefined, openMap),
   createScene('city-picker', undefined, async (page) => {
     await openScreen(page, 'CityPicker');
-    await expect(page.getByText('Львівська область')).toBeAttached();
+    await expect(page.getByText(/Львівська область|Lviv Oblast/)).toBeAttached();
   }),
   { name: 'address-suggestions', newAccount: { roles: ['coach'] }, openScene: typeAddress },
   {

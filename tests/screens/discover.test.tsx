@@ -116,6 +116,7 @@ describe('filters', () => {
     await renderApp();
 
     await pressControl('button', 'Filters');
+    await pressControl('button', 'Show more');
     for (const name of ['Saturday', 'Online', 'Judo', 'Per visit'])
       await pressControl('checkbox', name);
     await pressControl('button', 'Decrease: Up to');
@@ -238,6 +239,14 @@ describe('location', () => {
     await renderMap();
 
     expect(await screen.findByText(/Location is turned off/)).toBeOnTheScreen();
+  });
+
+  it('names the region of a city in English', async () => {
+    await renderMap();
+
+    await pressControl('button', 'Choose city');
+
+    expect(await screen.findByText('Lviv Oblast')).toBeOnTheScreen();
   });
 
   it('centers the map on the chosen city', async () => {
