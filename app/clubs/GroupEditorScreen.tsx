@@ -11,7 +11,7 @@ import { ScreenLoader } from '@/components/ui/ScreenLoader';
 import type { ScreenProps } from '../navigation/types';
 
 export function GroupEditorScreen({ route }: ScreenProps<'GroupEditor'>): ReactElement {
-  const { clubId, groupId } = route.params;
+  const { clubId, groupId, initialValues } = route.params;
   const { t } = useTranslation();
   const clubQuery = useGetClub(clubId, { query: { enabled: !groupId } });
   const groupQuery = useListClubGroups(clubId, {
@@ -53,6 +53,7 @@ export function GroupEditorScreen({ route }: ScreenProps<'GroupEditor'>): ReactE
           currency={currency}
           groupType={groupType}
           group={group}
+          initialValues={initialValues}
         />
       )}
     </ScreenLoader>

@@ -1,4 +1,5 @@
 import type { GroupType } from '@/api/generated/api.schemas';
+import type { InitialGroupValues } from '@/components/groups/groupFormSchema';
 
 import { ClubEditorScreen } from './ClubEditorScreen';
 import { ClubScreen } from './ClubScreen';
@@ -14,9 +15,13 @@ export type ClubParamList = {
   ClubEditor: { clubId?: string };
   ClubSectionEditor: { clubId: string; section: 'details' | 'contacts' | 'rules' | 'payment' };
   Groups: { clubId: string };
-  GroupEditor: { clubId: string; groupId?: string; groupType?: GroupType };
+  GroupEditor: {
+    clubId: string;
+    groupId?: string;
+    groupType?: GroupType;
+    initialValues?: InitialGroupValues;
+  };
   PassTypeEditor: { clubId: string; groupId: string; passTypeId?: string };
-  DeleteClub: { clubId: string };
 };
 
 export const CLUB_SCREENS = {

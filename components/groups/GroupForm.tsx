@@ -15,6 +15,7 @@ import {
   convertToFormValues,
   getNewGroupValues,
   groupFormSchema,
+  type InitialGroupValues,
 } from '@/components/groups/groupFormSchema';
 import { PassTypeList } from '@/components/groups/PassTypeList';
 import { SlotFields } from '@/components/groups/SlotFields';
@@ -32,6 +33,8 @@ interface GroupFormProps {
   groupType: GroupType;
   /** Undefined for a new group. */
   group?: Group;
+  /** Prefills the form of a new group. */
+  initialValues?: InitialGroupValues;
 }
 
 export function GroupForm({
@@ -40,6 +43,7 @@ export function GroupForm({
   currency,
   groupType,
   group,
+  initialValues,
 }: GroupFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -50,7 +54,9 @@ export function GroupForm({
 
   const form = useAppForm({
     schema: groupFormSchema,
-    defaultValues: group ? convertToFormValues(group) : getNewGroupValues(groupType),
+    defaultValues: group
+      ? convertToFormValues(group)
+      : { ...getNewGroupValues(groupType), ...initialValues },
     onSubmit: async (data) => {
       const { id: groupId } = group
         ? await updateGroup.mutateAsync({ id: group.id, data })

@@ -32,6 +32,7 @@ export const groupFormSchema = z.object({
 });
 
 type GroupFormValues = z.input<typeof groupFormSchema>;
+export type InitialGroupValues = Partial<Pick<GroupFormValues, 'name' | 'capacity'>>;
 export type GroupFormControl = Control<GroupFormValues, unknown, z.output<typeof groupFormSchema>>;
 
 export function getNewGroupValues(groupType: GroupType): GroupFormValues {

@@ -167,6 +167,12 @@ describe('groups', () => {
     );
   });
 
+  it('prefills a new group from initialValues', async () => {
+    await renderScreen('GroupEditor', { clubId, initialValues: { name: 'Sharks' } });
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Sharks');
+  });
+
   it('creates an individual offer without capacity and slots', async () => {
     const bodies = captureBodies('post', '/groups', SAMPLE_INDIVIDUAL_OFFER);
     await renderScreen('GroupEditor', { clubId, groupType: 'individual' });
