@@ -16,6 +16,7 @@ import {
 
 import { clubs } from './clubs.js';
 import { createdAt, id, INSTANT, sequenceNumber } from './columns.js';
+import { createPartialIndex } from './indexes.js';
 import { individualLessons, individualPackages } from './lessons.js';
 import { memberships } from './memberships.js';
 import { passes } from './passes.js';
@@ -61,7 +62,7 @@ export const charges = pgTable(
     lessonId: uuid().references(() => individualLessons.id, { onDelete: 'set null' }),
     /** Shared by the charges that one request added to a whole group. */
     batchId: uuid(),
-    /** True when a coach cancelled the charge directly. A waived visit is not billed again. */
+    /** True when a coach cancelled the charge directly. A waived visit or lesson is not billed again. */
     isWaived: boolean().notNull().default(false),
     cancelledBy: uuid().references(() => users.id, { onDelete: 'set null' }),
     createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
@@ -70,25 +71,16 @@ export const charges = pgTable(
   (table) => [
     index('charges_membership_idx').on(table.membershipId, table.status),
     index('charges_club_idx').on(table.clubId, table.status, table.dueDate),
-    uniqueIndex('charges_billing_month_key').on(table.membershipId, table.billingMonth),
-    index('charges_session_idx')
-      .on(table.sessionId)
-      .where(sql`${table.sessionId} is not null`),
-    index('charges_pass_idx')
-      .on(table.passId)
-      .where(sql`${table.passId} is not null`),
-    index('charges_package_idx')
-      .on(table.packageId)
-      .where(sql`${table.packageId} is not null`),
-    index('charges_lesson_idx')
-      .on(table.lessonId)
-      .where(sql`${table.lessonId} is not null`),
-    index('charges_batch_idx')
-      .on(table.batchId)
-      .where(sql`${table.batchId} is not null`),
-    index('charges_cancelled_by_idx')
-      .on(table.cancelledBy)
-      .where(sql`${table.cancelledBy} is not null`),
+    uniqueIndex('charges_billing_month_key')
+      .on(table.membershipId, table.billingMonth)
+      .where(sql`${table.status} <> 'cancelled'`),
+    createPartialIndex('charges_session_idx', table.sessionId),
+    createPartialIndex('charges_pass_idx', table.passId),
+    createPartialIndex('charges_package_idx', table.packageId),
+    createPartialIndex('charges_lesson_idx', table.lessonId),
+    createPartialIndex('charges_batch_idx', table.batchId),
+    createPartialIndex('charges_created_by_idx', table.createdBy),
+    createPartialIndex('charges_cancelled_by_idx', table.cancelledBy),
     check('charges_paid_range', sql`${table.paidMinor} between 0 and ${table.amountMinor}`),
   ],
 );
@@ -115,6 +107,8 @@ export const payments = pgTable(
   },
   (table) => [
     index('payments_membership_idx').on(table.membershipId),
+    createPartialIndex('payments_recorded_by_idx', table.recordedBy),
+    createPartialIndex('payments_voided_by_idx', table.voidedBy),
     index('payments_club_date_idx').on(table.clubId, table.paymentDate),
     check('payments_amount_positive', sql`${table.amountMinor} > 0`),
   ],

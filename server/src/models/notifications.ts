@@ -36,6 +36,7 @@ export const notificationTypeEnum = pgEnum('notification_type', [
   'group_schedule_changed',
   'lesson_cancelled',
   'lesson_moved',
+  'lesson_restored',
   'charge_created',
   'charge_due_tomorrow',
   'charge_overdue',
@@ -188,11 +189,15 @@ export const sentReminders = pgTable(
 );
 
 /** The name for `club_deleted`. A tutor's club can bear their name, so it goes with their account. */
-export const deletedClubs = pgTable('deleted_clubs', {
-  id: uuid().primaryKey(),
-  name: text().notNull(),
-  ownerUserId: uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' }),
-  createdAt,
-});
+export const deletedClubs = pgTable(
+  'deleted_clubs',
+  {
+    id: uuid().primaryKey(),
+    name: text().notNull(),
+    ownerUserId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    createdAt,
+  },
+  (table) => [index('deleted_clubs_owner_idx').on(table.ownerUserId)],
+);

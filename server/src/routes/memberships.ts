@@ -112,7 +112,10 @@ export const membershipRoutes: Route[] = [
     params: idParamsSchema,
     query: firstChargeQuerySchema,
     response: firstChargePreviewSchema,
-    authorize: (context, { params }) => requireGroupCoach(context, params.id),
+    authorize: async (context, { params, query }) => {
+      await requireGroupCoach(context, params.id);
+      if (query.membershipId) await requireMembershipCoach(context, query.membershipId);
+    },
     handle: async (context, { params, query }) => ({
       firstChargeOffer: await calculateProratedCharge(context, { groupId: params.id, ...query }),
     }),

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
+import { chargeSchema } from './charges.js';
 import { durationMinSchema, idSchema, instantInputSchema, instantSchema } from './common.js';
-import { chargeStatusSchema, lessonStatusSchema } from './enums.js';
+import { lessonStatusSchema } from './enums.js';
 import { hasAnyField, scheduleEntryShape, scheduleUpdateShape } from './sessions.js';
 
 const MAX_LESSON_COUNT = 100;
@@ -31,10 +32,7 @@ export const lessonDetailsSchema = z
     lessonNumber: z.int(),
     lessonCount: z.int(),
     isCoach: z.boolean(),
-    charge: z
-      .object({ id: z.string(), amountMinor: z.int(), status: chargeStatusSchema })
-      .meta({ id: 'LessonCharge' })
-      .nullable(),
+    charge: chargeSchema.nullable(),
   })
   .meta({ id: 'LessonDetails' });
 export type LessonDetails = z.infer<typeof lessonDetailsSchema>;

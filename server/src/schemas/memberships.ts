@@ -13,13 +13,18 @@ import { membershipStatusSchema } from './enums.js';
 
 export const firstChargeMinorSchema = priceMinorSchema
   .optional()
-  .describe('The charge for the month of a join or a resume. None is created without it');
+  .describe(
+    'The charge for the month of a join, a resume or a transfer. None is created without it',
+  );
 
 export const firstChargeOfferSchema = z
   .object({ amountMinor: z.int(), remainingSessionCount: z.int(), totalSessionCount: z.int() })
   .meta({ id: 'FirstChargeOffer' });
 
-export const firstChargeQuerySchema = z.object({ startDate: dateSchema });
+export const firstChargeQuerySchema = z.object({
+  startDate: dateSchema,
+  membershipId: idSchema.optional().describe('Set for a transfer from another group'),
+});
 export const firstChargePreviewSchema = z
   .object({ firstChargeOffer: firstChargeOfferSchema.nullable() })
   .meta({ id: 'FirstChargePreview' });

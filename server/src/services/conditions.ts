@@ -1,26 +1,25 @@
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
+import { clubs } from '../models/clubs.js';
 import { charges } from '../models/finance.js';
-import { membershipPeriods } from '../models/memberships.js';
 import { absenceNotices } from '../models/notices.js';
 import { passes } from '../models/passes.js';
 import { sessions } from '../models/sessions.js';
 
 // SQL conditions for the rules that several subjects query by.
 
+export { isPeriodActiveOn, isPeriodOnSheet } from '../models/periodConditions.js';
+
 /** A `YYYY-MM-DD` value, a date column or a placeholder. */
 type DateOperand = string | SQLWrapper;
 
-/** The `membershipPeriods` row is active on `date`. */
-export function isPeriodActiveOn(date: DateOperand): SQL {
-  return sql`(${membershipPeriods.status} = 'active'
-    and ${membershipPeriods.startDate} <= ${date}
-    and (${membershipPeriods.endDate} is null or ${membershipPeriods.endDate} > ${date}))`;
+/** The date at `instant` in the time zone of the `clubs` row. */
+export function getClubDate(instant: Date | SQLWrapper): SQL<string> {
+  return sql`(${instant}::timestamptz at time zone ${clubs.timeZone})::date`;
 }
 
-/** The `membershipPeriods` row puts its member on the attendance sheet of the `sessions` row. */
-export const isPeriodOnSheet = sql`(${membershipPeriods.groupId} = ${sessions.groupId}
-  and ${isPeriodActiveOn(sessions.date)})`;
+/** The date of the `clubs` row at the placeholder `now`. */
+export const clubToday = getClubDate(sql.placeholder('now'));
 
 /** The `absenceNotices` row covers the `sessions` row. */
 export const isNoticeForSession = sql`(${absenceNotices.sessionId} = ${sessions.id}

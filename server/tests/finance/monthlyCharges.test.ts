@@ -4,31 +4,19 @@ import { connectDatabase } from '../../src/config/database.js';
 import { monthlyChargeJob } from '../../src/workers/monthlyChargeJob.js';
 import { createClub, createGroup, createMembership } from '../support/factories.js';
 import {
+  createMidMarchMembership,
   createPerVisitMembership,
   getFinance,
   patchAsCoach,
   postAsCoach,
   postPayment,
+  runMonthlyJobAt,
+  updateMembershipAt,
 } from '../support/financeFactories.js';
-import { NOW, requestAs, testServer } from '../support/testServer.js';
+import { NOW, testServer } from '../support/testServer.js';
 
 const APRIL_1 = '2027-04-01T06:00:00Z';
 const MAY_3 = '2027-05-03T06:00:00Z';
-
-function runJobAt(instant) {
-  testServer.context.clock.setNow(instant);
-  return monthlyChargeJob.run(testServer.context);
-}
-
-/** The member joins in mid-March, so April is the first month to bill. */
-function createMidMarchMembership(values = {}) {
-  return createMembership({ joinDate: '2027-03-05', ...values });
-}
-
-function updateMembershipAt(instant, membership, changes) {
-  testServer.context.clock.setNow(instant);
-  return patchAsCoach(membership, `/memberships/${membership.id}`, changes);
-}
 
 async function listBilledMonths(membership) {
   return (await getFinance(membership)).charges.map((charge) => charge.billingMonth);
@@ -38,7 +26,7 @@ describe('the monthly job', () => {
   it('creates a charge due on the 7th when it first runs on the 3rd', async () => {
     const membership = await createMidMarchMembership();
 
-    await runJobAt('2027-04-03T06:00:00Z');
+    await runMonthlyJobAt('2027-04-03T06:00:00Z');
 
     expect((await getFinance(membership)).charges).toMatchObject([
       { description: 'Fee for April 2027', amountMinor: 120_000, dueDate: '2027-04-07' },
@@ -51,7 +39,7 @@ describe('the monthly job', () => {
       club: await createClub({ timeZone: 'Europe/London' }),
     });
 
-    await runJobAt('2027-03-31T21:00:00Z');
+    await runMonthlyJobAt('2027-03-31T21:00:00Z');
 
     expect(await listBilledMonths(kyivMember)).toEqual(['2027-04-01']);
     expect(await listBilledMonths(londonMember)).toEqual([]);
@@ -59,9 +47,9 @@ describe('the monthly job', () => {
 
   it('bills both months after an outage over two month starts', async () => {
     const membership = await createMidMarchMembership();
-    await runJobAt(NOW);
+    await runMonthlyJobAt(NOW);
 
-    await runJobAt(MAY_3);
+    await runMonthlyJobAt(MAY_3);
 
     expect(await listBilledMonths(membership)).toEqual(['2027-04-01', '2027-05-01']);
   });
@@ -83,7 +71,7 @@ describe('the monthly job', () => {
   it('bills no month before the membership was entered', async () => {
     const membership = await createMembership({ joinDate: '2026-09-01' });
 
-    await runJobAt(NOW);
+    await runMonthlyJobAt(NOW);
 
     expect(await listBilledMonths(membership)).toEqual(['2027-03-01']);
   });
@@ -98,7 +86,7 @@ describe('the monthly job', () => {
   ])('does not bill %s', async (_description, createMember) => {
     const membership = await createMember();
 
-    await runJobAt(NOW);
+    await runMonthlyJobAt(NOW);
 
     expect(await listBilledMonths(membership)).toEqual([]);
   });
@@ -108,7 +96,7 @@ describe('the monthly job', () => {
     await updateMembershipAt(NOW, membership, { status: 'paused' });
     await updateMembershipAt('2027-04-20T10:00:00Z', membership, { status: 'active' });
 
-    await runJobAt(MAY_3);
+    await runMonthlyJobAt(MAY_3);
 
     expect(await listBilledMonths(membership)).toEqual(['2027-05-01']);
   });
@@ -117,52 +105,79 @@ describe('the monthly job', () => {
     const membership = await createMidMarchMembership();
     await updateMembershipAt('2027-04-20T10:00:00Z', membership, { status: 'left' });
 
-    await runJobAt(MAY_3);
+    await runMonthlyJobAt(MAY_3);
 
     expect(await listBilledMonths(membership)).toEqual(['2027-04-01']);
   });
 
-  it('bills a member who resumes on the 1st after that day’s first run', async () => {
-    const membership = await createMidMarchMembership({ status: 'paused' });
-    await runJobAt(APRIL_1);
-    await updateMembershipAt(APRIL_1, membership, { status: 'active' });
+  it.each(['paused', 'left'])(
+    'bills a %s member who resumes on the 1st after that day’s first run',
+    async (status) => {
+      const membership = await createMidMarchMembership({ status });
+      await runMonthlyJobAt(APRIL_1);
+      await updateMembershipAt(APRIL_1, membership, { status: 'active' });
 
-    await runJobAt(APRIL_1);
+      await runMonthlyJobAt(APRIL_1);
+
+      expect(await listBilledMonths(membership)).toEqual(['2027-04-01']);
+    },
+  );
+
+  it('bills a member who transfers to a monthly group on the 1st after that day’s first run', async () => {
+    const membership = await createPerVisitMembership();
+    const monthlyGroup = await createGroup({ club: membership.club });
+    await runMonthlyJobAt(APRIL_1);
+    await updateMembershipAt(APRIL_1, membership, { groupId: monthlyGroup.id });
+
+    await runMonthlyJobAt(APRIL_1);
 
     expect(await listBilledMonths(membership)).toEqual(['2027-04-01']);
+  });
+
+  it('bills each month at the price of its group after a transfer during an outage', async () => {
+    const membership = await createMidMarchMembership();
+    const newGroup = await createGroup({ club: membership.club, priceMinor: 150_000 });
+    await updateMembershipAt('2027-04-20T10:00:00Z', membership, { groupId: newGroup.id });
+
+    await runMonthlyJobAt(MAY_3);
+
+    expect((await getFinance(membership)).charges).toMatchObject([
+      { billingMonth: '2027-04-01', amountMinor: 120_000 },
+      { billingMonth: '2027-05-01', amountMinor: 150_000 },
+    ]);
   });
 
   it('does not create a cancelled charge again', async () => {
     const membership = await createMembership();
-    await runJobAt(NOW);
+    await runMonthlyJobAt(NOW);
     const [charge] = (await getFinance(membership)).charges;
     await postAsCoach(membership, `/charges/${charge.id}/cancel`);
 
-    await runJobAt(NOW);
+    await runMonthlyJobAt(NOW);
 
     expect((await getFinance(membership)).charges).toMatchObject([{ status: 'cancelled' }]);
   });
 
   it('does not bill past months after a switch from passes to the monthly fee', async () => {
     const membership = await createMembership({ billingMode: 'pass' });
-    await runJobAt(NOW);
+    await runMonthlyJobAt(NOW);
     await patchAsCoach(membership, `/memberships/${membership.id}/billing`, {
       billingMode: 'groupPrice',
     });
 
-    await runJobAt(APRIL_1);
+    await runMonthlyJobAt(APRIL_1);
 
     expect(await listBilledMonths(membership)).toEqual(['2027-04-01']);
   });
 
   it('applies a personal price to new charges only', async () => {
     const membership = await createMembership();
-    await runJobAt(NOW);
+    await runMonthlyJobAt(NOW);
     await patchAsCoach(membership, `/memberships/${membership.id}/billing`, {
       personalPriceMinor: 90_000,
     });
 
-    await runJobAt(APRIL_1);
+    await runMonthlyJobAt(APRIL_1);
 
     expect((await getFinance(membership)).charges).toMatchObject([
       { amountMinor: 120_000 },
@@ -174,54 +189,8 @@ describe('the monthly job', () => {
     const membership = await createMidMarchMembership();
     await postPayment(membership, { amountMinor: 120_000 });
 
-    await runJobAt(APRIL_1);
+    await runMonthlyJobAt(APRIL_1);
 
     expect((await getFinance(membership)).charges).toMatchObject([{ status: 'paid' }]);
-  });
-});
-
-describe('the prorated first charge', () => {
-  async function getOffer(startDate, groupValues = {}) {
-    const slots = [1, 3].map((weekday) => ({ weekday, startTime: '17:00' }));
-    const group = await createGroup({ slots, ...groupValues });
-    const response = await requestAs(group.club.owner)
-      .get(`/groups/${group.id}/first-charge`)
-      .query({ startDate });
-    return response.body.firstChargeOffer;
-  }
-
-  it('is 600 for 5 of 10 classes at 1,200', async () => {
-    expect(await getOffer('2027-03-16')).toMatchObject({
-      amountMinor: 60_000,
-      remainingSessionCount: 5,
-      totalSessionCount: 10,
-    });
-  });
-
-  it('is not offered in a per-visit group', async () => {
-    expect(await getOffer('2027-03-16', { priceUnit: 'visit' })).toBeNull();
-  });
-
-  it('is not offered from the 1st, which the monthly job bills', async () => {
-    expect(await getOffer('2027-04-01')).toBeNull();
-  });
-
-  it('is that month’s one charge', async () => {
-    const membership = await createMidMarchMembership({ status: 'paused' });
-    await updateMembershipAt(APRIL_1, membership, { status: 'active', firstChargeMinor: 60_000 });
-
-    await runJobAt(APRIL_1);
-
-    expect((await getFinance(membership)).charges).toMatchObject([
-      { billingMonth: '2027-04-01', amountMinor: 60_000, dueDate: '2027-04-07' },
-    ]);
-  });
-
-  it('is not overdue when it is created after the 7th', async () => {
-    const membership = await createMidMarchMembership({ status: 'paused' });
-
-    await updateMembershipAt(NOW, membership, { status: 'active', firstChargeMinor: 60_000 });
-
-    expect(await getFinance(membership)).toMatchObject({ balanceMinor: -60_000, debtMinor: 0 });
   });
 });

@@ -11,6 +11,7 @@ import {
   scheduleLesson,
   sellPackage,
 } from '../support/lessonFactories.js';
+import { deliverNotifications } from '../support/notificationFactories.js';
 import { requestAs, testServer } from '../support/testServer.js';
 
 async function previewLessons(lessonPackage, query) {
@@ -125,6 +126,17 @@ describe('PATCH /lessons/:id', () => {
     ]);
   });
 
+  it('does not charge a restored lesson whose charge the coach cancelled', async () => {
+    const lesson = await scheduleLesson(await sellPackage());
+    const [charge] = await readStudentCharges(lesson);
+    await requestAs(lesson.coach).post(`/charges/${charge.id}/cancel`);
+    await patchLesson(lesson, { status: 'cancelled' });
+
+    await patchLesson(lesson, { status: 'planned' }).expect(200);
+
+    expect(await readStudentCharges(lesson)).toMatchObject([{ status: 'cancelled' }]);
+  });
+
   it('refuses to restore a lesson into a full package', async () => {
     const lessonPackage = await sellPackage({ lessonCount: 1 });
     const lesson = await scheduleLesson(lessonPackage, { status: 'cancelled' });
@@ -189,7 +201,7 @@ it('numbers a lesson among the non-cancelled ones and returns its charge', async
   });
 });
 
-it('cancels planned lessons and their charges when the student leaves', async () => {
+it('cancels upcoming lessons and their charges when the student leaves', async () => {
   const lesson = await scheduleLesson(await sellPackage());
 
   await requestAs(lesson.coach)
@@ -198,4 +210,16 @@ it('cancels planned lessons and their charges when the student leaves', async ()
 
   const response = await requestAs(lesson.coach).get(`/lessons/${lesson.id}`);
   expect(response.body).toMatchObject({ status: 'cancelled', charge: null });
+});
+
+it('notifies the family of a restored lesson', async () => {
+  const lesson = await scheduleLesson(await sellPackage({ priceMinor: 0 }), {
+    status: 'cancelled',
+  });
+
+  await patchLesson(lesson, { status: 'planned' });
+
+  expect(await deliverNotifications()).toContainEqual(
+    expect.objectContaining({ title: 'Lesson is back on' }),
+  );
 });

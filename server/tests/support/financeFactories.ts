@@ -1,5 +1,6 @@
 import { createGroup, createMembership } from './factories.js';
 import { requestAs, testServer, TODAY } from './testServer.js';
+import { monthlyChargeJob } from '../../src/workers/monthlyChargeJob.js';
 
 // These act over HTTP as the owner of the membership's club.
 
@@ -63,4 +64,19 @@ export function markSession(membership, session, mark = 'present') {
 export async function getFinance(membership, user = membership.club.owner) {
   const response = await requestAs(user).get(`/memberships/${membership.id}/finance`).expect(200);
   return response.body;
+}
+
+export function runMonthlyJobAt(instant) {
+  testServer.context.clock.setNow(instant);
+  return monthlyChargeJob.run(testServer.context);
+}
+
+/** The member joins in mid-March, so April is the first month to bill. */
+export function createMidMarchMembership(values = {}) {
+  return createMembership({ joinDate: '2027-03-05', ...values });
+}
+
+export function updateMembershipAt(instant, membership, changes) {
+  testServer.context.clock.setNow(instant);
+  return patchAsCoach(membership, `/memberships/${membership.id}`, changes);
 }

@@ -12,9 +12,8 @@ import { sessions } from '../../models/sessions.js';
 import type { AttendanceSheet, AttendanceSheetList } from '../../schemas/attendance.js';
 import { NotFoundError } from '../../utils/errors.js';
 import { definePreparedQuery } from '../../utils/queries.js';
-import { isNoticeForSession } from '../conditions.js';
+import { clubToday, isNoticeForSession } from '../conditions.js';
 import {
-  clubToday,
   createStudentSummary,
   studentNameOrder,
   studentSummaryColumns,
@@ -32,6 +31,7 @@ const sessionColumns = {
   groupName: groups.name,
   date: sessions.date,
   startsAt: sessions.startsAt,
+  durationMin: sessions.durationMin,
   status: sessions.status,
   timeZone: clubs.timeZone,
   currency: clubs.currency,

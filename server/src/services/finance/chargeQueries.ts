@@ -22,12 +22,10 @@ import type { Charge } from '../../schemas/charges.js';
 import { NotFoundError } from '../../utils/errors.js';
 import { createSequencePage, type Page, PAGE_SIZE } from '../../utils/pagination.js';
 import { definePreparedQuery } from '../../utils/queries.js';
-import { isChargeOverdue } from '../conditions.js';
+import { clubToday, isChargeOverdue } from '../conditions.js';
 
 type ListedCharge = Charge & Pick<ChargeRow, 'sequenceNumber' | 'cancelledBy'>;
 type ChargeQuery<Values> = (context: UserContext, values: Values) => Promise<ListedCharge[]>;
-
-const clubToday = sql`(${sql.placeholder('now')}::timestamptz at time zone ${clubs.timeZone})::date`;
 
 /** `Values` are the placeholders of `condition`. */
 function defineChargeQuery<Values>(
@@ -96,6 +94,11 @@ const listClosedCharges = defineChargeQuery<{ membershipId: string; cursor: numb
 export const listPassCharges = defineChargeQuery<{ passId: string }>(
   'list_pass_charges',
   eq(charges.passId, sql.placeholder('passId')),
+);
+
+export const listLessonCharges = defineChargeQuery<{ lessonId: string }>(
+  'list_lesson_charges',
+  and(eq(charges.lessonId, sql.placeholder('lessonId')), ne(charges.status, 'cancelled')),
 );
 
 /** The `charges` row is due, or among its membership's latest `historyLimit` paid or cancelled ones. */

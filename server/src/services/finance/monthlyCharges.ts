@@ -1,4 +1,4 @@
-import { and, eq, gte, inArray, isNull, lte, notExists, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, inArray, isNull, lte, notExists, or, type SQL, sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 
 import { addCharges, type NewCharge } from './ledger.js';
@@ -116,17 +116,29 @@ async function advanceCursors(
   membershipRows: MembershipRow[],
   today: string,
 ): Promise<void> {
-  const currentMonth = getMonthStart(today);
-  // Until the 1st is over, a paused member can still resume and be active on it.
-  const processedRows = membershipRows.filter(
-    ({ status }) => status !== 'paused' || today > currentMonth,
-  );
-  if (processedRows.length === 0) return;
-  const nextMonth = addMonths(currentMonth, 1);
+  const nextMonth = addMonths(getMonthStart(today), 1);
   await database
     .insert(billingCursors)
-    .values(processedRows.map(({ id }) => ({ membershipId: id, nextMonth })))
+    .values(membershipRows.map(({ id }) => ({ membershipId: id, nextMonth })))
     .onConflictDoUpdate({ target: billingCursors.membershipId, set: { nextMonth } });
+}
+
+/** A period that starts on a 1st changes who is active on it, so the job examines that month again. */
+export async function rewindBillingCursor(
+  { database }: AppContext,
+  membershipId: string,
+  periodStartDate: string,
+): Promise<void> {
+  if (periodStartDate !== getMonthStart(periodStartDate)) return;
+  await database
+    .update(billingCursors)
+    .set({ nextMonth: periodStartDate })
+    .where(
+      and(
+        eq(billingCursors.membershipId, membershipId),
+        gt(billingCursors.nextMonth, periodStartDate),
+      ),
+    );
 }
 
 function billMemberships(

@@ -7,7 +7,7 @@ import { getMonthlyDueDate } from './monthlyCharges.js';
 import type { AppContext, UserContext } from '../../config/context.js';
 import { type ChargeRow, charges } from '../../models/finance.js';
 import { groups, scheduleSlots } from '../../models/groups.js';
-import type { MembershipRow } from '../../models/memberships.js';
+import { type MembershipRow, memberships } from '../../models/memberships.js';
 import { sessions } from '../../models/sessions.js';
 import { addDays, addMonths, countDaysBetween, getMonthStart } from '../../utils/dates.js';
 import { getSingleRow } from '../../utils/queries.js';
@@ -70,6 +70,7 @@ async function listSessionDates(
   ];
 }
 
+/** Returns the membership's non-cancelled charge for `billingMonth`. */
 export async function findMonthlyCharge(
   { database }: AppContext,
   membershipId: string,
@@ -78,23 +79,36 @@ export async function findMonthlyCharge(
   const [charge] = await database
     .select()
     .from(charges)
-    .where(and(eq(charges.membershipId, membershipId), eq(charges.billingMonth, billingMonth)));
+    .where(
+      and(
+        eq(charges.membershipId, membershipId),
+        eq(charges.billingMonth, billingMonth),
+        ne(charges.status, 'cancelled'),
+      ),
+    );
   return charge;
 }
 
-/** Returns the charge to offer for the month of `startDate`, or null when there is none to offer. `membership` is set on a resume. */
+/**
+ * Returns the charge to offer for the month of `startDate`, or null when there is none to offer.
+ * `membershipId` is set for a resume or a transfer.
+ */
 export async function calculateProratedCharge(
   context: AppContext,
   {
     groupId,
     startDate,
-    membership,
-  }: { groupId: string; startDate: string; membership?: MembershipRow },
+    membershipId,
+  }: { groupId: string; startDate: string; membershipId?: string },
 ): Promise<ProratedCharge | null> {
   const group = getSingleRow(
     await context.database.select().from(groups).where(eq(groups.id, groupId)),
   );
-  const priceMinor = membership?.personalPriceMinor ?? group.priceMinor;
+  const [membership] = membershipId
+    ? await context.database.select().from(memberships).where(eq(memberships.id, membershipId))
+    : [];
+  const personalPriceMinor = membership?.groupId === groupId ? membership.personalPriceMinor : null;
+  const priceMinor = personalPriceMinor ?? group.priceMinor;
   if (group.priceUnit !== 'month' || priceMinor === 0 || membership?.billingMode === 'pass')
     return null;
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { and, eq, ne } from 'drizzle-orm';
 
-import { addLessonCharges, cancelLessonCharges } from './lessonCharges.js';
+import { addLessonCharges, cancelLessonCharges, restoreLessonCharge } from './lessonCharges.js';
 import { assertPackageAcceptsLessons, lockPackage } from './packageChanges.js';
 import { listWeeklyStarts } from './weeklyStarts.js';
 import { type AppContext, runInTransaction, type UserContext } from '../../config/context.js';
@@ -11,6 +11,7 @@ import { type IndividualLessonRow, individualLessons } from '../../models/lesson
 import type { CreateLessonInput, Lesson, UpdateLessonInput } from '../../schemas/lessons.js';
 import { NotFoundError, RuleError } from '../../utils/errors.js';
 import { getClubSettings } from '../clubSettings.js';
+import type { DomainEvent } from '../notifications/events.js';
 import { publishEvents } from '../notifications/publishEvents.js';
 import { calculateTiming, hasStartChanged, resolveCancelReason } from '../schedule/entryRules.js';
 
@@ -86,6 +87,20 @@ function validateChange(
   }
 }
 
+function listChangeEvents(
+  lesson: IndividualLessonRow,
+  updatedLesson: IndividualLessonRow,
+  today: string,
+): DomainEvent[] {
+  if (lesson.date < today && updatedLesson.date < today) return [];
+  const lessonId = lesson.id;
+  const isCancelled = updatedLesson.status === 'cancelled';
+  if (isCancelled !== (lesson.status === 'cancelled')) {
+    return [{ type: isCancelled ? 'lesson_cancelled' : 'lesson_restored', lessonId }];
+  }
+  return hasStartChanged(lesson, updatedLesson) ? [{ type: 'lesson_moved', lessonId }] : [];
+}
+
 /** Moves, cancels, restores or marks a lesson. Its per-lesson charge follows. */
 export function updateLesson(
   userContext: UserContext,
@@ -120,14 +135,8 @@ export function updateLesson(
         .where(and(eq(charges.lessonId, lessonId), ne(charges.status, 'cancelled')));
     }
     if (isCancellation) await cancelLessonCharges(context, [lesson]);
-    if (isRestoration) await addLessonCharges(context, lessonPackage, [updatedLesson]);
-
-    const isPast = lesson.date < today && updatedLesson.date < today;
-    if (!isPast && (isCancellation || isMove)) {
-      await publishEvents(context, [
-        { type: isCancellation ? 'lesson_cancelled' : 'lesson_moved', lessonId },
-      ]);
-    }
+    if (isRestoration) await restoreLessonCharge(context, lessonPackage, updatedLesson);
+    await publishEvents(context, listChangeEvents(lesson, updatedLesson, today));
     return updatedLesson;
   });
 }

@@ -1,4 +1,4 @@
-import { and, inArray, ne, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, ne, type SQL } from 'drizzle-orm';
 
 import type { AppContext, UserContext } from '../../config/context.js';
 import { charges } from '../../models/finance.js';
@@ -28,7 +28,6 @@ export async function addLessonCharges(
   lessons: IndividualLessonRow[],
 ): Promise<void> {
   const amountMinor = calculateLessonCharge(lessonPackage);
-  if (amountMinor === 0) return;
   await addCharges(
     context,
     lessons.map(({ id, clubId, membershipId, packageId, date }) => ({
@@ -44,6 +43,19 @@ export async function addLessonCharges(
   );
 }
 
+/** Charges a restored lesson again, unless a coach has waived its charge. */
+export async function restoreLessonCharge(
+  context: UserContext,
+  lessonPackage: IndividualPackageRow,
+  lesson: IndividualLessonRow,
+): Promise<void> {
+  const waivedCount = await context.database.$count(
+    charges,
+    and(eq(charges.lessonId, lesson.id), eq(charges.isWaived, true)),
+  );
+  if (waivedCount === 0) await addLessonCharges(context, lessonPackage, [lesson]);
+}
+
 export async function cancelMatchingCharges(
   context: AppContext,
   condition: SQL | undefined,
@@ -52,11 +64,10 @@ export async function cancelMatchingCharges(
     .select({ id: charges.id })
     .from(charges)
     .where(and(condition, ne(charges.status, 'cancelled')));
-  if (chargeRows.length > 0)
-    await cancelCharges(
-      context,
-      chargeRows.map(({ id }) => id),
-    );
+  await cancelCharges(
+    context,
+    chargeRows.map(({ id }) => id),
+  );
 }
 
 export function cancelLessonCharges(

@@ -1,9 +1,8 @@
-import { and, desc, eq, getTableColumns, isNotNull, isNull, ne, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
 
 import { packageTotals } from './packageTotals.js';
 import type { UserContext } from '../../config/context.js';
 import { clubCoaches, clubs } from '../../models/clubs.js';
-import { charges } from '../../models/finance.js';
 import { groups } from '../../models/groups.js';
 import { individualLessons, individualPackages } from '../../models/lessons.js';
 import { memberships } from '../../models/memberships.js';
@@ -12,6 +11,7 @@ import type { LessonDetails } from '../../schemas/lessons.js';
 import type { PackageList } from '../../schemas/packages.js';
 import { NotFoundError } from '../../utils/errors.js';
 import { definePreparedQuery } from '../../utils/queries.js';
+import { listLessonCharges } from '../finance/chargeQueries.js';
 import { lessonNumber } from '../schedule/entryColumns.js';
 
 type Student = Omit<PackageList, 'items'> & { address: string };
@@ -97,15 +97,11 @@ export async function getLessonDetails(
       ...getTableColumns(individualLessons),
       lessonNumber,
       lessonCount: individualPackages.lessonCount,
-      charge: { id: charges.id, amountMinor: charges.amountMinor, status: charges.status },
     })
     .from(individualLessons)
     .innerJoin(individualPackages, eq(individualPackages.id, individualLessons.packageId))
-    .leftJoin(
-      charges,
-      and(eq(charges.lessonId, individualLessons.id), ne(charges.status, 'cancelled')),
-    )
     .where(eq(individualLessons.id, lessonId));
   if (!lesson) throw new NotFoundError('lesson', lessonId);
-  return { ...lesson, ...(await getStudent(context, lesson.membershipId)) };
+  const [charge = null] = await listLessonCharges(context, { lessonId });
+  return { ...lesson, ...(await getStudent(context, lesson.membershipId)), charge };
 }

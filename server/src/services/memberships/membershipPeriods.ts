@@ -6,6 +6,7 @@ import { membershipPeriods, type MembershipRow, memberships } from '../../models
 import { sessions } from '../../models/sessions.js';
 import { addDays } from '../../utils/dates.js';
 import { getClubSettings } from '../clubSettings.js';
+import { rewindBillingCursor } from '../finance/monthlyCharges.js';
 
 export type MembershipState = Pick<MembershipRow, 'status' | 'groupId'>;
 type Period = typeof membershipPeriods.$inferSelect;
@@ -79,5 +80,6 @@ export async function setMembershipState(
     .update(memberships)
     .set({ ...state, personalPriceMinor })
     .where(eq(memberships.id, membershipId));
+  await rewindBillingCursor(context, membershipId, startDate);
   return startDate;
 }

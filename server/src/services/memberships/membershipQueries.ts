@@ -1,6 +1,5 @@
 import { and, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
 
-import { isParticipantRemoved } from './removedParticipants.js';
 import type { AppContext, UserContext } from '../../config/context.js';
 import { clubs } from '../../models/clubs.js';
 import { groups } from '../../models/groups.js';
@@ -83,22 +82,26 @@ export async function getMembership(
   return membership;
 }
 
+/** Returns the first day that the charge of a resume or a transfer pays for. */
+export function getProrationStartDate(
+  { clock }: AppContext,
+  { periodStartDate, timeZone }: Membership,
+): string {
+  const today = getDateInZone(clock.getNow(), timeZone);
+  return periodStartDate > today ? periodStartDate : today;
+}
+
 export async function getMembershipDetails(
   context: AppContext,
   membershipId: string,
 ): Promise<MembershipDetails> {
   const summary = await getMembership(context, membershipId);
-  const { membership, participant } = getSingleRow(
-    await context.database
-      .select({ membership: memberships, participant: participants })
-      .from(memberships)
-      .innerJoin(participants, eq(participants.id, memberships.participantId))
-      .where(eq(memberships.id, membershipId)),
+  const { groupId, participantId, status } = summary;
+  const participant = getSingleRow(
+    await context.database.select().from(participants).where(eq(participants.id, participantId)),
   );
-  const { groupId, status, periodStartDate } = summary;
-  const today = getDateInZone(context.clock.getNow(), summary.timeZone);
-  const startDate = periodStartDate > today ? periodStartDate : today;
-  const isRemoved = status === 'left' && (await isParticipantRemoved(context, participant.id));
+  const startDate = getProrationStartDate(context, summary);
+  const isRemoved = participant.erasedAt !== null;
   const canResume = status !== 'active' && !isRemoved;
   return {
     ...summary,
@@ -106,7 +109,7 @@ export async function getMembershipDetails(
     unclaimedStudent: participant.ownerUserId === null && !isRemoved ? participant : null,
     firstChargeOffer:
       groupId && canResume
-        ? await calculateProratedCharge(context, { groupId, startDate, membership })
+        ? await calculateProratedCharge(context, { groupId, startDate, membershipId })
         : null,
   };
 }

@@ -30,6 +30,7 @@ export const NOTIFICATION_RULES: Record<NotificationType, NotificationRule> = {
   group_schedule_changed: { audience: 'members', preference: 'schedule', isUrgent: true },
   lesson_cancelled: { audience: 'family', preference: 'schedule', isUrgent: true },
   lesson_moved: { audience: 'family', preference: 'schedule', isUrgent: true },
+  lesson_restored: { audience: 'family', preference: 'schedule', isUrgent: true },
   charge_created: { audience: 'family', preference: 'payments' },
   charge_due_tomorrow: { audience: 'family', preference: 'payments', isReminder: true },
   charge_overdue: { audience: 'family', preference: 'payments', isReminder: true },

@@ -24,6 +24,7 @@ import { clubs } from '../../models/clubs.js';
 import { groups, scheduleSlots } from '../../models/groups.js';
 import { sessionHorizons, sessions } from '../../models/sessions.js';
 import { addDays, getDateInZone } from '../../utils/dates.js';
+import { getClubDate } from '../conditions.js';
 import { lockGroups } from '../locks.js';
 
 const HORIZON_DAYS = 12 * 7;
@@ -142,7 +143,6 @@ async function listGroupsBehindHorizon(
   { database, clock }: AppContext,
   afterGroupId?: string,
 ): Promise<string[]> {
-  const clubToday = sql`(${clock.getNow().toISOString()}::timestamptz at time zone ${clubs.timeZone})::date`;
   const groupRows = await database
     .select({ id: groups.id })
     .from(groups)
@@ -162,7 +162,10 @@ async function listGroupsBehindHorizon(
         eq(groups.groupType, 'group'),
         or(
           isNull(sessionHorizons.endDate),
-          lt(sessionHorizons.endDate, sql`${clubToday} + ${HORIZON_DAYS}::integer`),
+          lt(
+            sessionHorizons.endDate,
+            sql`${getClubDate(clock.getNow())} + ${HORIZON_DAYS}::integer`,
+          ),
         ),
       ),
     )

@@ -6,6 +6,7 @@ import { groups, scheduleSlots } from '../../models/groups.js';
 import { holidays } from '../../models/holidays.js';
 import { sessions } from '../../models/sessions.js';
 import type { DateRange } from '../../schemas/common.js';
+import { getClubDate } from '../conditions.js';
 
 export interface GenerationRange extends DateRange {
   groupId: string;
@@ -25,7 +26,7 @@ export async function insertSlotSessions(
   { database, clock }: AppContext,
   ranges: GenerationRange[],
 ): Promise<void> {
-  const now = sql`${clock.getNow().toISOString()}::timestamptz`;
+  const now = clock.getNow();
   const date = sql`(ranges."startDate" + day_offset)`;
   const startsAt = getSlotStart(date);
   await database.execute(sql`
@@ -48,7 +49,7 @@ export async function insertSlotSessions(
     where ${startsAt} > ${now} and not exists (
       select from ${sessions}
       where ${sessions.groupId} = ${groups.id}
-        and ${sessions.date} >= (${now} at time zone ${clubs.timeZone})::date
+        and ${sessions.date} >= ${getClubDate(now)}
         and ${startsAt} in (${sessions.startsAt}, ${sessions.originalStartsAt})
     )
     on conflict (slot_id, slot_date) do nothing`);

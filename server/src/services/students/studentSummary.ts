@@ -2,7 +2,6 @@ import { sql } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 
 import { attendance } from '../../models/attendance.js';
-import { clubs } from '../../models/clubs.js';
 import { charges } from '../../models/finance.js';
 import { memberships } from '../../models/memberships.js';
 import { participants } from '../../models/participants.js';
@@ -11,14 +10,11 @@ import { sessions } from '../../models/sessions.js';
 import type { MembershipWarning, StudentSummary } from '../../schemas/studentSummary.js';
 import { countDaysBetween } from '../../utils/dates.js';
 import { collateUkrainian } from '../../utils/queries.js';
-import { isChargeOverdue, isPassUsableOn } from '../conditions.js';
+import { clubToday, isChargeOverdue, isPassUsableOn } from '../conditions.js';
 
 const WARNING_ABSENCE_COUNT = 2;
 const WARNING_VISITS_LEFT = 1;
 const WARNING_DAYS_TO_EXPIRY = 3;
-
-/** The date in the zone of the `clubs` row at the placeholder `now`. */
-export const clubToday = sql<string>`(${sql.placeholder('now')}::timestamptz at time zone ${clubs.timeZone})::date`;
 
 /** For a query that joins `memberships`, `participants` and `clubs`, with the placeholder `now`. */
 export const studentSummaryColumns = {
@@ -26,7 +22,7 @@ export const studentSummaryColumns = {
   participantName: participants.name,
   joinDate: memberships.joinDate,
   status: memberships.status,
-  billingMode: memberships.billingMode,
+  needsPass: sql<boolean>`(${memberships.billingMode} = 'pass' and ${memberships.groupId} is not null)`,
   hasSignedRules: sql<boolean>`${memberships.signatureId} is not null`,
   today: clubToday,
   debtMinor: sql`(
@@ -67,7 +63,7 @@ function listWarnings(row: StudentSummaryRow): MembershipWarning[] {
   if (validTo && countDaysBetween(row.today, validTo) <= WARNING_DAYS_TO_EXPIRY) {
     warnings.push('pass_expiring');
   }
-  if (!validTo && row.billingMode === 'pass') warnings.push('no_valid_pass');
+  if (!validTo && row.needsPass) warnings.push('no_valid_pass');
   return warnings;
 }
 

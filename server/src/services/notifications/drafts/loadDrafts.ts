@@ -52,6 +52,7 @@ const DRAFT_LOADERS: DraftLoaders = {
   group_schedule_changed: loadGroupScheduleDrafts,
   lesson_cancelled: loadLessonDrafts,
   lesson_moved: loadLessonDrafts,
+  lesson_restored: loadLessonDrafts,
   charge_created: loadChargeDrafts,
   charge_due_tomorrow: loadChargeDrafts,
   charge_overdue: loadChargeDrafts,
