@@ -35,6 +35,11 @@ export function createQueryClient(): QueryClient {
       onSuccess: (_data, _variables, _result, mutation) => {
         if (!mutation.meta?.skipsInvalidation) void queryClient.invalidateQueries();
       },
+      // A write that timed out may have been saved, and a stale screen would invite repeating it.
+      onError: (error, _variables, _result, mutation) => {
+        const isTimeout = error instanceof ApiError && error.kind === 'timeout';
+        if (isTimeout && !mutation.meta?.skipsInvalidation) void queryClient.invalidateQueries();
+      },
     }),
   });
   return queryClient;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetLesson } from '@/api/generated/lessons';
-import { LessonChargeRow } from '@/components/lessons/LessonChargeRow';
+import { ChargeRow } from '@/components/finance/ChargeRow';
 import { LessonCoachActions } from '@/components/lessons/LessonCoachActions';
 import { useLessonTitle } from '@/components/lessons/useLessonTitle';
 import { EntryClubRow } from '@/components/schedule/EntryClubRow';
@@ -49,7 +49,7 @@ export function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>): Reac
             />
           )}
           <SectionHeader title={t('lessons.details')} />
-          {lesson.charge && <LessonChargeRow charge={lesson.charge} currency={lesson.currency} />}
+          {lesson.charge && <ChargeRow charge={lesson.charge} units={lesson} />}
           <Row
             icon="package-variant"
             title={t('lessons.allLessons')}

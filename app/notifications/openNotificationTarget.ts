@@ -39,6 +39,7 @@ export function openNotificationTarget({
       return navigate('Session', { sessionId: subjectId });
     case 'lesson_cancelled':
     case 'lesson_moved':
+    case 'lesson_restored':
       return navigate('Lesson', { lessonId: subjectId });
     case 'charge_created':
     case 'charge_due_tomorrow':

@@ -6,23 +6,31 @@ import { useCreateCharge } from '@/api/generated/charges';
 import type { ScreenProps } from '@/app/navigation/types';
 import { ChargeForm } from '@/components/finance/ChargeForm';
 import { MembershipFormLoader } from '@/components/finance/MembershipFormLoader';
-import { showSuccessToast } from '@/utils/toast';
+import { showSavedAmountToast } from '@/components/finance/savedAmountToast';
 
 export function AddChargeScreen({ route, navigation }: ScreenProps<'AddCharge'>): ReactElement {
   const { t } = useTranslation();
   const { membershipId } = route.params;
   const chargeMutation = useCreateCharge();
 
-  async function saveCharge(charge: CreateGroupChargeRequest): Promise<void> {
-    await chargeMutation.mutateAsync({ data: { ...charge, membershipId } });
-    showSuccessToast(t('finance.charge.added'));
+  async function saveCharge(charge: CreateGroupChargeRequest, currency: string): Promise<void> {
+    const savedCharge = await chargeMutation.mutateAsync({ data: { ...charge, membershipId } });
+    showSavedAmountToast(t('finance.charge.added'), {
+      savedMinor: savedCharge.amountMinor,
+      submittedMinor: charge.amountMinor,
+      currency,
+    });
     navigation.goBack();
   }
 
   return (
     <MembershipFormLoader membershipId={membershipId} title={t('finance.charge.newTitle')}>
       {({ finance, header }) => (
-        <ChargeForm header={header} currency={finance.currency} onSubmit={saveCharge} />
+        <ChargeForm
+          header={header}
+          currency={finance.currency}
+          onSubmit={(charge) => saveCharge(charge, finance.currency)}
+        />
       )}
     </MembershipFormLoader>
   );

@@ -25,6 +25,13 @@ export function BillingForm({ finance, header }: MembershipFormProps): ReactElem
   const navigation = useNavigation();
   const billingMutation = useUpdateBilling();
   const { group, currency, billingMode, personalPriceMinor } = finance;
+  const isMonthlyGroup = group?.priceUnit === 'month';
+  const modeLabels = {
+    groupPrice: t(
+      isMonthlyGroup ? 'finance.billing.modes.monthly' : 'finance.billing.modes.perVisit',
+    ),
+    pass: t('finance.billing.modes.pass'),
+  };
 
   const form = useAppForm({
     schema,
@@ -55,16 +62,13 @@ export function BillingForm({ finance, header }: MembershipFormProps): ReactElem
         placeholder={group ? formatAmount(group.priceMinor) : undefined}
         currency={currency}
       />
-      {group?.priceUnit === 'month' && (
+      {(isMonthlyGroup || billingMode === 'pass') && (
         <ChoiceField
           control={form.control}
           name="billingMode"
           label={t('finance.billing.mode')}
-          hint={t('finance.billing.modeHint')}
-          options={BILLING_MODES.map((value) => ({
-            value,
-            label: t(`finance.billing.modes.${value}`),
-          }))}
+          hint={isMonthlyGroup ? t('finance.billing.modeHint') : undefined}
+          options={BILLING_MODES.map((value) => ({ value, label: modeLabels[value] }))}
         />
       )}
     </FormScreen>

@@ -37,7 +37,8 @@ export function FinanceSummary({ finance, actions }: FinanceSummaryProps): React
   const needsPass =
     finance.billingMode === 'pass' &&
     finance.membershipStatus === 'active' &&
-    activePasses.length === 0;
+    finance.group !== null &&
+    !activePasses.some((pass) => pass.validFrom <= finance.today);
 
   return (
     <>

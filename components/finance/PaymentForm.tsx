@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { useRecordPayment } from '@/api/generated/payments';
 import type { MembershipFormProps } from '@/components/finance/MembershipFormLoader';
+import { showSavedAmountToast } from '@/components/finance/savedAmountToast';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -13,7 +14,6 @@ import { MoneyField } from '@/components/form/MoneyField';
 import { useAppForm } from '@/hooks/useAppForm';
 import { getToday } from '@/utils/dates';
 import { formatAmount } from '@/utils/money';
-import { showSuccessToast } from '@/utils/toast';
 import { createDateSchema, createMoneySchema } from '@/utils/validation';
 
 const PAYMENT_METHODS = ['cash', 'transfer', 'other'] as const;
@@ -52,8 +52,14 @@ export function PaymentForm({
       method: lastMethod ?? 'cash',
     },
     onSubmit: async (values) => {
-      await paymentMutation.mutateAsync({ data: { ...values, id, membershipId, chargeId } });
-      showSuccessToast(t('finance.payment.recorded'));
+      const payment = await paymentMutation.mutateAsync({
+        data: { ...values, id, membershipId, chargeId },
+      });
+      showSavedAmountToast(t('finance.payment.recorded'), {
+        savedMinor: payment.amountMinor,
+        submittedMinor: values.amountMinor,
+        currency: finance.currency,
+      });
       navigation.goBack();
     },
   });

@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { FirstChargeOffer } from '@/api/generated/api.schemas';
 import { useUpdateMembership } from '@/api/generated/memberships';
-import { FirstChargeField } from '@/components/enrollment/FirstChargeField';
+import { FirstChargeField, formatOfferAmount } from '@/components/enrollment/FirstChargeField';
 import {
   convertToGroupId,
   INDIVIDUAL_LESSONS,
@@ -15,11 +14,11 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { SelectField } from '@/components/form/SelectField';
 import { Banner } from '@/components/ui/Banner';
 import { useAppForm } from '@/hooks/useAppForm';
-import { formatAmount } from '@/utils/money';
 import { showSuccessToast } from '@/utils/toast';
 
 import { enrollmentSchema } from './EnrollmentFields';
 import type { MembershipFormProps } from './MembershipFormLoader';
+import { useGroupChangeOffer } from './useGroupChangeOffer';
 
 const resumeSchema = enrollmentSchema.omit({ joinDate: true });
 
@@ -34,28 +33,22 @@ export function ResumeMembershipForm({
   const { coachOptions } = useGroupOptions(club.groups);
   const { firstChargeOffer } = membership;
 
-  /** The server's offer is for the membership's own group. */
-  function getOffer(groupId: string | null): FirstChargeOffer | null {
-    return groupId === membership.groupId ? firstChargeOffer : null;
-  }
-
   const form = useAppForm({
     schema: resumeSchema,
     defaultValues: {
       groupId: membership.groupId ?? INDIVIDUAL_LESSONS,
-      firstChargeMinor: firstChargeOffer ? formatAmount(firstChargeOffer.amountMinor) : '',
+      firstChargeMinor: formatOfferAmount(firstChargeOffer),
     },
-    onSubmit: async ({ groupId, ...charge }) => {
-      await mutation.mutateAsync({
-        id: membership.id,
-        data: { status: 'active', groupId, ...(getOffer(groupId) && charge) },
-      });
+    onSubmit: async (values) => {
+      await mutation.mutateAsync({ id: membership.id, data: { status: 'active', ...values } });
       showSuccessToast(t('members.resume.done'));
       navigation.goBack();
     },
   });
   const selectedValue = useWatch({ control: form.control, name: 'groupId' });
-  const offer = getOffer(convertToGroupId(selectedValue));
+  const offer = useGroupChangeOffer(membership, convertToGroupId(selectedValue), (amountText) =>
+    form.setValue('firstChargeMinor', amountText),
+  );
 
   return (
     <FormScreen header={header} form={form} submitLabel={t('members.actions.resume')}>

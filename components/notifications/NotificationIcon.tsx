@@ -24,6 +24,7 @@ const APPEARANCES: Record<NotificationType, [IconName, IconTone]> = {
   group_schedule_changed: ['calendar-sync-outline', 'warning'],
   lesson_cancelled: ['calendar-remove-outline', 'error'],
   lesson_moved: ['calendar-clock-outline', 'warning'],
+  lesson_restored: ['calendar-check-outline', 'success'],
   charge_created: ['receipt-text-outline', 'primary'],
   charge_due_tomorrow: ['clock-outline', 'warning'],
   charge_overdue: ['alert-circle-outline', 'error'],

@@ -14,6 +14,7 @@ import type {
   UpdateLessonInput,
 } from '@/api/generated/api.schemas';
 
+import { SAMPLE_DEBT } from './finance';
 import { createHandler } from './handlers';
 
 const student = {
@@ -39,7 +40,12 @@ export const sampleLesson: LessonDetails = {
   cancelReason: null,
   lessonNumber: 1,
   lessonCount: 4,
-  charge: { id: 'charge-1', amountMinor: 20_000, status: 'due' },
+  charge: {
+    ...SAMPLE_DEBT,
+    chargeType: 'lesson',
+    description: 'Lesson on 12 March',
+    lessonId: 'lesson-1',
+  },
 };
 
 const lessonPackage: PackageWithLessons = {

@@ -123,6 +123,24 @@ describe('applications', () => {
     expect(requests[0].body).toEqual({ status: 'accepted', firstChargeMinor: 60_000 });
   });
 
+  it('accepts from today, with today’s charge, after the desired start has passed', async () => {
+    const firstChargeOffer = {
+      amountMinor: 24_000,
+      remainingSessionCount: 2,
+      totalSessionCount: 10,
+    };
+    const lateStart = { joinDate: '2027-04-26', firstChargeOffer };
+    stubRoute('get', '/applications/:id', { ...SAMPLE_APPLICATION, lateStart });
+    const requests = stubRoute('patch', '/applications/:id', SAMPLE_APPLICATION);
+    await renderScreen('Application', APPLICATION_PARAMS);
+    fireEvent.press(await screen.findByRole('radio', { name: 'From today' }));
+
+    await pressButton('Accept');
+
+    await screen.findByText('Sofia Melnyk is enrolled');
+    expect(requests[0].body).toMatchObject({ joinDate: '2027-04-26', firstChargeMinor: 24_000 });
+  });
+
   it('rejects with a suggested reason', async () => {
     const requests = stubRoute('patch', '/applications/:id', SAMPLE_APPLICATION);
     await renderScreen('Application', APPLICATION_PARAMS);
@@ -179,6 +197,43 @@ describe('memberships', () => {
     expect(requests[0].body).toEqual({ status: 'active', groupId: SAMPLE_GROUP.id });
   });
 
+  it('resumes in another group with that group’s prorated charge', async () => {
+    const otherGroup = { ...SAMPLE_GROUP, id: 'other-group-id', name: 'Sharks' };
+    const firstChargeOffer = {
+      amountMinor: 30_000,
+      remainingSessionCount: 2,
+      totalSessionCount: 8,
+    };
+    stubRoute('get', '/clubs/:id', { ...SAMPLE_CLUB, groups: [SAMPLE_GROUP, otherGroup] });
+    stubRoute('get', '/groups/:id/first-charge', { firstChargeOffer });
+    const requests = stubRoute('patch', '/memberships/:id', SAMPLE_MEMBERSHIP);
+    await renderScreen('ResumeMembership', MEMBERSHIP_PARAMS);
+    fireEvent.press(await screen.findByText(SAMPLE_GROUP.name));
+    fireEvent.press(await screen.findByText('Sharks'));
+    await screen.findByText(/2 of 8/);
+
+    await pressButton('Resume classes');
+
+    await screen.findByText('Classes resumed');
+    expect(requests[0].body).toMatchObject({ groupId: 'other-group-id', firstChargeMinor: 30_000 });
+  });
+
+  it('transfers with the prorated charge that the server offers for the membership', async () => {
+    const otherGroup = { ...SAMPLE_GROUP, id: 'other-group-id', name: 'Sharks' };
+    stubRoute('get', '/clubs/:id', { ...SAMPLE_CLUB, groups: [SAMPLE_GROUP, otherGroup] });
+    stubRoute('get', '/memberships/:id', { ...SAMPLE_MEMBERSHIP, status: 'active' });
+    const requests = stubRoute('patch', '/memberships/:id', SAMPLE_MEMBERSHIP);
+    await renderScreen('TransferMembership', MEMBERSHIP_PARAMS);
+    await pressButton(/^New group/);
+    fireEvent.press(await screen.findByText('Sharks'));
+    await screen.findByDisplayValue('600');
+
+    await pressButton('Transfer');
+
+    await screen.findByText('Student transferred');
+    expect(requests[0].body).toEqual({ groupId: 'other-group-id', firstChargeMinor: 60_000 });
+  });
+
   it.each([
     ['SignedRules', MEMBERSHIP_PARAMS, 'Signed on 5 January 2027'],
     ['StudentEditor', MEMBERSHIP_PARAMS, 'Optional details'],
@@ -231,6 +286,22 @@ describe('invitations', () => {
     await act(() => saveTokens(createTokens({ roles: ['parent'] })));
 
     expect(await screen.findByText('Sonia M.')).toBeOnTheScreen();
+  });
+
+  it('does not open the launch link again for the next account', async () => {
+    const launchUrl = 'gurtok://invitations/K7MQ-2XWD-9FHT';
+    await renderApp();
+    await act(() => saveTokens(null));
+    await screen.findByRole('button', { name: 'Create account' });
+
+    await jest.mocked(Linking.getInitialURL).withImplementation(
+      async () => launchUrl,
+      async () => {
+        await act(() => saveTokens(createTokens({ roles: ['parent'] })));
+      },
+    );
+
+    expect(await screen.findByRole('tab', { name: 'Discover' })).toBeSelected();
   });
 
   it('opens the Manage tab after a coach invitation is accepted', async () => {

@@ -163,7 +163,9 @@ describe('the finance forms', () => {
   });
 
   it('send the same payment id again after a failure', async () => {
-    const onPayment = mockWrite('post', '/payments').mockImplementationOnce(() => {
+    const onPayment = mockWrite('post', '/payments', {
+      amountMinor: 30_000,
+    }).mockImplementationOnce(() => {
       throw Response.json({ code: 'internal_error', message: 'Try again' }, { status: 500 });
     });
     await renderScreen('RecordPayment', { ...MEMBERSHIP_PARAMS, amountMinor: 30_000 });
@@ -176,6 +178,28 @@ describe('the finance forms', () => {
     const [[firstBody], [secondBody]] = onPayment.mock.calls;
     expect(firstBody).toMatchObject({ id: expect.any(String), amountMinor: 30_000 });
     expect(secondBody).toEqual(firstBody);
+  });
+
+  it('report the saved amount when a retry returns the first attempt', async () => {
+    mockWrite('post', '/payments', { amountMinor: 20_000 });
+    await renderScreen('RecordPayment', { ...MEMBERSHIP_PARAMS, amountMinor: 30_000 });
+
+    await pressControl('Save payment');
+
+    expect(await screen.findByText(/first attempt was saved with 200/)).toBeOnTheScreen();
+  });
+
+  it('switch a member of a per-visit group from passes to the group price', async () => {
+    const group = { ...SAMPLE_FINANCE.group, priceUnit: 'visit' };
+    mockResponse('/memberships/:id/finance', { ...SAMPLE_FINANCE, group, billingMode: 'pass' });
+    const onUpdate = mockWrite('patch', '/memberships/membership-1/billing');
+    await renderScreen('Billing', MEMBERSHIP_PARAMS);
+
+    fireEvent.press(await screen.findByText('Per visit'));
+    await pressControl('Save');
+
+    await screen.findByText('Saved');
+    expect(onUpdate).toHaveBeenCalledWith(expect.objectContaining({ billingMode: 'groupPrice' }));
   });
 
   it('require an answer about the monthly fee before selling a pass', async () => {
