@@ -1,3 +1,7 @@
+import {
+  requestCameraPermissionsAsync,
+  requestMediaLibraryPermissionsAsync,
+} from 'expo-image-picker';
 import { Image as ImageCompressor } from 'react-native-compressor';
 import { openCropper } from 'react-native-image-crop-picker';
 
@@ -10,6 +14,13 @@ function isCancellation(error: unknown): boolean {
 }
 
 export const nativePhotoEditor: PhotoEditor = {
+  async requestPermission(source) {
+    const permission =
+      source === 'camera'
+        ? await requestCameraPermissionsAsync()
+        : await requestMediaLibraryPermissionsAsync();
+    return permission.granted;
+  },
   async cropImage(uri, options) {
     try {
       const image = await openCropper({

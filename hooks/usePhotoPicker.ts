@@ -1,23 +1,10 @@
-import {
-  launchCameraAsync,
-  launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
-  requestMediaLibraryPermissionsAsync,
-} from 'expo-image-picker';
+import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { useTranslation } from 'react-i18next';
 
+import type { PhotoSource } from '@/adapters/types/photoEditor';
 import { useAdapters } from '@/context/adapters';
 import { useConfirm } from '@/hooks/useConfirm';
 import { showErrorToast } from '@/utils/toast';
-
-const PHOTO_SOURCES = {
-  camera: { requestPermission: requestCameraPermissionsAsync, launchPicker: launchCameraAsync },
-  library: {
-    requestPermission: requestMediaLibraryPermissionsAsync,
-    launchPicker: launchImageLibraryAsync,
-  },
-};
-export type PhotoSource = keyof typeof PHOTO_SOURCES;
 
 const CROP_PRESETS = {
   club: { width: 1600, height: 1200, hasCircleOverlay: false },
@@ -53,10 +40,9 @@ export function usePhotoPicker({
   }
 
   async function pickPhotos(source: PhotoSource): Promise<void> {
-    const { requestPermission, launchPicker } = PHOTO_SOURCES[source];
-    const permission = await requestPermission();
-    if (!permission.granted) return explainDeniedPermission(source);
+    if (!(await photoEditor.requestPermission(source))) return explainDeniedPermission(source);
 
+    const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
     const { assets } = await launchPicker({
       mediaTypes: 'images',
       allowsMultipleSelection: selectionLimit > 1,

@@ -1,3 +1,5 @@
+export type PhotoSource = 'camera' | 'library';
+
 export interface CropOptions {
   /** The output size in pixels, which also sets the aspect ratio. */
   width: number;
@@ -15,6 +17,8 @@ export interface CompressOptions {
 }
 
 export interface PhotoEditor {
+  /** Returns whether the app may read photos from `source`. */
+  requestPermission: (source: PhotoSource) => Promise<boolean>;
   /** Returns the URI of the cropped image, or null when the user cancels. */
   cropImage: (uri: string, options: CropOptions) => Promise<string | null>;
   /** Returns the URI of a JPEG file. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { PhotoSource } from '@/adapters/types/photoEditor';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import type { SheetProps } from '@/components/ui/Sheet';
-import type { PhotoSource } from '@/hooks/usePhotoPicker';
 
 interface PhotoSourceSheetProps extends Omit<SheetProps, 'children'> {
   onSelect: (source: PhotoSource) => void;

@@ -11,6 +11,11 @@ async function createJpegUri(canvas: OffscreenCanvas, quality: number): Promise<
 
 /** Crops around the center, without a user interface. */
 export const webPhotoEditor: PhotoEditor = {
+  async requestPermission(source) {
+    if (source === 'library') return true;
+    const { state } = await navigator.permissions.query({ name: 'camera' });
+    return state !== 'denied';
+  },
   async cropImage(uri, { width, height }) {
     const bitmap = await loadBitmap(uri);
     const scale = Math.min(bitmap.width / width, bitmap.height / height);

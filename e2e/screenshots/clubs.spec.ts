@@ -132,6 +132,17 @@ defineScenes('clubs', [
   })),
   { name: 'photo-source', seedAccount: 'owner', openScene: openPhotoSourceSheet },
   {
+    name: 'photo-permission-denied',
+    seedAccount: 'owner',
+    // Chromium denies every permission that is not listed.
+    contextOptions: { permissions: [] },
+    async openScene(scene) {
+      await openPhotoSourceSheet(scene);
+      await scene.page.getByRole('button', { name: scene.t('photos.takePhoto') }).click();
+      await waitForText(scene.page, scene.t('photos.permission.camera.title'));
+    },
+  },
+  {
     name: 'photo-actions',
     seedAccount: 'owner',
     async openScene(scene) {
