@@ -1,5 +1,6 @@
 import { defineRoute, type Route } from './defineRoute.js';
 import { requireGroupCoach, requireSessionCoach } from '../policies/clubs.js';
+import { requireGroupScheduleAccess, requireSessionAccess } from '../policies/sessions.js';
 import { allowSignedInUser } from '../policies/users.js';
 import { idParamsSchema } from '../schemas/common.js';
 import {
@@ -10,10 +11,6 @@ import {
   sessionSchema,
   updateSessionInputSchema,
 } from '../schemas/sessions.js';
-import {
-  requireGroupScheduleAccess,
-  requireSessionAccess,
-} from '../services/schedule/sessionAccess.js';
 import { createSession, updateSession } from '../services/schedule/sessionChanges.js';
 import { getSessionDetails, listSessions } from '../services/schedule/sessionQueries.js';
 

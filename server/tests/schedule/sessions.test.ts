@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { charges } from '../../src/models/finance.js';
+import { membershipPeriods } from '../../src/models/memberships.js';
 import { passes } from '../../src/models/passes.js';
 import {
   createGroup,
@@ -184,6 +185,15 @@ describe('GET /sessions/:id', () => {
       presentCount: 1,
       reportedAbsenceCount: 0,
     });
+  });
+
+  it('returns the mark to the family of a student whose period ended on the session date', async () => {
+    const { membership, session } = await createAttendedSession({ hasPass: true });
+    await testServer.context.database.update(membershipPeriods).set({ endDate: session.date });
+
+    const response = await requestAs(membership.guardian).get(`/sessions/${session.id}`);
+
+    expect(response.body.familyMembers).toMatchObject([{ mark: 'present' }]);
   });
 
   it('returns only its own children to a family', async () => {

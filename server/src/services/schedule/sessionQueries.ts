@@ -1,7 +1,6 @@
 import { and, between, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
 
 import { sessionCounts } from './entryColumns.js';
-import { isCoachedGroup, isFamilyPeriod } from './sessionAccess.js';
 import type { UserContext } from '../../config/context.js';
 import { attendance } from '../../models/attendance.js';
 import { clubs } from '../../models/clubs.js';
@@ -9,9 +8,11 @@ import { groups } from '../../models/groups.js';
 import { membershipPeriods, memberships } from '../../models/memberships.js';
 import { participants } from '../../models/participants.js';
 import { sessions } from '../../models/sessions.js';
+import { isCoachedGroup, isGuardianOfMembership } from '../../policies/sessions.js';
 import type { SessionDetails, SessionList, SessionListQuery } from '../../schemas/sessions.js';
 import { NotFoundError } from '../../utils/errors.js';
 import { collateUkrainian } from '../../utils/queries.js';
+import { isSheetMemberMark, sheetMembers } from '../attendance/sheetMembers.js';
 import { isPeriodOnSheet } from '../conditions.js';
 
 /** Lists the sessions of the clubs that the caller coaches and those that their family attends. */
@@ -33,7 +34,7 @@ export async function listSessions(
     .select(getTableColumns(sessions))
     .from(sessions)
     .innerJoin(membershipPeriods, isPeriodOnSheet)
-    .where(and(isRequested, isFamilyPeriod(context)));
+    .where(and(isRequested, isGuardianOfMembership(context, membershipPeriods.membershipId)));
   return { items: await coachedSessions.union(attendedSessions).orderBy(sql`starts_at, id`) };
 }
 
@@ -48,14 +49,11 @@ function listFamilyMembers(
       mark: attendance.mark,
     })
     .from(sessions)
-    .innerJoin(membershipPeriods, isPeriodOnSheet)
-    .innerJoin(memberships, eq(memberships.id, membershipPeriods.membershipId))
+    .crossJoinLateral(sheetMembers)
+    .innerJoin(memberships, eq(memberships.id, sheetMembers.membershipId))
     .innerJoin(participants, eq(participants.id, memberships.participantId))
-    .leftJoin(
-      attendance,
-      and(eq(attendance.sessionId, sessions.id), eq(attendance.membershipId, memberships.id)),
-    )
-    .where(and(eq(sessions.id, sessionId), isFamilyPeriod(context)))
+    .leftJoin(attendance, isSheetMemberMark)
+    .where(and(eq(sessions.id, sessionId), isGuardianOfMembership(context, memberships.id)))
     .orderBy(collateUkrainian(participants.name));
 }
 
