@@ -9,7 +9,7 @@ import { getSingleRow } from '../../utils/queries.js';
 import { refreshClubListings } from '../discover/clubListings.js';
 import { lockClub } from '../locks.js';
 import { findTimeZone } from '../places/nearestCity.js';
-import { syncGroupSessions } from '../schedule/sessionGeneration.js';
+import { applyTimeZoneChange } from '../schedule/timeZoneChange.js';
 
 /** Returns the time zone of the request's coordinates, or `undefined` when it sets none. */
 async function resolveTimeZone(
@@ -90,7 +90,12 @@ export function updateClub(
 
     if (timeZone !== club.timeZone) {
       const groupIds = club.groups.map((group) => group.id);
-      await syncGroupSessions(context, groupIds);
+      await applyTimeZoneChange(context, {
+        clubId,
+        groupIds,
+        previousTimeZone: club.timeZone,
+        timeZone,
+      });
     }
     await refreshClubListings(context, [clubId]);
     return getClub(context, clubId);
