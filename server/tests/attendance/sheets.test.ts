@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
-import { membershipPeriods } from '../../src/models/memberships.js';
+import { membershipPeriods, memberships } from '../../src/models/memberships.js';
 import { absenceNotices } from '../../src/models/notices.js';
 import {
   createNamedMembership,
@@ -12,6 +12,7 @@ import {
 import {
   createCharge,
   createGroup,
+  createMembership,
   createPass,
   createSession,
   insertRow,
@@ -25,6 +26,14 @@ async function startPeriod(membership, startDate, values) {
     .where(eq(membershipPeriods.membershipId, membership.id));
   const { id: membershipId, groupId, status } = membership;
   await insertRow(membershipPeriods, { membershipId, groupId, status, startDate, ...values });
+}
+
+async function endMembership(membership) {
+  await startPeriod(membership, TODAY, { status: 'left' });
+  await testServer.context.database
+    .update(memberships)
+    .set({ status: 'left' })
+    .where(eq(memberships.id, membership.id));
 }
 
 function reportAbsence({ id, clubId, guardian }, values) {
@@ -78,6 +87,25 @@ describe('GET /sessions/:id/attendance', () => {
     await startPeriod(sheet.membership, TODAY, { status: 'left' });
 
     expect((await fetchSheet(sheet)).items).toMatchObject([{ mark: 'present' }]);
+  });
+
+  it('lists a marked student once after leaving and rejoining on the same day', async () => {
+    const sheet = await createSheet();
+    const { group, participant } = sheet.membership;
+    await sendMark(sheet, 'present');
+    await endMembership(sheet.membership);
+    await createMembership({ group, participant, joinDate: TODAY });
+
+    expect((await fetchSheet(sheet)).items).toMatchObject([{ mark: 'present' }]);
+  });
+
+  it('lists only the earlier membership when a backdated one overlaps it', async () => {
+    const sheet = await createSheet({ date: '2027-03-09' });
+    const { id: membershipId, group, participant } = sheet.membership;
+    await endMembership(sheet.membership);
+    await createMembership({ group, participant, joinDate: '2027-03-01' });
+
+    expect((await fetchSheet(sheet)).items).toMatchObject([{ membershipId }]);
   });
 
   it('returns an absence notice without a mark', async () => {
