@@ -51,7 +51,7 @@ export function FamilyScheduleSection({
         {() => (
           <>
             {topContent}
-            {pendingApplicationsRow}{' '}
+            {pendingApplicationsRow}
             <EmptyState
               icon="calendar-blank-outline"
               title={t('schedule.family.emptyTitle')}
