@@ -1,15 +1,14 @@
-import { applyMarksToSheet, extractSheet } from '@/api/attendanceCache';
+import { applyMarksToSheet } from '@/api/attendanceCache';
 import type { AttendanceSheet } from '@/api/generated/api.schemas';
-import { useGetAttendanceSheet, useListAttendanceSheets } from '@/api/generated/attendance';
+import { useGetAttendanceSheet } from '@/api/generated/attendance';
 import { useAttendanceQueue } from '@/hooks/useAttendanceQueue';
+import { usePrefetchedSheet } from '@/hooks/usePrefetchedSheet';
 import type { QueryResult } from '@/hooks/useQueryState';
 
 /** Returns the newer of the fetched and the prefetched sheet, with the waiting marks applied. */
 export function useAttendanceSheet(sessionId: string): QueryResult<AttendanceSheet> {
   const sheetQuery = useGetAttendanceSheet(sessionId);
-  const prefetchQuery = useListAttendanceSheets({
-    query: { enabled: false, select: (list) => extractSheet(list, sessionId) },
-  });
+  const prefetchQuery = usePrefetchedSheet(sessionId);
   const { pendingMarks } = useAttendanceQueue();
 
   const isPrefetchNewer =

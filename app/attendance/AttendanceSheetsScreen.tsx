@@ -12,7 +12,8 @@ import { ListScreen } from '@/components/ui/ListScreen';
 import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
 import { useAttendanceQueue } from '@/hooks/useAttendanceQueue';
 import { useFormatters } from '@/hooks/useFormatters';
-import { addDays, getToday } from '@/utils/dates';
+import { useNow } from '@/hooks/useNow';
+import { addDays, getDateInZone } from '@/utils/dates';
 
 const MAX_DAY_OFFSET = 7;
 
@@ -24,7 +25,7 @@ export function AttendanceSheetsScreen(): ReactElement {
   const { pendingMarks } = useAttendanceQueue();
   const [dayOffset, setDayOffset] = useState(0);
   const timeZone = query.data?.items[0]?.session.timeZone;
-  const date = addDays(getToday(timeZone), dayOffset);
+  const date = addDays(getDateInZone(useNow(), timeZone), dayOffset);
 
   function listDaySheets(list: AttendanceSheetList): AttendanceSheet[] {
     return list.items

@@ -1,8 +1,6 @@
-import { keepPreviousData } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useGetDashboard } from '@/api/generated/schedule';
 import { PendingMarksBanner } from '@/components/attendance/PendingMarksBanner';
 import { ClubOverview } from '@/components/manage/ClubOverview';
 import { ClubSwitcherSheet } from '@/components/manage/ClubSwitcherSheet';
@@ -11,18 +9,17 @@ import { CardsSkeleton } from '@/components/ui/CardsSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import { useSelectedClub } from '@/context/selectedClub';
+import { useDashboard } from '@/hooks/useDashboard';
+import { useQueryState } from '@/hooks/useQueryState';
 
 import type { TabScreenProps } from '../navigation/types';
 
 export function ManageScreen({ navigation }: TabScreenProps<'Manage'>): ReactElement {
   const { t } = useTranslation();
-  const { isLoaded, clubId, selectClub } = useSelectedClub();
   const [isSwitcherVisible, setIsSwitcherVisible] = useState(false);
-  const query = useGetDashboard(
-    { clubId },
-    { query: { enabled: isLoaded, placeholderData: keepPreviousData } },
-  );
+  const { query, switchClub } = useDashboard();
+  const state = useQueryState(query);
+  const isOffline = state.status !== 'loading' && state.isOffline;
   const clubName = query.data?.overview?.club.name;
 
   return (
@@ -39,35 +36,33 @@ export function ManageScreen({ navigation }: TabScreenProps<'Manage'>): ReactEle
         }
         query={query}
         skeleton={<CardsSkeleton count={4} showImage={false} />}
+        topContent={<PendingMarksBanner showSheetsLink={isOffline} />}
       >
-        {({ overview }) => (
-          <>
-            <PendingMarksBanner />
-            {overview ? (
-              <ClubOverview overview={overview} />
-            ) : (
-              <EmptyState
-                icon="whistle-outline"
-                title={t('manage.firstRun.title')}
-                message={t('manage.firstRun.message')}
-                action={{
-                  label: t('manage.createClub'),
-                  onPress: () => navigation.navigate('ClubEditor', {}),
-                }}
-                secondaryAction={{
-                  label: t('manage.firstRun.invitation'),
-                  onPress: () => navigation.navigate('Invitation', {}),
-                }}
-              />
-            )}
-          </>
-        )}
+        {({ overview }) =>
+          overview ? (
+            <ClubOverview overview={overview} />
+          ) : (
+            <EmptyState
+              icon="whistle-outline"
+              title={t('manage.firstRun.title')}
+              message={t('manage.firstRun.message')}
+              action={{
+                label: t('manage.createClub'),
+                onPress: () => navigation.navigate('ClubEditor', {}),
+              }}
+              secondaryAction={{
+                label: t('manage.firstRun.invitation'),
+                onPress: () => navigation.navigate('Invitation', {}),
+              }}
+            />
+          )
+        }
       </Screen>
       {query.data && (
         <ClubSwitcherSheet
           visible={isSwitcherVisible}
           dashboard={query.data}
-          onSelectClub={selectClub}
+          onSelectClub={switchClub}
           onDismiss={() => setIsSwitcherVisible(false)}
         />
       )}

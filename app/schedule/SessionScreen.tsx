@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetSession } from '@/api/generated/sessions';
+import { MarkAttendanceButton } from '@/components/attendance/MarkAttendanceButton';
 import { EntryClubRow } from '@/components/schedule/EntryClubRow';
 import { EntrySummary } from '@/components/schedule/EntrySummary';
 import { SessionCoachButton } from '@/components/schedule/SessionCoachButton';
@@ -10,6 +11,7 @@ import { SessionFamilySection } from '@/components/schedule/SessionFamilySection
 import { DetailSkeleton } from '@/components/ui/DetailSkeleton';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
+import { usePrefetchedSheet } from '@/hooks/usePrefetchedSheet';
 
 import type { ScreenProps } from '../navigation/types';
 
@@ -17,6 +19,8 @@ export function SessionScreen({ route }: ScreenProps<'Session'>): ReactElement {
   const { t } = useTranslation();
   const { sessionId, membershipId } = route.params;
   const query = useGetSession(sessionId);
+  // On a weak signal the details may never load, while the sheet is already on the device.
+  const prefetchedSheet = usePrefetchedSheet(sessionId).data;
 
   return (
     <Screen
@@ -27,7 +31,13 @@ export function SessionScreen({ route }: ScreenProps<'Session'>): ReactElement {
           watermarkText={t('schedule.session.watermark')}
         />
       }
-      footer={query.data?.counts && <SessionCoachButton session={query.data} />}
+      footer={
+        query.data?.counts ? (
+          <SessionCoachButton session={query.data} />
+        ) : (
+          prefetchedSheet && <MarkAttendanceButton sessionId={sessionId} />
+        )
+      }
       query={query}
       skeleton={<DetailSkeleton />}
     >

@@ -5,20 +5,23 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import type { PendingMark } from '@/context/attendanceQueue';
 import { useAttendanceQueue } from '@/hooks/useAttendanceQueue';
-import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { RejectedMarkBanners } from './RejectedMarkBanners';
 
 interface PendingMarksBannerProps {
-  /** Limits the banners to one sheet. Without it they also lead to the prefetched sheets offline. */
+  /** Limits the banners to one sheet. */
   sessionId?: string;
+  /** Adds a link to the prefetched sheets. */
+  showSheetsLink?: boolean;
 }
 
 /** Shows how many marks are waiting and which ones the server has rejected. */
-export function PendingMarksBanner({ sessionId }: PendingMarksBannerProps): ReactElement {
+export function PendingMarksBanner({
+  sessionId,
+  showSheetsLink,
+}: PendingMarksBannerProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const { pendingMarks, rejectedMarks } = useAttendanceQueue();
 
   function isInScope(mark: PendingMark): boolean {
@@ -26,13 +29,12 @@ export function PendingMarksBanner({ sessionId }: PendingMarksBannerProps): Reac
   }
 
   const pendingCount = pendingMarks.filter(isInScope).length;
-  const chooseClassAction =
-    isOnline || sessionId
-      ? undefined
-      : {
-          label: t('attendance.queue.chooseClass'),
-          onPress: () => navigation.navigate('AttendanceSheets'),
-        };
+  const chooseClassAction = showSheetsLink
+    ? {
+        label: t('attendance.queue.chooseClass'),
+        onPress: () => navigation.navigate('AttendanceSheets'),
+      }
+    : undefined;
 
   return (
     <>

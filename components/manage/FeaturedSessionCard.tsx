@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ClubSessionEntry } from '@/api/generated/api.schemas';
+import { MarkAttendanceButton } from '@/components/attendance/MarkAttendanceButton';
 import { useSessionCountsText } from '@/components/schedule/useSessionCountsText';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Inline } from '@/components/ui/Inline';
 import { Stack } from '@/components/ui/Stack';
@@ -65,11 +65,7 @@ export function FeaturedSessionCard({
           </Stack>
         </Inline>
       </Touchable>
-      <Button
-        variant="primary"
-        label={t('schedule.markAttendance')}
-        onPress={() => navigation.navigate('AttendanceSheet', { sessionId: session.id })}
-      />
+      <MarkAttendanceButton sessionId={session.id} />
     </Card>
   );
 }

@@ -23,9 +23,8 @@ export function ClubEntryCard({ entry, timeZone }: ClubEntryCardProps): ReactEle
   const formatLessonTitle = useLessonTitle();
   const isOnline = useIsOnline();
   const now = useNow();
-  const unmarkedBadge = entry.status === 'planned' && getEntryEnd(entry) < now && (
-    <Badge label={t('schedule.notMarked')} tone="warning" />
-  );
+  const isUnmarked = entry.status === 'planned' && getEntryEnd(entry) < now;
+  const unmarkedBadge = isUnmarked && <Badge label={t('schedule.notMarked')} tone="warning" />;
 
   if (entry.entryType === 'lesson') {
     return (
@@ -45,8 +44,9 @@ export function ClubEntryCard({ entry, timeZone }: ClubEntryCardProps): ReactEle
   }
 
   const { presentCount, studentCount } = entry.counts;
+  const needsMarks = isUnmarked && studentCount > 0;
   // Attendance sheets are prefetched for offline use; a session's details are not.
-  const screenName = isOnline ? 'Session' : 'AttendanceSheet';
+  const screenName = !isOnline || needsMarks ? 'AttendanceSheet' : 'Session';
   return (
     <ScheduleEntryCard
       entry={entry}
@@ -55,7 +55,7 @@ export function ClubEntryCard({ entry, timeZone }: ClubEntryCardProps): ReactEle
       subtitle={formatCounts(entry.counts)}
       onPress={() => navigation.navigate(screenName, { sessionId: entry.id })}
     >
-      {studentCount > 0 && unmarkedBadge}
+      {needsMarks && unmarkedBadge}
       {entry.status === 'held' && (
         <Badge label={t('schedule.presentCount', { presentCount, studentCount })} tone="success" />
       )}

@@ -1,16 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SessionDetails } from '@/api/generated/api.schemas';
 import { useUpdateSession } from '@/api/generated/sessions';
+import { MarkAttendanceButton } from '@/components/attendance/MarkAttendanceButton';
 import { Button } from '@/components/ui/Button';
 import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 
 /** A coach's main action on a session: restore a cancelled one, or open the sheet of any other. */
 export function SessionCoachButton({ session }: { session: SessionDetails }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const runConfirmedAction = useConfirmedAction();
   const updateSession = useUpdateSession();
 
@@ -35,11 +34,5 @@ export function SessionCoachButton({ session }: { session: SessionDetails }): Re
       />
     );
   }
-  return (
-    <Button
-      variant="primary"
-      label={t('schedule.markAttendance')}
-      onPress={() => navigation.navigate('AttendanceSheet', { sessionId: session.id })}
-    />
-  );
+  return <MarkAttendanceButton sessionId={session.id} />;
 }

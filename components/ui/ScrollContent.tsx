@@ -22,12 +22,14 @@ interface StaticContentProps {
 export type ScrollContentProps<TData> = (QueryContentProps<TData> | StaticContentProps) & {
   /** Runs on pull-to-refresh in addition to `query.refetch`, e.g. to refetch secondary queries. */
   onRefresh?: () => unknown;
+  /** Rendered above the skeleton, the error and the data of `query` alike. */
+  topContent?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
 };
 
 /** The scrolling body of a `ScreenFrame`. With `query` it provides every loading state. */
 export function ScrollContent<TData>(props: ScrollContentProps<TData>): ReactElement {
-  const { query, onRefresh, contentStyle } = props;
+  const { query, onRefresh, topContent, contentStyle } = props;
   const { contentContainerStyle, ...scrollProps } = useScreenScroll();
   const refreshProps = useQueryRefresh(query, onRefresh);
 
@@ -39,6 +41,7 @@ export function ScrollContent<TData>(props: ScrollContentProps<TData>): ReactEle
         contentContainerStyle={[contentContainerStyle, styles.content, contentStyle]}
         refreshControl={query || onRefresh ? <RefreshControl {...refreshProps} /> : undefined}
       >
+        {topContent}
         {props.query ? (
           <QueryContent query={props.query} skeleton={props.skeleton} compact={false}>
             {props.children}

@@ -27,6 +27,7 @@ export const SHEET_SESSION: SheetSession = {
   groupName: 'Juniors',
   date: '2025-01-13',
   startsAt: '2025-01-13T15:00:00.000Z',
+  durationMin: 60,
   status: 'planned',
   timeZone: 'Europe/Kyiv',
   currency: 'UAH',

@@ -17,7 +17,7 @@ async function createTodayClass(createAccount) {
   await enrollChild({ coach, parent, group });
   const startsAt = getKyivInstant(getKyivDate(), '23:30');
   await coach.api.post('/sessions', { groupId: group.id, startsAt, durationMin: 60 });
-  return { coach, parent, club };
+  return { coach, parent, club, group };
 }
 
 /** Resolves once the Manage tab and the prefetched sheets are in the stored cache. */
@@ -92,6 +92,27 @@ test('acceptance 10: sheets and marks survive reloads while the API is unreachab
 
   await expect(page.getByText('1 mark waiting to be sent')).toBeHidden();
   await expectPresentMark(await openApp(parent));
+});
+
+test("a Manage tab cached two days ago leads to today's sheet offline", async ({
+  apiServer,
+  createAccount,
+  openApp,
+}) => {
+  const { coach, group } = await createTodayClass(createAccount);
+  for (const dayOffset of [1, 2]) {
+    const startsAt = getKyivInstant(getKyivDate(dayOffset), '10:00');
+    await coach.api.post('/sessions', { groupId: group.id, startsAt, durationMin: 60 });
+  }
+  const page = await openApp(coach);
+  await openManageTab(page);
+  await page.route(`${apiServer.url}/**`, (route) => route.abort());
+  await page.clock.install({ time: getKyivInstant(getKyivDate(2), '12:00') });
+
+  await reloadOnManageTab(page);
+  await markAllPresentOffline(page);
+
+  await expect(page.getByRole('button', { name: /10:00.*Dolphins.*1 of 1/ })).toBeVisible();
 });
 
 test('a coach adds, edits and deletes a progress note, which the family reads', async ({

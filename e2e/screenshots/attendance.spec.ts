@@ -1,4 +1,9 @@
-import { createPublishedClub, getKyivDate, getKyivInstant } from '../support/factories';
+import {
+  createPublishedClub,
+  enrollChild,
+  getKyivDate,
+  getKyivInstant,
+} from '../support/factories';
 import { openScreen } from '../support/navigation';
 import { defineScenes } from '../support/scenes';
 
@@ -40,7 +45,12 @@ function openFamilySection(page, section) {
 async function createEmptySession(coach) {
   const { group } = await createPublishedClub(coach);
   const startsAt = getKyivInstant(getKyivDate(), '09:00');
-  return coach.api.post('/sessions', { groupId: group.id, startsAt, durationMin: 60 });
+  const session = await coach.api.post('/sessions', {
+    groupId: group.id,
+    startsAt,
+    durationMin: 60,
+  });
+  return { group, session };
 }
 
 /** Changes a mark on a sheet opened from the Manage tab, and saves it. */
@@ -53,6 +63,7 @@ async function saveChangedMark({ page, account, t }) {
 
 const OWNER = { seedAccount: 'owner' };
 const PARENT = { seedAccount: 'parent' };
+const NEW_PARENT = { newAccount: { roles: ['parent'] } };
 const NEW_COACH = { newAccount: { roles: ['coach'] } };
 
 defineScenes('attendance', [
@@ -106,9 +117,19 @@ defineScenes('attendance', [
     ...NEW_COACH,
     async openScene({ page, account, t }) {
       await openScreen(page, 'AttendanceSheet', {
-        sessionId: (await createEmptySession(account)).id,
+        sessionId: (await createEmptySession(account)).session.id,
       });
       await page.getByText(t('attendance.sheet.emptyTitle')).waitFor();
+    },
+  },
+  {
+    name: 'sheet-cancelled',
+    ...NEW_COACH,
+    async openScene({ page, account, createAccount }) {
+      const { group, session } = await createEmptySession(account);
+      await enrollChild({ coach: account, parent: await createAccount(), group });
+      await account.api.patch(`/sessions/${session.id}`, { status: 'cancelled' });
+      await openSheet(page, session);
     },
   },
   {
@@ -228,6 +249,22 @@ defineScenes('attendance', [
     async openScene({ page }) {
       await openFamilySection(page, 'progress');
       await page.getByText('Вийшов подвійний пірует').waitFor();
+    },
+  },
+  {
+    name: 'family-attendance-empty',
+    ...NEW_PARENT,
+    async openScene({ page, t }) {
+      await openFamilySection(page, 'attendance');
+      await page.getByText(t('attendance.history.emptyTitle')).waitFor();
+    },
+  },
+  {
+    name: 'family-progress-empty',
+    ...NEW_PARENT,
+    async openScene({ page, t }) {
+      await openFamilySection(page, 'progress');
+      await page.getByText(t('students.notes.familyEmptyMessage')).waitFor();
     },
   },
 ]);

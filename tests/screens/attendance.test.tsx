@@ -12,13 +12,18 @@ import {
   createStudentSummary,
   SHEET_SESSION,
 } from '@/dev/mockApi/attendance';
-import { createHandler, createNetworkErrorHandler } from '@/dev/mockApi/handlers';
+import {
+  createErrorHandler,
+  createHandler,
+  createNetworkErrorHandler,
+} from '@/dev/mockApi/handlers';
 import { getToday } from '@/utils/dates';
 
 import { mockApi } from '../support/mockApi';
 import { renderApp, renderScreen } from '../support/renderApp';
 
 const COACH = { roles: ['coach'] };
+const SERVER_ERROR = { code: 'internal_error', message: 'The server failed' };
 const SHEET_PARAMS = { sessionId: SHEET_SESSION.id };
 const STUDENT_PARAMS = { membershipId: 'membership-anna', participantName: 'Anna Bondar' };
 
@@ -47,6 +52,11 @@ async function pressText(text) {
 
 async function pressLabel(label) {
   fireEvent.press(await screen.findByLabelText(label));
+}
+
+async function switchClub(clubName) {
+  fireEvent.press(await screen.findByRole('button', { name: /Dnipro Swim School/ }));
+  fireEvent.press(await screen.findByRole('radio', { name: clubName }));
 }
 
 function openSheet() {
@@ -175,6 +185,41 @@ describe('offline use', () => {
 
     expect(await screen.findByText(/^Offline, last updated \d\d:\d\d$/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Anna Bondar: Present')).toBeChecked();
+  });
+
+  it('shows waiting marks on the Manage tab without a dashboard', async () => {
+    mockApi.use(
+      createErrorHandler('get', '/me/dashboard', 500, SERVER_ERROR),
+      createErrorHandler('put', '/attendance', 500, SERVER_ERROR),
+    );
+    await renderScreen('AttendanceSheet', SHEET_PARAMS, COACH);
+
+    await pressText('Save attendance');
+
+    await screen.findByText(SERVER_ERROR.message);
+    expect(screen.getByText('1 mark waiting to be sent')).toBeOnTheScreen();
+  });
+
+  it('opens the prefetched sheet of a session whose details fail to load', async () => {
+    mockApi.use(createErrorHandler('get', '/sessions/:id', 500, SERVER_ERROR));
+    await renderScreen('Session', SHEET_PARAMS, COACH);
+    await screen.findByText(SERVER_ERROR.message);
+
+    await pressText('Mark attendance');
+
+    expect(await screen.findByLabelText('Anna Bondar: Present')).toBeChecked();
+  });
+
+  it('returns to the cached club after a switch to an uncached one', async () => {
+    await renderApp(COACH);
+    await screen.findByText('Mark attendance');
+    mockApi.use(createNetworkErrorHandler());
+    await switchClub(/Gambit Chess Club/);
+    await screen.findByText(/^No connection/);
+
+    await switchClub(/Dnipro Swim School/);
+
+    expect(await screen.findByText('Mark attendance')).toBeOnTheScreen();
   });
 
   it('deletes the stored cache on sign-out', async () => {

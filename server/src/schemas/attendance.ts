@@ -50,6 +50,7 @@ const sheetSessionSchema = z
     groupName: z.string(),
     date: z.string(),
     startsAt: instantSchema,
+    durationMin: z.int(),
     status: sessionStatusSchema,
     timeZone: z.string(),
     currency: z.string(),
