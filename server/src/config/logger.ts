@@ -1,4 +1,4 @@
-import { type Logger, pino } from 'pino';
+import { type DestinationStream, type Logger, pino } from 'pino';
 
 import type { Environment } from './environment.js';
 
@@ -24,6 +24,9 @@ function serializeError(error: unknown): LoggedError {
 }
 
 /** Log errors under the `error` key, which strips personal text from them. */
-export function createLogger(level: Environment['LOG_LEVEL']): Logger {
-  return pino({ level, serializers: { error: serializeError, err: serializeError } });
+export function createLogger(
+  level: Environment['LOG_LEVEL'],
+  destination?: DestinationStream,
+): Logger {
+  return pino({ level, serializers: { error: serializeError, err: serializeError } }, destination);
 }

@@ -9,6 +9,7 @@ import { enrollment } from './enrollment.js';
 import { finance } from './finance.js';
 import { lessons } from './lessons.js';
 import { notifications } from './notifications.js';
+import { privacy } from './privacy.js';
 import { schedule } from './schedule.js';
 import { spreadsheets } from './spreadsheets.js';
 
@@ -24,6 +25,7 @@ const en = {
   finance: finance.en,
   lessons: lessons.en,
   notifications: notifications.en,
+  privacy: privacy.en,
   schedule: schedule.en,
   spreadsheets: spreadsheets.en,
   errors: {
@@ -36,6 +38,7 @@ const en = {
     ...finance.en.errors,
     ...lessons.en.errors,
     ...notifications.en.errors,
+    ...privacy.en.errors,
     ...schedule.en.errors,
     ...spreadsheets.en.errors,
   },
@@ -50,6 +53,7 @@ const uk = {
   finance: finance.uk,
   lessons: lessons.uk,
   notifications: notifications.uk,
+  privacy: privacy.uk,
   schedule: schedule.uk,
   spreadsheets: spreadsheets.uk,
   errors: {
@@ -62,6 +66,7 @@ const uk = {
     ...finance.uk.errors,
     ...lessons.uk.errors,
     ...notifications.uk.errors,
+    ...privacy.uk.errors,
     ...schedule.uk.errors,
     ...spreadsheets.uk.errors,
   },

@@ -1,7 +1,7 @@
-import { sql } from 'drizzle-orm';
 import { index, pgEnum, pgTable, primaryKey, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 import { INSTANT } from './columns.js';
+import { createPartialIndex } from './indexes.js';
 import { memberships } from './memberships.js';
 import { passes } from './passes.js';
 import { sessions } from './sessions.js';
@@ -30,9 +30,8 @@ export const attendance = pgTable(
   (table) => [
     primaryKey({ columns: [table.sessionId, table.membershipId] }),
     index('attendance_membership_idx').on(table.membershipId),
-    index('attendance_pass_idx')
-      .on(table.passId)
-      .where(sql`${table.passId} is not null`),
+    createPartialIndex('attendance_marked_by_idx', table.markedBy),
+    createPartialIndex('attendance_pass_idx', table.passId),
   ],
 );
 

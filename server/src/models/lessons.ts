@@ -2,6 +2,7 @@ import { date, index, integer, pgEnum, pgTable, text, timestamp, uuid } from 'dr
 
 import { clubs } from './clubs.js';
 import { createdAt, id, INSTANT, sequenceNumber } from './columns.js';
+import { createPartialIndex } from './indexes.js';
 import { memberships } from './memberships.js';
 import { users } from './users.js';
 
@@ -28,6 +29,7 @@ export const individualPackages = pgTable(
   },
   (table) => [
     index('individual_packages_club_idx').on(table.clubId),
+    createPartialIndex('individual_packages_created_by_idx', table.createdBy),
     index('individual_packages_membership_idx').on(table.membershipId),
   ],
 );

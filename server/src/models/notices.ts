@@ -13,6 +13,7 @@ import {
 import { clubs } from './clubs.js';
 import { createdAt, id } from './columns.js';
 import { charges, paymentMethodEnum } from './finance.js';
+import { createPartialIndex } from './indexes.js';
 import { memberships } from './memberships.js';
 import { sessions } from './sessions.js';
 import { users } from './users.js';
@@ -42,6 +43,7 @@ export const absenceNotices = pgTable(
   (table) => [
     index('absence_notices_membership_idx').on(table.membershipId, table.endDate),
     index('absence_notices_club_idx').on(table.clubId, table.endDate),
+    index('absence_notices_reported_by_idx').on(table.reportedBy),
     index('absence_notices_session_idx').on(table.sessionId),
   ],
 );
@@ -75,6 +77,8 @@ export const paymentNotices = pgTable(
   },
   (table) => [
     index('payment_notices_club_idx').on(table.clubId, table.status),
+    index('payment_notices_membership_idx').on(table.membershipId),
+    createPartialIndex('payment_notices_reported_by_idx', table.reportedBy),
     index('payment_notices_charge_idx').on(table.chargeId),
     uniqueIndex('payment_notices_pending_key')
       .on(table.chargeId)

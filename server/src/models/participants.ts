@@ -6,11 +6,13 @@ import {
   pgTable,
   primaryKey,
   text,
+  timestamp,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { createdAt, id } from './columns.js';
+import { createdAt, id, INSTANT } from './columns.js';
+import { createPartialIndex } from './indexes.js';
 import { users } from './users.js';
 
 export const participants = pgTable(
@@ -27,9 +29,12 @@ export const participants = pgTable(
     guardianName: text(),
     guardianPhone: text(),
     guardianEmail: text(),
+    /** Set once the personal data is erased. The row stays for its clubs' amounts and marks. */
+    erasedAt: timestamp(INSTANT),
     createdAt,
   },
   (table) => [
+    createPartialIndex('participants_guardian_email_idx', table.guardianEmail),
     index('participants_owner_idx').on(table.ownerUserId),
     uniqueIndex('participants_self_key')
       .on(table.ownerUserId)

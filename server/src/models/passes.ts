@@ -4,6 +4,7 @@ import { check, date, index, integer, pgTable, text, timestamp, uuid } from 'dri
 import { clubs } from './clubs.js';
 import { createdAt, id, INSTANT, sequenceNumber } from './columns.js';
 import { passTypes } from './groups.js';
+import { createPartialIndex } from './indexes.js';
 import { memberships } from './memberships.js';
 import { users } from './users.js';
 
@@ -35,6 +36,8 @@ export const passes = pgTable(
   },
   (table) => [
     index('passes_club_idx').on(table.clubId),
+    createPartialIndex('passes_pass_type_idx', table.passTypeId),
+    createPartialIndex('passes_created_by_idx', table.createdBy),
     index('passes_membership_idx').on(table.membershipId, table.validTo),
     check('passes_visits_left', sql`${table.visitsLeft} between 0 and ${table.visits}`),
   ],

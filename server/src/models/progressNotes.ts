@@ -2,6 +2,7 @@ import { index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 import { clubs } from './clubs.js';
 import { createdAt, id, INSTANT, sequenceNumber } from './columns.js';
+import { createPartialIndex } from './indexes.js';
 import { memberships } from './memberships.js';
 import { users } from './users.js';
 
@@ -21,5 +22,9 @@ export const progressNotes = pgTable(
     editedAt: timestamp(INSTANT),
     createdAt,
   },
-  (table) => [index('progress_notes_membership_idx').on(table.membershipId, table.sequenceNumber)],
+  (table) => [
+    index('progress_notes_membership_idx').on(table.membershipId, table.sequenceNumber),
+    index('progress_notes_club_idx').on(table.clubId),
+    createPartialIndex('progress_notes_author_idx', table.authorId),
+  ],
 );

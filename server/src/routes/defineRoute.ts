@@ -5,6 +5,7 @@ import type { AppContext, RequestContext, UserContext } from '../config/context.
 import { createRequestContext, createUserContext } from '../middleware/requestContext.js';
 import { getQueryParameters, parseInput, readUploadedFile } from '../middleware/requestInput.js';
 import { fileResponseSchema, type UploadedFile } from '../schemas/files.js';
+import { translateErasedNames } from '../services/privacy/erasedNames.js';
 import { consumeRateLimit, type RateLimit } from '../services/rateLimits.js';
 
 /** What validates a route's requests and describes it in `openapi.json`. */
@@ -52,14 +53,23 @@ function parseRequest<Params, Query, Body>(
   };
 }
 
-function sendResult(contract: RouteContract, response: Response, result: unknown): void {
+function sendResult(
+  { language }: RequestContext,
+  contract: RouteContract,
+  response: Response,
+  result: unknown,
+): void {
   if (!contract.response) {
     response.status(204).end();
   } else if (contract.response === fileResponseSchema) {
     const { fileName, content } = fileResponseSchema.parse(result);
     response.attachment(fileName).send(content);
   } else {
-    response.status(contract.status ?? 200).json(contract.response.parse(result));
+    const json = JSON.stringify(contract.response.parse(result));
+    response
+      .status(contract.status ?? 200)
+      .type('json')
+      .send(translateErasedNames(language, json));
   }
 }
 
@@ -79,7 +89,7 @@ export function defineRoute<Params, Query, Body, Result>(
         await consumeRateLimit(context, definition.rateLimit, context.userId);
       const input = parseRequest(definition, request);
       await definition.authorize(context, input);
-      sendResult(definition, response, await definition.handle(context, input));
+      sendResult(context, definition, response, await definition.handle(context, input));
     },
   };
 }
@@ -107,7 +117,7 @@ export function defineUploadRoute<Params, Query, Body, Result>(
       });
       const file = await readUploadedFile(request, response, definition.maxFileMegabytes);
       const input = { ...parseRequest(definition, request), file };
-      sendResult(definition, response, await definition.handle(context, input));
+      sendResult(context, definition, response, await definition.handle(context, input));
     },
   };
 }
@@ -132,7 +142,7 @@ export function definePublicRoute<Params, Query, Body, Result>(
       if (definition.rateLimit)
         await consumeRateLimit(context, definition.rateLimit, context.ipAddress);
       const input = parseRequest(definition, request);
-      sendResult(definition, response, await definition.handle(context, input));
+      sendResult(context, definition, response, await definition.handle(context, input));
     },
   };
 }

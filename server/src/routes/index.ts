@@ -30,6 +30,7 @@ import { paymentNoticeRoutes } from './paymentNotices.js';
 import { paymentRoutes } from './payments.js';
 import { photoRoutes } from './photos.js';
 import { placeRoutes } from './places.js';
+import { privacyRoutes } from './privacy.js';
 import { progressNoteRoutes } from './progressNotes.js';
 import { scheduleRoutes } from './schedule.js';
 import { sessionRoutes } from './sessions.js';
@@ -42,6 +43,7 @@ export const ROUTES_BY_TAG: Record<string, Route[]> = {
   health: healthRoutes,
   auth: authRoutes,
   account: accountRoutes,
+  privacy: privacyRoutes,
   participants: participantRoutes,
   places: placeRoutes,
   discover: discoverRoutes,

@@ -7,6 +7,7 @@ import type { MailMessage } from '../../config/mailer.js';
 import { getTranslator, type Language } from '../../locales/index.js';
 import type { NotificationContent } from '../../schemas/notifications.js';
 import { describeCharge } from '../finance/descriptions.js';
+import { getParticipantName } from '../privacy/erasedNames.js';
 
 function describeSubject(
   { subjectText, values }: ResolvedNotification,
@@ -44,10 +45,11 @@ export function renderNotification(
   notification: ResolvedNotification,
   language: Language,
 ): NotificationContent {
-  const { type, subjectId, clubId, participantId, membershipId, values } = notification;
+  const { type, subjectId, clubId, participantId, participantName, membershipId, values } =
+    notification;
   const namesParticipant = NOTIFICATION_RULES[type].audience !== 'members';
   const names = [
-    namesParticipant && notification.participantName,
+    namesParticipant && participantName !== null && getParticipantName(language, participantName),
     notification.groupName,
     notification.clubName,
   ];

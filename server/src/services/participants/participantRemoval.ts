@@ -6,33 +6,15 @@ import { applications } from '../../models/applications.js';
 import { charges } from '../../models/finance.js';
 import { invitations } from '../../models/invitations.js';
 import { memberships } from '../../models/memberships.js';
-import { guardians, type ParticipantRow, participants } from '../../models/participants.js';
+import { guardians, participants } from '../../models/participants.js';
 import { NotFoundError, RuleError } from '../../utils/errors.js';
+import { eraseParticipants, lockParticipants } from '../privacy/participantErasure.js';
 
-interface ClubRecordSummary {
-  hasRecords: boolean;
-  /** Why the participant's last guardian cannot be unlinked. */
-  refusalCode?: ErrorCode;
-}
-
-/** `for update` also blocks inserts of applications, memberships and guardians that reference it. */
-async function lockParticipant(
+/** Returns why the participant's last guardian cannot remove it, if there is a reason. */
+async function findRefusalCode(
   { database }: UserContext,
   participantId: string,
-): Promise<ParticipantRow> {
-  const [participant] = await database
-    .select()
-    .from(participants)
-    .where(eq(participants.id, participantId))
-    .for('update');
-  if (!participant) throw new NotFoundError('participant', participantId);
-  return participant;
-}
-
-async function summarizeClubRecords(
-  { database }: UserContext,
-  participantId: string,
-): Promise<ClubRecordSummary> {
+): Promise<ErrorCode | undefined> {
   const applicationRows = await database
     .select({ status: applications.status })
     .from(applications)
@@ -48,19 +30,18 @@ async function summarizeClubRecords(
   );
 
   if (membershipRows.some(({ status }) => status !== 'left')) {
-    return { hasRecords: true, refusalCode: 'participant_enrolled' };
+    return 'participant_enrolled';
   }
   if (applicationRows.some(({ status }) => status === 'pending')) {
-    return { hasRecords: true, refusalCode: 'participant_application_pending' };
+    return 'participant_application_pending';
   }
-  if (dueChargeCount > 0) return { hasRecords: true, refusalCode: 'participant_charges_unpaid' };
-  return { hasRecords: applicationRows.length > 0 || membershipRows.length > 0 };
+  return dueChargeCount > 0 ? 'participant_charges_unpaid' : undefined;
 }
 
 async function unlinkGuardian(
   { database, userId }: UserContext,
   participantId: string,
-  nextOwnerUserId: string | null,
+  nextOwnerUserId: string,
 ): Promise<void> {
   await database
     .delete(guardians)
@@ -74,14 +55,13 @@ async function unlinkGuardian(
     .where(and(eq(participants.id, participantId), eq(participants.ownerUserId, userId)));
 }
 
-/**
- * Removes a child from the caller's account. The row is deleted only if no other guardian and no
- * club has a record of the child; otherwise the caller is unlinked from it.
- */
+/** Removes a child from the caller's account. A child without another guardian is erased. */
 export function removeParticipant(userContext: UserContext, participantId: string): Promise<void> {
   return runInTransaction(userContext, async (context) => {
     const { database, userId } = context;
-    const { name, isSelf, ownerUserId } = await lockParticipant(context, participantId);
+    const [participant] = await lockParticipants(context, [participantId]);
+    if (!participant) throw new NotFoundError('participant', participantId);
+    const { name, isSelf, ownerUserId } = participant;
     if (isSelf && ownerUserId === userId) {
       throw new RuleError(
         'self_participant_not_removable',
@@ -97,7 +77,7 @@ export function removeParticipant(userContext: UserContext, participantId: strin
       .limit(1);
     if (otherGuardian) return unlinkGuardian(context, participantId, otherGuardian.userId);
 
-    const { hasRecords, refusalCode } = await summarizeClubRecords(context, participantId);
+    const refusalCode = await findRefusalCode(context, participantId);
     if (refusalCode) {
       throw new RuleError(
         refusalCode,
@@ -107,7 +87,6 @@ export function removeParticipant(userContext: UserContext, participantId: strin
         },
       );
     }
-    if (hasRecords) return unlinkGuardian(context, participantId, null);
-    await database.delete(participants).where(eq(participants.id, participantId));
+    await eraseParticipants(context, [participantId]);
   });
 }
