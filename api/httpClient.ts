@@ -25,6 +25,7 @@ function convertToApiError({
   if (!response) return createOfflineError();
   const { status, data } = response;
   if (GATEWAY_STATUSES.includes(status) && !data?.code) return createOfflineError();
+  if (data?.code === 'database_unavailable') return createOfflineError();
   return new ApiError(data?.message ?? i18n.t('common.errors.unexpected'), {
     kind: 'response',
     status,

@@ -1,10 +1,8 @@
-import { once } from 'node:events';
-import { promisify } from 'node:util';
-
 import { createApp } from './app.js';
 import type { AppContext } from './config/context.js';
 import { connectDatabase } from './config/database.js';
 import type { Environment } from './config/environment.js';
+import { startHttpServer } from './config/httpServer.js';
 import { createLogger } from './config/logger.js';
 import { createSmtpMailer } from './config/mailer.js';
 import { createInboxPushService } from './services/notifications/inboxPushService.js';
@@ -31,19 +29,24 @@ export function createAppContext(environment: Environment): AppContext {
 
 /** Starts the workers and the HTTP server. Returns a function that drains and stops them. */
 export async function startServer(context: AppContext): Promise<() => Promise<void>> {
+  // pg-boss does not await the query that records a job's result. When the database is
+  // unavailable, that query's rejection would end the process.
+  process.on('unhandledRejection', (error) =>
+    context.logger.error({ error }, 'Unhandled rejection'),
+  );
   const stopScheduler = await startScheduler(context);
   const stopDeliveryWorker = startDeliveryWorker(context);
-  const httpServer = createApp(context).listen(context.environment.PORT);
-  await once(httpServer, 'listening');
-  context.logger.info({ port: context.environment.PORT }, 'Server listening');
+  const stopHttpServer = await startHttpServer(context, createApp(context));
 
   return async () => {
-    const closeHttpServer = promisify(httpServer.close.bind(httpServer));
-    await Promise.all([closeHttpServer(), stopScheduler(), stopDeliveryWorker()]);
+    context.logger.info('Server draining');
+    await Promise.all([stopHttpServer(), stopScheduler(), stopDeliveryWorker()]);
     await context.pool.end();
+    context.logger.info('Server stopped');
   };
 }
 
-export async function waitForShutdownSignal(): Promise<void> {
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+/** The listeners stay registered, because npm forwards a signal that its process group received too. */
+export function waitForShutdownSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 }

@@ -1,6 +1,11 @@
 import type { Logger } from 'pino';
 
-import type { DatabaseConnection } from './database.js';
+import {
+  type Database,
+  type DatabaseConnection,
+  isTransaction,
+  runPoolTransaction,
+} from './database.js';
 import type { Environment } from './environment.js';
 import type { Mailer } from './mailer.js';
 import type { PushService } from './pushService.js';
@@ -29,10 +34,13 @@ export interface UserContext extends RequestContext {
   loginId: string;
 }
 
-/** Runs `work` with a copy of `context` whose `database` is one transaction. */
+/** Runs `work` with a copy of `context` whose `database` is one transaction or a savepoint. */
 export function runInTransaction<Context extends AppContext, Result>(
   context: Context,
   work: (transactionContext: Context) => Promise<Result>,
 ): Promise<Result> {
-  return context.database.transaction((database) => work({ ...context, database }));
+  const runWork = (database: Database): Promise<Result> => work({ ...context, database });
+  return isTransaction(context.database)
+    ? context.database.transaction(runWork)
+    : runPoolTransaction(context.pool, runWork);
 }

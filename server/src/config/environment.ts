@@ -1,3 +1,4 @@
+import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
 
 const environmentSchema = z.object({
@@ -7,6 +8,7 @@ const environmentSchema = z.object({
   MAIL_FROM: z.string().min(3),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, '')),
   UPLOAD_DIRECTORY: z.string().min(1),
+  LISTEN_ADDRESS: z.string().optional(),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
@@ -19,7 +21,10 @@ function parseVariables<Schema extends z.ZodType>(
   schema: Schema,
   variables: NodeJS.ProcessEnv,
 ): z.output<Schema> {
-  const result = schema.safeParse(variables);
+  // An empty variable counts as unset, because `z.coerce.number()` would read it as 0.
+  const result = schema.safeParse(pickBy(variables, Boolean), {
+    error: (issue) => (issue.input === undefined ? 'Required variable is not set' : undefined),
+  });
   if (!result.success) throw new Error(`Invalid environment:\n${z.prettifyError(result.error)}`);
   return result.data;
 }

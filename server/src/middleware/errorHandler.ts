@@ -4,19 +4,21 @@ import type { Logger } from 'pino';
 import { getRequestLanguage } from './requestContext.js';
 import { REQUEST_ID_HEADER } from './requestLogger.js';
 import { formatValidationError, ValidationError } from './validationError.js';
+import { isDatabaseUnavailableError } from '../config/databaseErrors.js';
 import { translateError } from '../locales/index.js';
 import type { ErrorResponse } from '../schemas/common.js';
 import { AppError, RuleError } from '../utils/errors.js';
 
-/** Express and its body parser report unreadable requests as errors with a 4xx `status`. */
 function convertToAppError(error: unknown): AppError | undefined {
   if (error instanceof AppError) return error;
-  if (!(error instanceof Error && 'status' in error && typeof error.status === 'number'))
-    return undefined;
-  if (error.status === 413)
+  // Express and its body parser report unreadable requests as errors with a 4xx `status`.
+  const status = error instanceof Error && 'status' in error ? Number(error.status) : 500;
+  if (status === 413)
     return new AppError(413, 'payload_too_large', 'The request body exceeds the size limit');
-  if (error.status < 500)
+  if (status < 500)
     return new RuleError('malformed_request', 'The URL or the body cannot be parsed');
+  if (isDatabaseUnavailableError(error))
+    return new AppError(503, 'database_unavailable', 'No database connection is available');
   return undefined;
 }
 
@@ -44,6 +46,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     const { status, code, detail, options } = appError;
     const message = translateError(language, code, options.values);
     const fieldErrors = options.field ? { [options.field]: message } : undefined;
+    if (options.retryAfterSeconds) response.setHeader('Retry-After', options.retryAfterSeconds);
     response.status(status).json({ code, message, detail, fieldErrors } satisfies ErrorResponse);
   };
 }

@@ -7,6 +7,8 @@ interface AppErrorOptions {
   values?: MessageValues;
   /** The request field that the user's message is also reported under. */
   field?: string;
+  /** Sent as the `Retry-After` header. */
+  retryAfterSeconds?: number;
 }
 
 /** An expected failure. `code` selects the user's message; `detail` is technical English. */

@@ -6,8 +6,9 @@ import { reminderJob } from './reminderJob.js';
 import type { ScheduledJob } from './scheduledJob.js';
 import { sessionGenerationJob } from './sessionGenerationJob.js';
 import type { AppContext } from '../config/context.js';
+import { runWithSchemaLock } from '../config/database.js';
 
-const SCHEDULED_JOBS = [sessionGenerationJob, monthlyChargeJob, reminderJob, cleanupJob];
+export const SCHEDULED_JOBS = [sessionGenerationJob, monthlyChargeJob, reminderJob, cleanupJob];
 const HOURLY_CRON = '0 * * * *';
 const SCHEDULER_POOL_SIZE = 2;
 
@@ -22,6 +23,17 @@ async function runJob(context: AppContext, job: ScheduledJob): Promise<void> {
   }
 }
 
+/** Schedules each job hourly, and queues one run now to catch up after an outage. */
+async function startQueues(boss: PgBoss): Promise<void> {
+  await boss.start();
+  for (const { name } of SCHEDULED_JOBS) {
+    // The `short` policy keeps at most one run of a job queued across all instances.
+    await boss.createQueue(name, { name, policy: 'short' });
+    await boss.schedule(name, HOURLY_CRON);
+    await boss.send(name, {});
+  }
+}
+
 /** Starts the scheduled jobs. Returns a function that waits for running jobs and stops. */
 export async function startScheduler(context: AppContext): Promise<() => Promise<void>> {
   const boss = new PgBoss({
@@ -29,13 +41,20 @@ export async function startScheduler(context: AppContext): Promise<() => Promise
     max: SCHEDULER_POOL_SIZE,
   });
   boss.on('error', (error) => context.logger.warn({ error }, 'Scheduler error'));
-  await boss.start();
+  // Each queue is a table partition, and concurrent `createQueue` calls deadlock.
+  await runWithSchemaLock(context.pool, () => startQueues(boss));
+
+  const latestRuns = new Map<string, Promise<void>>();
   for (const job of SCHEDULED_JOBS) {
-    // The `short` policy keeps at most one run of a job queued across all instances.
-    await boss.createQueue(job.name, { name: job.name, policy: 'short' });
-    await boss.schedule(job.name, HOURLY_CRON);
-    await boss.send(job.name, {});
-    await boss.work(job.name, () => runJob(context, job));
+    await boss.work(job.name, () => {
+      const run = runJob(context, job);
+      latestRuns.set(job.name, run);
+      return run;
+    });
   }
-  return () => boss.stop({ graceful: true, wait: true });
+  return async () => {
+    await boss.stop({ graceful: true, wait: true });
+    // `stop` does not wait for a job that a worker was fetching at that moment.
+    await Promise.allSettled(latestRuns.values());
+  };
 }

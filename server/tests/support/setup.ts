@@ -5,6 +5,7 @@ import { join } from 'node:path';
 
 import { afterAll, beforeEach, inject } from 'vitest';
 
+import { deleteAllRows } from './tables.js';
 import { NOW, testServer } from './testServer.js';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.js';
 import { createDevelopmentEnvironment } from '../../dev/environment.js';
@@ -19,19 +20,8 @@ const logger = createLogger('error');
 const databaseUrl = await createTemporaryDatabase(inject('templateUrl'));
 const connection = connectDatabase(databaseUrl, logger);
 
-// One statement, so that foreign keys are checked only after every table is empty.
-async function deleteAllRows() {
-  const { rows } = await connection.pool.query(
-    "select tablename from pg_tables where schemaname = 'public'",
-  );
-  const deletions = rows.map(
-    ({ tablename }) => `deleted_${tablename} as (delete from "${tablename}")`,
-  );
-  await connection.pool.query(`with ${deletions.join(', ')} select`);
-}
-
 beforeEach(async () => {
-  await deleteAllRows();
+  await deleteAllRows(connection.pool);
   const uploadDirectory = await mkdtemp(join(tmpdir(), 'gurtok-uploads-'));
   testServer.context = {
     ...connection,

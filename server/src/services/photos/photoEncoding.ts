@@ -9,6 +9,18 @@ const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_MEGAPIXELS = 60;
 const MAX_SIDE_PIXELS: Record<PhotoSize, number> = { full: 1600, thumbnail: 480 };
 
+/** Disables the process's other decoders, which `metadata` would run on an SVG or TIFF upload. */
+export function restrictImageDecoders(): void {
+  sharp.block({ operation: ['VipsForeignLoad'] });
+  sharp.unblock({
+    operation: [
+      'VipsForeignLoadJpegBuffer',
+      'VipsForeignLoadPngBuffer',
+      'VipsForeignLoadWebpBuffer',
+    ],
+  });
+}
+
 function rejectInvalidImage(): never {
   throw new RuleError('photo_invalid', `file does not decode as ${ACCEPTED_FORMATS.join(' or ')}`);
 }
