@@ -34,9 +34,11 @@ export async function readUploadedFile(
     fileSize: maxMegabytes * BYTES_PER_MEGABYTE,
     files: 1,
     fields: MAX_FORM_FIELD_COUNT,
+    // By default, multer expands a name such as `a[999999999]` without a limit.
+    fieldNestingDepth: 0,
   };
   try {
-    await promisify(multer({ limits }).single('file'))(request, response);
+    await promisify(multer({ limits, defParamCharset: 'utf8' }).single('file'))(request, response);
   } catch (error) {
     if (error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE') {
       throw new AppError(413, 'file_too_large', `file exceeds maxMegabytes=${maxMegabytes}`, {

@@ -34,6 +34,7 @@ export const invitationRoutes: Route[] = [
     body: invitationTargetSchema,
     response: createdInvitationSchema,
     status: 201,
+    rateLimit: { name: 'create_invitation', maxRequestCount: 500, windowSeconds: 3_600 },
     authorize: (context, { body }) => requireInviter(context, body),
     handle: (context, { body }) => createInvitation(context, body),
   }),

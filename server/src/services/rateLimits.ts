@@ -28,11 +28,12 @@ function hashSubject(subject: string): string {
   return createHash('sha256').update(subject).digest('base64url');
 }
 
-function createRateLimitError(limit: RateLimit): AppError {
+function createRateLimitError(limit: RateLimit, usage: RateLimiterRes): AppError {
   return new AppError(
     429,
     'rate_limited',
     `limit=${limit.name} allows maxRequestCount=${limit.maxRequestCount} in windowSeconds=${limit.windowSeconds}`,
+    { retryAfterSeconds: Math.ceil(usage.msBeforeNext / 1000) },
   );
 }
 
@@ -48,7 +49,7 @@ export async function consumeRateLimit(
   try {
     await createLimiter(context, limit).consume(hashSubject(subject));
   } catch (rejection) {
-    throw rejection instanceof RateLimiterRes ? createRateLimitError(limit) : rejection;
+    throw rejection instanceof RateLimiterRes ? createRateLimitError(limit, rejection) : rejection;
   }
 }
 
@@ -59,5 +60,5 @@ export async function checkRateLimit(
   subject: string,
 ): Promise<void> {
   const usage = await createLimiter(context, limit).get(hashSubject(subject));
-  if (usage?.remainingPoints === 0) throw createRateLimitError(limit);
+  if (usage?.remainingPoints === 0) throw createRateLimitError(limit, usage);
 }
