@@ -4,6 +4,11 @@ const { version } = require('./package.json');
 const APPLICATION_ID = 'app.gurtok';
 const PRIMARY_COLOR = '#D93600';
 
+// The plugin uploads source maps and fails a native build that has no Sentry credentials.
+const { SENTRY_ORG: organization, SENTRY_PROJECT: project } = process.env;
+const sentryPlugins =
+  organization && project ? [['@sentry/react-native/expo', { organization, project }]] : [];
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Gurtok',
@@ -61,6 +66,7 @@ module.exports = {
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
+    ...sentryPlugins,
   ],
   experiments: { reactCompiler: true },
 };

@@ -1,8 +1,10 @@
 import { useFonts } from 'expo-font';
 import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 
 import type { NativeAdapters } from '@/adapters/types';
 import { startConnectivityMonitor } from '@/api/connectivity';
+import { CrashScreen } from '@/components/privacy/CrashScreen';
 import { DesignProvider } from '@/components/ui/DesignProvider';
 import { FONT_ASSETS } from '@/constants/fonts';
 import { AccountQueryProvider } from '@/context/AccountQueryProvider';
@@ -28,16 +30,26 @@ export function App({ adapters, children }: AppProps): ReactElement | null {
 
   if (!areTokensLoaded || !(areFontsLoaded || fontError)) return null;
   return (
-    <AdaptersContext value={adapters}>
-      <AccountQueryProvider key={userId}>
+    // The fallback has its own provider: sheets and dialogs render, and can throw, inside the app's.
+    <ErrorBoundary
+      fallback={
         <DesignProvider>
-          <RootNavigator />
-          {userId && <AttendanceSync />}
-          {userId && <NotificationSync />}
-          {userId && <LanguageSync />}
-          {children}
+          <CrashScreen />
         </DesignProvider>
-      </AccountQueryProvider>
-    </AdaptersContext>
+      }
+      onError={adapters.crashReporter.reportError}
+    >
+      <AdaptersContext value={adapters}>
+        <AccountQueryProvider key={userId}>
+          <DesignProvider>
+            <RootNavigator />
+            {userId && <AttendanceSync />}
+            {userId && <NotificationSync />}
+            {userId && <LanguageSync />}
+            {children}
+          </DesignProvider>
+        </AccountQueryProvider>
+      </AdaptersContext>
+    </ErrorBoundary>
   );
 }

@@ -110,3 +110,7 @@ export function dismissRejectedMarks(userId: string, marks: RejectedMark[]): Pro
     rejectedMarks: excludeMarks(queue.rejectedMarks, marks),
   }));
 }
+
+export function clearQueue(userId: string): Promise<void> {
+  return updateQueue(userId, () => EMPTY_QUEUE);
+}

@@ -45,3 +45,9 @@ function storeClubId(userId: string, clubId: string): void {
     clubIdsByUserId: { ...clubIdsByUserId, [userId]: clubId },
   }));
 }
+
+export function clearSelectedClub(userId: string): void {
+  const clubIdsByUserId = { ...useSelectedClubStore.getState().clubIdsByUserId };
+  delete clubIdsByUserId[userId];
+  useSelectedClubStore.setState({ clubIdsByUserId });
+}

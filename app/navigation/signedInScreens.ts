@@ -7,6 +7,7 @@ import { LESSON_SCREENS } from '../lessons/screens';
 import { MEMBER_SCREENS } from '../members/screens';
 import { NOTIFICATION_SCREENS } from '../notifications/screens';
 import { PAYMENT_SCREENS } from '../payments/screens';
+import { PRIVACY_SCREENS } from '../privacy/screens';
 import { PROFILE_SCREENS } from '../profile/screens';
 import { SCHEDULE_SCREENS } from '../schedule/screens';
 import { SPREADSHEET_SCREENS } from '../spreadsheets/screens';
@@ -21,6 +22,7 @@ export const SIGNED_IN_SCREENS = {
   ...MEMBER_SCREENS,
   ...NOTIFICATION_SCREENS,
   ...PAYMENT_SCREENS,
+  ...PRIVACY_SCREENS,
   ...PROFILE_SCREENS,
   ...SCHEDULE_SCREENS,
   ...SPREADSHEET_SCREENS,

@@ -11,6 +11,7 @@ import type { LessonParamList } from '../lessons/screens';
 import type { MemberParamList } from '../members/screens';
 import type { NotificationParamList } from '../notifications/screens';
 import type { PaymentParamList } from '../payments/screens';
+import type { PrivacyParamList } from '../privacy/screens';
 import type { ProfileParamList } from '../profile/screens';
 import type { ScheduleParamList } from '../schedule/screens';
 import type { SpreadsheetParamList } from '../spreadsheets/screens';
@@ -40,6 +41,7 @@ export type RootStackParamList = {
   MemberParamList &
   NotificationParamList &
   PaymentParamList &
+  PrivacyParamList &
   ProfileParamList &
   ScheduleParamList &
   SpreadsheetParamList;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { User } from '@/api/generated/api.schemas';
+import { DownloadDataRow } from '@/components/privacy/DownloadDataRow';
 import { LanguageRow } from '@/components/profile/LanguageRow';
 import { Row } from '@/components/ui/Row';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -44,11 +45,23 @@ export function SettingsSection({ user }: SettingsSectionProps): ReactElement {
         onPress={() => navigation.navigate('ChangePassword')}
       />
       <Row
+        icon="shield-lock-outline"
+        title={t('account.privacy.title')}
+        onPress={() => navigation.navigate('Privacy')}
+      />
+      <DownloadDataRow />
+      <Row
         icon="logout"
         title={t('auth.signOut.action')}
         titleTone="error"
         showChevron={false}
         onPress={() => void confirmSignOut()}
+      />
+      <Row
+        icon="trash-can-outline"
+        title={t('account.deleteAccount.title')}
+        titleTone="error"
+        onPress={() => navigation.navigate('DeleteAccount')}
       />
     </Stack>
   );

@@ -11,6 +11,7 @@ import { financeHandlers } from './finance';
 import { createHandler } from './handlers';
 import { lessonHandlers } from './lessons';
 import { notificationHandlers } from './notifications';
+import { privacyHandlers } from './privacy';
 import { scheduleHandlers } from './schedule';
 import { spreadsheetHandlers } from './spreadsheets';
 
@@ -25,6 +26,7 @@ export const mockApi = setupServer(
   ...financeHandlers,
   ...lessonHandlers,
   ...notificationHandlers,
+  ...privacyHandlers,
   ...scheduleHandlers,
   ...spreadsheetHandlers,
 );

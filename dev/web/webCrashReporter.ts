@@ -1,4 +1,9 @@
 import type { CrashReporter } from '@/adapters/types/crashReporter';
 
-// STUB
-export const webCrashReporter: CrashReporter = {};
+/** Reports nothing: the browser's console already lists errors and failed requests. */
+export const webCrashReporter: CrashReporter = {
+  startReporting: () => undefined,
+  setUserId: () => undefined,
+  reportError: () => undefined,
+  reportApiFailure: () => undefined,
+};
