@@ -11,7 +11,10 @@ export const nativeFiles: FileAdapter = {
   async shareFile({ name, mimeType, content }) {
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });
-    await file.write(new Uint8Array(content));
+    file.write(new Uint8Array(content));
     await shareAsync(file.uri, { mimeType });
+  },
+  deleteSharedFiles() {
+    for (const entry of Paths.cache.list()) if (entry instanceof File) entry.delete();
   },
 };

@@ -1,7 +1,12 @@
+import { ExportDataScreen } from './ExportDataScreen';
+import { ImportStudentsScreen } from './ImportStudentsScreen';
+
 export type SpreadsheetParamList = {
   ImportStudents: { clubId: string };
   ExportData: { clubId: string };
 };
 
-// STUB
-export const SPREADSHEET_SCREENS = {};
+export const SPREADSHEET_SCREENS = {
+  ImportStudents: ImportStudentsScreen,
+  ExportData: ExportDataScreen,
+};
