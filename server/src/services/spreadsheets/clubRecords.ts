@@ -1,5 +1,6 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
+import { iterateInBatches } from './batches.js';
 import { getComparisonKey } from './sheets.js';
 import { createStudent, type Student, StudentIndex } from './StudentIndex.js';
 import type { AppContext } from '../../config/context.js';
@@ -41,7 +42,8 @@ export async function loadStudentIndex(
 
   const index = new StudentIndex(clubId);
   const studentsById = new Map<string, Student>();
-  for (const { participant, status, signatureId, groupId, groupName, source } of periodRows) {
+  for await (const periodRow of iterateInBatches(periodRows)) {
+    const { participant, status, signatureId, groupId, groupName, source } = periodRow;
     let student = studentsById.get(participant.id);
     if (!student) {
       student = { ...createStudent(participant, participant.id), state: 'former' };

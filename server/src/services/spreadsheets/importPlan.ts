@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit';
 
+import { iterateInBatches } from './batches.js';
 import type { IssueCode } from './cellParsers.js';
 import type { Target } from './importTargets.js';
 import { createIssue, type ParsedRow } from './rowParser.js';
@@ -97,11 +98,11 @@ function planRow(state: PlanState, row: ParsedRow, target: Target | null): RowOu
 }
 
 /** Decides what each row does. Mutates `studentIndex` and the targets' member counts. */
-export function planImport(
+export async function planImport(
   { fields, rows }: { fields: ImportField[]; rows: ParsedRow[] },
   studentIndex: StudentIndex,
   targetsByKey: Map<string, Target | null>,
-): ImportPlan {
+): Promise<ImportPlan> {
   const state: PlanState = { fields, studentIndex, enrollments: [] };
   const groupsByKey = new Map<string, ImportGroup>();
 
@@ -110,7 +111,8 @@ export function planImport(
     ...rows.filter((row) => row.birthDate),
     ...rows.filter((row) => !row.birthDate),
   ];
-  const plannedRows = orderedRows.map((row) => {
+  const plannedRows: ImportPlan['rows'] = [];
+  for await (const row of iterateInBatches(orderedRows)) {
     const target = targetsByKey.get(row.groupKey) ?? null;
     const outcome = planRow(state, row, target);
     if (outcome.status !== 'existing') {
@@ -121,8 +123,8 @@ export function planImport(
       };
       groupsByKey.set(row.groupKey, { ...group, rowCount: group.rowCount + 1 });
     }
-    return { ...row, ...outcome, groupName: target?.name ?? row.groupName };
-  });
+    plannedRows.push({ ...row, ...outcome, groupName: target?.name ?? row.groupName });
+  }
 
   return {
     rows: plannedRows.sort((first, second) => first.rowNumber - second.rowNumber),

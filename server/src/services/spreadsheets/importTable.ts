@@ -36,7 +36,7 @@ export function getCellExcerpt(cell: Cell | undefined): string {
 async function readSheets({ fileName, content }: UploadedFile): Promise<Sheet[]> {
   const sheets = /\.(xls.?|ods|numbers)$/i.test(fileName)
     ? await readXlsxSheets(content)
-    : [readCsvSheet(content)];
+    : [await readCsvSheet(content)];
   return sheets.filter(({ rows }) => rows.length > 0);
 }
 

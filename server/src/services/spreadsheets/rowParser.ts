@@ -1,7 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
-
-import { chunk } from 'es-toolkit';
-
+import { iterateInBatches } from './batches.js';
 import {
   type CellResult,
   type IssueCode,
@@ -26,8 +23,6 @@ import {
 import type { DateOrder, ImportField, ImportIssue, ImportRow } from '../../schemas/imports.js';
 import { addDays } from '../../utils/dates.js';
 
-/** The event loop gets a turn after each batch. */
-const PARSE_BATCH_SIZE = 200;
 const EMPTY_CELL = /^(\p{Pd}*|\?|n\/?a|none|null|no|нема[є]?|нет|ні|н\/д)$/iu;
 const FORMULA_ERROR = /^#(N\/A|Н\/Д|[\p{Lu}/0]+[!?]|#+)$/u;
 
@@ -158,9 +153,8 @@ export async function parseRows(
     inferDateOrder(rows.flatMap(({ cells }) => dateIndexes.flatMap((index) => cells[index] ?? [])));
 
   const parsedRows: ParsedRow[] = [];
-  for (const batch of chunk(rows, PARSE_BATCH_SIZE)) {
-    await setImmediate();
-    parsedRows.push(...batch.map((row) => parseRow(row, fields, { ...settings, dateOrder })));
+  for await (const row of iterateInBatches(rows)) {
+    parsedRows.push(parseRow(row, fields, { ...settings, dateOrder }));
   }
   return parsedRows;
 }

@@ -73,7 +73,7 @@ export async function previewImport(
   const table = await parseFile(club, file, options);
   const activeGroups = await listActiveGroups(context, clubId);
   const { targets, targetsByKey } = await loadTargets(context, activeGroups, options);
-  const plan = planImport(table, await loadStudentIndex(context, clubId), targetsByKey);
+  const plan = await planImport(table, await loadStudentIndex(context, clubId), targetsByKey);
 
   const messages = spreadsheets[context.language].issues;
   const hasUndatedPass = plan.enrollments.some(({ row }) => row.hasDefaultPassExpiry);
@@ -116,7 +116,7 @@ export async function importStudents(
       ({ archivedAt }) => !archivedAt,
     );
     const { targets, targetsByKey } = await loadTargets(context, activeGroups, options);
-    const plan = planImport(table, await loadStudentIndex(context, clubId), targetsByKey);
+    const plan = await planImport(table, await loadStudentIndex(context, clubId), targetsByKey);
     assertImportable(plan, targets, options);
     await writeEnrollments(
       context,

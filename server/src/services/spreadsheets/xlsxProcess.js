@@ -1,5 +1,5 @@
 // Reads a workbook from standard input and prints its visible sheets as JSON (`Sheet[]`).
-// `xlsxReader.ts` runs this file in a plain Node process, so it is JavaScript.
+// `parserProcess.ts` runs this file in a plain Node process, so it is JavaScript.
 import { argv, stdin, stdout } from 'node:process';
 
 import ExcelJS from 'exceljs';
