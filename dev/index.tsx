@@ -4,9 +4,9 @@ import { Platform } from 'react-native';
 import type { NativeAdapters } from '@/adapters/types';
 import { App } from '@/app/App';
 import { initializeApp } from '@/app/initializeApp';
-import { navigationRef } from '@/app/navigation/navigationRef';
 
 import { apiUrl, isEndToEndTest } from './settings';
+import { TestControls } from './TestControls';
 import { TestLoginPicker } from './TestLoginPicker';
 
 // Only one side may be evaluated: several native libraries crash on import in a browser.
@@ -15,10 +15,7 @@ const adapters: NativeAdapters =
     ? require('./web/webAdapters').webAdapters
     : require('@/adapters/nativeAdapters').nativeAdapters;
 
-// Lets the screenshot suite open a screen by name.
-if (isEndToEndTest) Object.assign(globalThis, { navigationRef });
-
 initializeApp(adapters, apiUrl);
 registerRootComponent(() => (
-  <App adapters={adapters}>{!isEndToEndTest && <TestLoginPicker />}</App>
+  <App adapters={adapters}>{isEndToEndTest ? <TestControls /> : <TestLoginPicker />}</App>
 ));

@@ -1,23 +1,20 @@
-import { writeFile, mkdir } from 'node:fs/promises';
-import path from 'node:path';
-
 import { createInstance } from 'i18next';
 
+import { listSeriousViolations } from './accessibility';
 import { signInToSeedAccount } from './accounts';
 import { expect, test } from './fixtures';
+import { visitQueryStates } from './queryStates';
+import { captureVariant, listVariants } from './screenshotVariants';
 import { en } from '../../locales/en';
 import { uk } from '../../locales/uk';
 
-const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const LOCALES = { en: 'en-GB', uk: 'uk-UA' };
-const COLOR_SCHEMES = ['light', 'dark'];
-const VIEWPORTS = [
-  { width: 390, height: 844 },
-  { width: 320, height: 568 },
-];
 
-/** Limits a run to some variants, such as `en-light-390,uk-dark-320`. */
-const selectedVariantNames = process.env.SCREENSHOT_VARIANTS?.split(',');
+/** Together they cover both languages, color schemes and sizes. */
+const AXE_VARIANT_NAMES = ['en-light-390', 'uk-dark-320'];
+
+/** Skips axe and the offline, long-value, loading and error states. */
+const isQuickRun = Boolean(process.env.SCREENSHOT_QUICK);
 
 const i18n = createInstance();
 i18n.init({
@@ -25,45 +22,51 @@ i18n.init({
   interpolation: { escapeValue: false },
 });
 
-function listVariants(language) {
-  return VIEWPORTS.flatMap((viewport) =>
-    COLOR_SCHEMES.map((colorScheme) => ({
-      name: `${language}-${colorScheme}-${viewport.width}`,
-      colorScheme,
-      viewport,
-    })),
-  ).filter(({ name }) => selectedVariantNames?.includes(name) ?? true);
-}
-
-/** Returns a screenshot once two in a row are equal, which means that animations have ended. */
-async function captureStableScreenshot(page) {
-  let screenshot = await page.screenshot();
-  await expect(async () => {
-    const previousScreenshot = screenshot;
-    screenshot = await page.screenshot();
-    expect(screenshot.equals(previousScreenshot)).toBe(true);
-  }).toPass({ timeout: 20_000 });
-  return screenshot;
+function getRouteName(page) {
+  return page.evaluate(() => globalThis.navigationRef.getCurrentRoute()?.name);
 }
 
 /**
- * Captures each scene as `screenshots/SUBJECT/SCENE.VARIANT.png`. A scene has:
+ * Captures each scene as `screenshots/SUBJECT/SCENE.VARIANT.png` and checks it with axe. The first
+ * scene that shows a screen with a sample account also captures that screen's data states.
+ *
+ * A scene has:
  * - `name`;
  * - `seedAccount` (a sample account's name), `newAccount` (`createAccount` options) or neither;
  * - `contextOptions` for the browser, optionally;
  * - `openScene({ page, account, t, apiServer, createAccount })`, which returns when the content is visible.
  */
 export function defineScenes(subject, scenes) {
+  const violations = [];
+  const visitedScreenKeys = new Set();
+
+  async function captureContent(page, scenePath, variants) {
+    for (const variant of variants) {
+      await captureVariant(page, scenePath, variant);
+      if (isQuickRun || !AXE_VARIANT_NAMES.includes(variant.name)) continue;
+      const lines = await listSeriousViolations(page);
+      violations.push(...lines.map((line) => `${scenePath}.${variant.name} ${line}`));
+    }
+  }
+
+  async function captureQueryStates(sceneContext, scenePath, variants) {
+    const routeName = await getRouteName(sceneContext.page);
+    const screenKey = `${routeName}.${variants[0].name}`;
+    if (!routeName || visitedScreenKeys.has(screenKey)) return;
+    visitedScreenKeys.add(screenKey);
+    await visitQueryStates(sceneContext, async (stateName) => {
+      for (const variant of variants)
+        await captureVariant(sceneContext.page, `${scenePath}--${stateName}`, variant);
+    });
+  }
+
   for (const scene of scenes) {
     for (const [language, locale] of Object.entries(LOCALES)) {
+      const scenePath = `${subject}/${scene.name}`;
       const variants = listVariants(language);
       if (variants.length === 0) continue;
 
-      test(`${subject}/${scene.name} in ${language}`, async ({
-        apiServer,
-        createAccount,
-        openApp,
-      }) => {
+      test(`${scenePath} in ${language}`, async ({ apiServer, createAccount, openApp }) => {
         const account = scene.seedAccount
           ? await signInToSeedAccount(apiServer, scene.seedAccount)
           : scene.newAccount && (await createAccount(scene.newAccount));
@@ -75,26 +78,23 @@ export function defineScenes(subject, scenes) {
           reducedMotion: 'reduce',
           ...scene.contextOptions,
         });
-        await scene.openScene({
+        const sceneContext = {
           page,
           account,
           t: i18n.getFixedT(language),
           apiServer,
           createAccount,
-        });
+        };
 
-        await mkdir(path.join(OUTPUT_DIRECTORY, subject), { recursive: true });
-        for (const variant of variants) {
-          await page.emulateMedia({ colorScheme: variant.colorScheme });
-          await page.setViewportSize(variant.viewport);
-          const filePath = path.join(
-            OUTPUT_DIRECTORY,
-            subject,
-            `${scene.name}.${variant.name}.png`,
-          );
-          await writeFile(filePath, await captureStableScreenshot(page));
-        }
+        await scene.openScene(sceneContext);
+        // A phone has no hover state.
+        await page.mouse.move(0, 0);
+        await captureContent(page, scenePath, variants);
+        if (scene.seedAccount && !isQuickRun)
+          await captureQueryStates(sceneContext, scenePath, variants);
       });
     }
   }
+
+  test.afterAll(() => expect(violations).toEqual([]));
 }
