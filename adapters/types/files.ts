@@ -16,4 +16,6 @@ export interface FileAdapter {
   createFormDataPart: (file: LocalFile) => Promise<Blob>;
   /** Opens the share sheet with `file`. */
   shareFile: (file: DownloadedFile) => Promise<void>;
+  /** Deletes the copies that `shareFile` has left in the cache directory. */
+  deleteSharedFiles: () => void;
 }

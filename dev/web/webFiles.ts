@@ -11,4 +11,5 @@ export const webFiles: FileAdapter = {
     link.download = name;
     link.click();
   },
+  deleteSharedFiles: () => undefined,
 };
