@@ -46,12 +46,17 @@ jest.mock('expo-linking', () => ({
   openURL: jest.fn(async () => true),
 }));
 
+/** The discard guard updates its provider in a microtask after the press. */
+function pressElement(element) {
+  return act(async () => fireEvent.press(element));
+}
+
 async function pressText(text) {
-  fireEvent.press(await screen.findByText(text));
+  await pressElement(await screen.findByText(text));
 }
 
 async function pressLabel(label) {
-  fireEvent.press(await screen.findByLabelText(label));
+  await pressElement(await screen.findByLabelText(label));
 }
 
 async function switchClub(clubName) {
@@ -98,7 +103,7 @@ describe('attendance sheet', () => {
     const toggle = await screen.findByLabelText('Ivanna Kravets: Present');
     mockOnRowRender.mockClear();
 
-    fireEvent.press(toggle);
+    await pressElement(toggle);
 
     expect(mockOnRowRender.mock.calls).toEqual([['Ivanna Kravets']]);
     expect(screen.getByText('2 of 4 present')).toBeOnTheScreen();

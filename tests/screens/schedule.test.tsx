@@ -37,12 +37,11 @@ describe('Manage', () => {
 
     await pressButton('Mark attendance');
 
-    await waitFor(() =>
-      expect(navigationRef.getCurrentRoute()).toMatchObject({
-        name: 'AttendanceSheet',
-        params: { sessionId: 'session-1' },
-      }),
-    );
+    await screen.findByText('Save attendance');
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'AttendanceSheet',
+      params: { sessionId: 'session-1' },
+    });
   });
 
   it('offers an invitation code to a coach without a club', async () => {
