@@ -1,19 +1,12 @@
-import { lanNetwork } from 'lan-network';
+// Watched by `node --watch`: `tsx watch` reads stdin and would take Expo's keys, Ctrl-C included.
+import { createRequire } from 'node:module';
 
-import {
-  createDatabaseIfMissing,
-  DEVELOPMENT_DATABASE_URL,
-  UnreachableDatabaseError,
-} from './databases.js';
+import type * as LanNetwork from 'lan-network';
+
 import { runDevelopmentServer } from './developmentServer.js';
 
-try {
-  await createDatabaseIfMissing(DEVELOPMENT_DATABASE_URL);
-} catch (error) {
-  if (!(error instanceof UnreachableDatabaseError)) throw error;
-  console.error(error.message);
-  process.exit(1);
-}
+// The package's `exports` map has only a `require` condition, so an `import` fails at run time.
+const { lanNetwork }: typeof LanNetwork = createRequire(import.meta.url)('lan-network');
 
 // Photo and calendar links must open on a phone too, so they use this computer's LAN address.
 const { address } = await lanNetwork();
