@@ -6,15 +6,16 @@ import { create } from 'zustand';
 import { linking } from './linking';
 import type { RootStackParamList } from './types';
 
-// Outside the component tree, which is remounted on sign-in.
-const useDeferredLinkStore = create<{ url?: string }>(() => ({}));
+// Outside the component tree, which is remounted on sign-in. `url` is null after a sign-out, because
+// `Linking.getInitialURL` would open the launch link again for the next account.
+const useDeferredLinkStore = create<{ url?: string | null }>(() => ({}));
 
 /** A link that arrives while `isEnabled` is false opens in the next container that enables linking. */
 export function useDeferredLinking(isEnabled: boolean): LinkingOptions<RootStackParamList> {
   const deferredUrl = useDeferredLinkStore((state) => state.url);
 
   useEffect(() => {
-    if (isEnabled) return () => useDeferredLinkStore.setState({ url: undefined });
+    if (isEnabled) return () => useDeferredLinkStore.setState({ url: null });
     const subscription = Linking.addEventListener('url', ({ url }) =>
       useDeferredLinkStore.setState({ url }),
     );
@@ -24,6 +25,6 @@ export function useDeferredLinking(isEnabled: boolean): LinkingOptions<RootStack
   return {
     ...linking,
     enabled: isEnabled,
-    getInitialURL: deferredUrl ? () => deferredUrl : undefined,
+    getInitialURL: deferredUrl === undefined ? undefined : () => deferredUrl,
   };
 }
