@@ -5,7 +5,7 @@ import { createRequiredTextSchema } from '@/utils/validation';
 
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
-const MAX_NAME_LENGTH = 100;
+export const MAX_NAME_LENGTH = 100;
 
 const passwordTextSchema = z.string().max(MAX_PASSWORD_LENGTH, {
   error: () => i18n.t('common.validation.maxLength', { count: MAX_PASSWORD_LENGTH }),

@@ -15,7 +15,7 @@ export function ApplicationNextStep({
 }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, status, membershipId, isCoach } = application;
+  const { id, status, membershipId, participantId, isCoach } = application;
 
   if (status === 'pending') return <WithdrawButton applicationId={id} />;
   if (!membershipId) return null;
@@ -29,7 +29,13 @@ export function ApplicationNextStep({
     <Button
       variant="form"
       label={t('enrollment.application.openClasses')}
-      onPress={() => navigation.navigate('Home', { screen: 'MyClasses' }, { pop: true })}
+      onPress={() =>
+        navigation.navigate(
+          'Home',
+          { screen: 'MyClasses', params: { section: 'schedule', participantId } },
+          { pop: true },
+        )
+      }
     />
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -8,15 +8,18 @@ import { useUpdateApplication } from '@/api/generated/applications';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { useAppForm } from '@/hooks/useAppForm';
+import { useFormatters } from '@/hooks/useFormatters';
 import type { QueryResult } from '@/hooks/useQueryState';
-import { formatAmount } from '@/utils/money';
 import { showSuccessToast } from '@/utils/toast';
 
 import { ApplicationSummary } from './ApplicationSummary';
-import { FirstChargeField, firstChargeSchema } from './FirstChargeField';
+import { FirstChargeField, firstChargeSchema, formatOfferAmount } from './FirstChargeField';
 
 const reviewSchema = z.object({ firstChargeMinor: firstChargeSchema });
+
+type StartOption = 'desiredStart' | 'today';
 
 interface ApplicationReviewFormProps {
   header: ReactNode;
@@ -30,21 +33,35 @@ export function ApplicationReviewForm({
 }: ApplicationReviewFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const mutation = useUpdateApplication();
-  const { id, clubId, groupId, participantName, firstChargeOffer } = application;
+  const { formatDayMonth } = useFormatters();
+  // A refusal can mean that the application was withdrawn or its group has filled up.
+  const mutation = useUpdateApplication({
+    mutation: { onError: () => void screenProps.query.refetch() },
+  });
+  const [startOption, setStartOption] = useState<StartOption>('desiredStart');
+  const { id, clubId, groupId, participantName, desiredStart, lateStart } = application;
+  const joinDate = startOption === 'today' ? lateStart?.joinDate : undefined;
+  const offersByStartOption = {
+    desiredStart: application.firstChargeOffer,
+    today: lateStart?.firstChargeOffer,
+  };
+  const firstChargeOffer = offersByStartOption[startOption];
 
   const form = useAppForm({
     schema: reviewSchema,
-    defaultValues: {
-      firstChargeMinor: firstChargeOffer ? formatAmount(firstChargeOffer.amountMinor) : '',
-    },
+    defaultValues: { firstChargeMinor: formatOfferAmount(firstChargeOffer) },
     onSubmit: async (values) => {
       const firstChargeMinor = firstChargeOffer ? values.firstChargeMinor : undefined;
-      await mutation.mutateAsync({ id, data: { status: 'accepted', firstChargeMinor } });
+      await mutation.mutateAsync({ id, data: { status: 'accepted', joinDate, firstChargeMinor } });
       showSuccessToast(t('enrollment.application.accepted', { name: participantName }));
       navigation.goBack();
     },
   });
+
+  function selectStartOption(option: StartOption): void {
+    setStartOption(option);
+    form.setValue('firstChargeMinor', formatOfferAmount(offersByStartOption[option]));
+  }
 
   return (
     <FormScreen
@@ -74,6 +91,24 @@ export function ApplicationReviewForm({
               onPress: () => navigation.navigate('GroupEditor', { clubId, groupId }),
             }}
           />
+        )}
+        {lateStart && (
+          <>
+            <Banner tone="warning" message={t('enrollment.application.startPassed')} />
+            <ChoiceChips<StartOption>
+              wrap
+              label={t('members.student.joinDate')}
+              options={[
+                {
+                  value: 'desiredStart',
+                  label: t('enrollment.startsOn', { date: formatDayMonth(desiredStart) }),
+                },
+                { value: 'today', label: t('enrollment.application.startToday') },
+              ]}
+              value={startOption}
+              onChange={selectStartOption}
+            />
+          </>
         )}
         {firstChargeOffer && (
           <FirstChargeField

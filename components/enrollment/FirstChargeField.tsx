@@ -15,6 +15,11 @@ export const firstChargeSchema = makeOptional(createMoneySchema({ allowZero: tru
   (amountMinor) => amountMinor ?? undefined,
 );
 
+/** Returns the field's text for `offer`, which is blank without one. */
+export function formatOfferAmount(offer: FirstChargeOffer | null | undefined): string {
+  return offer ? formatAmount(offer.amountMinor) : '';
+}
+
 interface FirstChargeFieldProps<TValues extends FieldValues, TOutput> extends Pick<
   FieldProps<TValues, TOutput>,
   'control' | 'name'
@@ -33,7 +38,7 @@ export function FirstChargeField<TValues extends FieldValues, TOutput>({
   const { field } = useController(fieldProps);
   const presets = [
     {
-      value: formatAmount(offer.amountMinor),
+      value: formatOfferAmount(offer),
       label: t('enrollment.firstCharge.prorated', {
         amount: formatMoney(offer.amountMinor, currency),
       }),

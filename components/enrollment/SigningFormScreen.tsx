@@ -59,7 +59,7 @@ export function SigningFormScreen<TValues extends FieldValues, TOutput>({
     >
       {children}
       <Stack gap="sm">
-        <SectionHeader title={t('enrollment.rules.title')} />
+        {children ? <SectionHeader title={t('enrollment.rules.title')} /> : null}
         {haveRulesChanged && <Banner tone="warning" message={t('enrollment.rules.changed')} />}
         <RulesCard rules={rules} />
         <Checkbox

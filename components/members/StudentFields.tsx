@@ -8,20 +8,18 @@ import { EmailField } from '@/components/form/EmailField';
 import { PhoneField } from '@/components/form/PhoneField';
 import { TextField } from '@/components/form/TextField';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { personNameSchema } from '@/utils/accountValidation';
 import {
   createDateSchema,
   createEmailSchema,
   createPhoneSchema,
-  createRequiredTextSchema,
   makeOptional,
 } from '@/utils/validation';
 
-export const MAX_NAME_LENGTH = 100;
-
 export const studentSchema = z.object({
-  name: createRequiredTextSchema(MAX_NAME_LENGTH),
+  name: personNameSchema,
   birthDate: makeOptional(createDateSchema()),
-  guardianName: makeOptional(createRequiredTextSchema(MAX_NAME_LENGTH)),
+  guardianName: makeOptional(personNameSchema),
   guardianPhone: makeOptional(createPhoneSchema()),
   guardianEmail: makeOptional(createEmailSchema()),
 });

@@ -1,8 +1,16 @@
-import { createPublishedClub } from '../support/factories';
+import {
+  createChild,
+  createPublishedClub,
+  getKyivDate,
+  submitApplication,
+} from '../support/factories';
 import { expect } from '../support/fixtures';
 import { openScreen } from '../support/navigation';
 import { defineScenes } from '../support/scenes';
 import { acceptRules, drawSignature } from '../support/signing';
+
+// Outside the sample cities, so that the club stays out of other scenes.
+const CLUB_LOCATION = { lat: 46.48, lng: 30.72, address: 'Дерибасівська вулиця, 1, Одеса' };
 
 async function listItems(account, path) {
   return (await account.api.get(path)).items;
@@ -15,15 +23,13 @@ async function getOwnClubId(coach) {
 
 async function openApplyScreen({ page, createAccount }) {
   const coach = await createAccount({ roles: ['coach'] });
-  // The club is outside the sample cities, so that it stays out of other scenes.
-  const clubValues = { lat: 46.48, lng: 30.72, address: 'Дерибасівська вулиця, 1, Одеса' };
-  const { club, group } = await createPublishedClub(coach, { clubValues });
+  const { club, group } = await createPublishedClub(coach, { clubValues: CLUB_LOCATION });
   await openScreen(page, 'Apply', { clubId: club.id, groupId: group.id });
 }
 
 async function signApplication(scene) {
   const { page, account } = scene;
-  await account.api.post('/participants', { name: 'Софія Мельник', birthDate: '2016-05-20' });
+  await createChild(account, { name: 'Софія Мельник' });
   await page.reload();
   await openApplyScreen(scene);
   await page.getByRole('radio', { name: /Софія/ }).click();
@@ -105,6 +111,17 @@ defineScenes('enrollment', [
     openScene: (scene) => openApplication(scene, ({ waitlistPosition }) => waitlistPosition === 2),
   },
   {
+    name: 'application-late',
+    newAccount: { roles: ['coach'] },
+    async openScene(scene) {
+      const { group } = await createPublishedClub(scene.account, { clubValues: CLUB_LOCATION });
+      const parent = await scene.createAccount({ displayName: 'Ірина Мельник' });
+      const child = await createChild(parent, { name: 'Софія Мельник' });
+      await submitApplication(parent, { group, child, desiredStart: getKyivDate(-40) });
+      await openApplication(scene, ({ participantId }) => participantId === child.id);
+    },
+  },
+  {
     name: 'reject',
     seedAccount: 'owner',
     async openScene(scene) {
@@ -120,6 +137,20 @@ defineScenes('enrollment', [
     async openScene({ page, t }) {
       await openScreen(page, 'Home', { screen: 'MyClasses', params: { section: 'rules' } });
       await expect(page.getByText(t('enrollment.rules.view')).first()).toBeVisible();
+    },
+  },
+  {
+    name: 'sign-rules',
+    seedAccount: 'parent',
+    async openScene({ page, account }) {
+      const [{ id: membershipId }] = await listItems(account, '/me/memberships');
+      const rules = await account.api.get(`/memberships/${membershipId}/rules`);
+      // Every sample family has signed, so the response is replaced.
+      await page.route(`**/memberships/${membershipId}/rules`, (route) =>
+        route.fulfill({ json: { ...rules, canSign: true } }),
+      );
+      await openScreen(page, 'SignedRules', { membershipId });
+      await expect(page.getByRole('checkbox')).toBeVisible();
     },
   },
   {

@@ -1,4 +1,5 @@
 import { signInToSeedAccount } from '../support/accounts';
+import { createChild } from '../support/factories';
 import { expect } from '../support/fixtures';
 import { openScreen } from '../support/navigation';
 import { defineScenes } from '../support/scenes';
@@ -52,6 +53,7 @@ defineScenes('members', [
   defineOwnerScene('add-student', 'AddStudent', getClubParams, 'members.student.name'),
   defineOwnerScene('edit-student', 'StudentEditor', getUnclaimedParams, 'members.student.name'),
   defineOwnerScene('actions', 'Student', getUnclaimedParams, 'members.actions.end'),
+  defineOwnerScene('invite-family', 'Student', getUnclaimedParams, 'invitations.create'),
   defineOwnerScene('second-group', 'AddMembership', getPausedParams, 'members.student.joinDate'),
   defineOwnerScene('resume', 'ResumeMembership', getPausedParams, 'members.resume.paused'),
   defineOwnerScene('transfer', 'TransferMembership', getPausedParams, 'members.transfer.message'),
@@ -82,10 +84,7 @@ defineScenes('members', [
     name: 'guardians',
     newAccount: { displayName: 'Ірина Мельник' },
     async openScene({ page, account, t }) {
-      const child = await account.api.post('/participants', {
-        name: 'Софія Мельник',
-        birthDate: '2016-05-20',
-      });
+      const child = await createChild(account, { name: 'Софія Мельник' });
       await openScreen(page, 'Guardians', { participantId: child.id });
       await page.getByRole('button', { name: t('invitations.create') }).click();
       await expect(page.getByRole('button', { name: t('invitations.copyCode') })).toBeVisible();
@@ -105,6 +104,20 @@ defineScenes('members', [
     async openScene({ page, t }) {
       await openScreen(page, 'Invitation', { code: 'AAAA-AAAA-AAAA' });
       await expect(page.getByText(t('invitations.invalidTitle'))).toBeVisible();
+    },
+  },
+  {
+    name: 'invitation-guardian',
+    newAccount: {},
+    async openScene({ page, createAccount, t }) {
+      const parent = await createAccount({ displayName: 'Ірина Мельник' });
+      const child = await createChild(parent, { name: 'Софія Мельник' });
+      const { code } = await parent.api.post('/invitations', {
+        kind: 'guardian',
+        targetId: child.id,
+      });
+      await openScreen(page, 'Invitation', { code });
+      await expect(page.getByText(t('invitations.guardian.offer'))).toBeVisible();
     },
   },
   defineInvitationScene('student', ({ unclaimedId }) => unclaimedId),

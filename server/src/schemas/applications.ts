@@ -20,6 +20,9 @@ export const updateApplicationInputSchema = z
   .object({
     status: z.enum(['accepted', 'rejected', 'withdrawn']),
     rejectReason: noteSchema.optional().describe('Required with the status `rejected`'),
+    joinDate: dateSchema
+      .optional()
+      .describe('With the status `accepted`. Defaults to `desiredStart`'),
     firstChargeMinor: firstChargeMinorSchema,
   })
   .refine(({ status, rejectReason }) => status !== 'rejected' || Boolean(rejectReason), {
@@ -80,6 +83,10 @@ export const applicationDetailsSchema = z
     isCoach: z.boolean(),
     isGuardian: z.boolean(),
     firstChargeOffer: firstChargeOfferSchema.nullable().describe('For a coach, while pending'),
+    lateStart: z
+      .object({ joinDate: z.iso.date(), firstChargeOffer: firstChargeOfferSchema.nullable() })
+      .optional()
+      .describe('The terms of joining today. For a coach, while pending after `desiredStart`'),
   })
   .meta({ id: 'ApplicationDetails' });
 export type ApplicationDetails = z.infer<typeof applicationDetailsSchema>;

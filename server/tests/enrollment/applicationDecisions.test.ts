@@ -126,6 +126,34 @@ describe('the first charge', () => {
   });
 });
 
+describe('an application whose desired start has passed', () => {
+  it('offers the coach to join today, with the charge for the sessions left', async () => {
+    const slots = [1, 3].map((weekday) => ({ weekday, startTime: '17:00' }));
+    const group = await createGroup({ slots });
+    const application = await createApplication({ group, desiredStart: '2027-01-11' });
+
+    const { body } = await requestAs(group.club.owner).get(`/applications/${application.id}`);
+
+    expect(body.lateStart).toEqual({
+      joinDate: '2027-03-10',
+      firstChargeOffer: { amountMinor: 84_000, remainingSessionCount: 7, totalSessionCount: 10 },
+    });
+  });
+
+  it('is accepted and charged from the join date that the coach chose', async () => {
+    const application = await createApplication({ desiredStart: '2027-01-11' });
+
+    await updateApplication(application, {
+      status: 'accepted',
+      joinDate: '2027-03-10',
+      firstChargeMinor: 84_000,
+    });
+
+    expect(await listRows(memberships)).toMatchObject([{ joinDate: '2027-03-10' }]);
+    expect(await listRows(charges)).toMatchObject([{ billingMonth: '2027-03-01' }]);
+  });
+});
+
 describe('closing an application', () => {
   it('shows the reason of a rejection to every guardian', async () => {
     const application = await createApplication();

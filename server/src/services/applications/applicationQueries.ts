@@ -18,6 +18,7 @@ import { calculateAge, getDateInZone } from '../../utils/dates.js';
 import { NotFoundError } from '../../utils/errors.js';
 import { createSequencePage, type Page, PAGE_SIZE } from '../../utils/pagination.js';
 import { definePreparedQuery } from '../../utils/queries.js';
+import { getClubSettings } from '../clubSettings.js';
 import { calculateProratedCharge } from '../finance/proration.js';
 
 type ApplicationLoader = (
@@ -150,12 +151,24 @@ export async function getApplicationDetails(
 ): Promise<ApplicationDetails> {
   const access = await requireApplicationAccess(context, applicationId);
   const application = await getApplication(context, applicationId);
-  const { groupId, desiredStart, status } = application;
-  const firstChargeOffer =
-    access.isCoach && status === 'pending'
-      ? await calculateProratedCharge(context, { groupId, startDate: desiredStart })
-      : null;
-  return { ...application, ...access, firstChargeOffer };
+  const { clubId, groupId, desiredStart, status } = application;
+  if (!access.isCoach || status !== 'pending') {
+    return { ...application, ...access, firstChargeOffer: null };
+  }
+
+  const { today } = await getClubSettings(context, clubId);
+  const firstChargeOffer = await calculateProratedCharge(context, {
+    groupId,
+    startDate: desiredStart,
+  });
+  const lateStart =
+    desiredStart < today
+      ? {
+          joinDate: today,
+          firstChargeOffer: await calculateProratedCharge(context, { groupId, startDate: today }),
+        }
+      : undefined;
+  return { ...application, ...access, firstChargeOffer, lateStart };
 }
 
 export async function listMyApplications(

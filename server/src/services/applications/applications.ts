@@ -85,13 +85,13 @@ async function lockPendingApplication(
 async function acceptApplication(
   context: UserContext,
   { clubId, groupId, participantId, signatureId, desiredStart }: ApplicationRow,
-  firstChargeMinor: number | undefined,
+  { joinDate = desiredStart, firstChargeMinor }: UpdateApplicationInput,
 ): Promise<void> {
   await enrollParticipant(context, await lockEnrollingGroup(context, clubId, groupId), {
     clubId,
     participantId,
     signatureId,
-    joinDate: desiredStart,
+    joinDate,
     firstChargeMinor,
   });
 }
@@ -121,7 +121,7 @@ export function updateApplication(
   return runInTransaction(userContext, async (context) => {
     const application = await lockPendingApplication(context, applicationId);
     if (input.status === 'accepted') {
-      await acceptApplication(context, application, input.firstChargeMinor);
+      await acceptApplication(context, application, input);
     } else {
       await closeApplication(context, applicationId, input);
     }
