@@ -5,7 +5,8 @@ const APPLICATION_ID = 'app.gurtok';
 const PRIMARY_COLOR = '#D93600';
 
 // The plugin uploads source maps and fails a native build that has no Sentry credentials.
-const { SENTRY_ORG: organization, SENTRY_PROJECT: project } = process.env;
+const organization = process.env.SENTRY_ORG;
+const project = process.env.SENTRY_PROJECT;
 const sentryPlugins =
   organization && project ? [['@sentry/react-native/expo', { organization, project }]] : [];
 

@@ -1,3 +1,5 @@
+import type { FileAdapter } from '@/adapters/types/files';
+
 import { clearQueue } from './attendanceQueue';
 import { signOut } from './auth';
 import { useLocationStore } from './location';
@@ -7,8 +9,9 @@ import { clearSelectedClub } from './selectedClub';
  * Removes a deleted account from the device. Signing out deletes its tokens, query cache and
  * notifications. Other accounts' unsent marks and the device's language stay.
  */
-export async function clearAccountData(userId: string): Promise<void> {
+export async function clearAccountData(userId: string, files: FileAdapter): Promise<void> {
   clearSelectedClub(userId);
   await Promise.all([signOut(), clearQueue(userId)]);
   useLocationStore.setState({ devicePosition: null, city: null, prefersCity: false });
+  files.deleteSharedFiles();
 }

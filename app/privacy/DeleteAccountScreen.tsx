@@ -9,12 +9,14 @@ import { CardsSkeleton } from '@/components/ui/CardsSkeleton';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { clearAccountData } from '@/context/accountData';
+import { useAdapters } from '@/context/adapters';
 import { useUserId } from '@/context/auth';
 import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const userId = useUserId();
+  const { files } = useAdapters();
   const runConfirmedAction = useConfirmedAction();
   const query = usePreviewAccountDeletion({ query: { meta: { skipsPersistence: true } } });
   const deleteMe = useDeleteMe({ mutation: { meta: { skipsInvalidation: true } } });
@@ -27,7 +29,7 @@ export function DeleteAccountScreen(): ReactElement {
       successMessage: t('account.deleteAccount.done'),
       async runAction() {
         await deleteMe.mutateAsync();
-        if (userId) await clearAccountData(userId);
+        if (userId) await clearAccountData(userId, files);
       },
     });
   }

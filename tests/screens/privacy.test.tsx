@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { captureException } from '@sentry/react-native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
+import { File, Paths } from 'expo-file-system';
 
 import { nativeFiles } from '@/adapters/nativeFiles';
 import { tokenStore } from '@/api/tokens';
@@ -78,9 +79,21 @@ describe('Delete account', () => {
     await pressTexts('Delete my account', 'Delete permanently');
 
     expect(await screen.findByText('Create account')).toBeOnTheScreen();
+    expect(await screen.findByText('Account deleted')).toBeOnTheScreen();
     await waitFor(async () => expect(await readDeviceStorage()).not.toContain(USER_ID));
     expect(await readDeviceStorage()).not.toMatch(/Own Student|Lviv/);
     expect(await readDeviceStorage()).toContain('Other Student');
+  });
+
+  it('deletes a downloaded file from the cache directory', async () => {
+    const file = new File(Paths.cache, 'gurtok-data.json');
+    jest.mocked(Paths.cache.list).mockReturnValueOnce([file]);
+    await renderScreen('DeleteAccount');
+
+    await pressTexts('Delete my account', 'Delete permanently');
+
+    await screen.findByText('Create account');
+    await waitFor(() => expect(file.delete).toHaveBeenCalled());
   });
 
   it('stays signed in and displays the reason after a refusal', async () => {
@@ -105,6 +118,7 @@ describe('Delete account', () => {
 
     await pressTexts('Transfer club');
 
+    await screen.findByText('Owner');
     expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Coaches', params: { clubId } });
   });
 });
