@@ -72,12 +72,11 @@ describe('club page', () => {
 
     await pressButton('Individual lessons');
 
-    await waitFor(() =>
-      expect(navigationRef.getCurrentRoute()).toMatchObject({
-        name: 'Apply',
-        params: { groupId: SAMPLE_INDIVIDUAL_OFFER.id },
-      }),
-    );
+    await screen.findByRole('radio', { name: /Sofia Melnyk/ });
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'Apply',
+      params: { groupId: SAMPLE_INDIVIDUAL_OFFER.id },
+    });
   });
 
   it('shares the deep link', async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 
 import { navigationRef } from '@/app/navigation/navigationRef';
@@ -95,18 +95,17 @@ describe('list', () => {
   });
 
   it('limits the price sort to the area around the origin', async () => {
-    const queries = serveClubs();
+    const queries = serveClubs(({ bbox }) => (bbox ? [SECOND_LISTING] : [SAMPLE_LISTING]));
     await renderApp();
 
     await pressControl('button', 'Sort by: Nearest');
     await pressControl('radio', /Cheapest/);
 
-    await waitFor(() =>
-      expect(queries.at(-1)).toMatchObject({
-        sort: 'price',
-        bbox: expect.stringMatching(/^30\.16\d*,50\.22/),
-      }),
-    );
+    await screen.findByText('Gambit');
+    expect(queries.at(-1)).toMatchObject({
+      sort: 'price',
+      bbox: expect.stringMatching(/^30\.16\d*,50\.22/),
+    });
   });
 });
 
@@ -123,16 +122,15 @@ describe('filters', () => {
     await pressControl('button', 'Show clubs');
     await pressControl('tab', 'Map');
 
-    await waitFor(() =>
-      expect(queries).toContainEqual({
-        bbox: expect.any(String),
-        weekdays: '6',
-        format: 'online',
-        activityAreas: 'judo',
-        priceUnit: 'visit',
-        maxPriceMinor: '145000',
-      }),
-    );
+    await screen.findByRole('button', { name: 'Ippon Dojo' });
+    expect(queries).toContainEqual({
+      bbox: expect.any(String),
+      weekdays: '6',
+      format: 'online',
+      activityAreas: 'judo',
+      priceUnit: 'visit',
+      maxPriceMinor: '145000',
+    });
   });
 
   it('removes a filter with its chip', async () => {
