@@ -9,15 +9,13 @@ import type { Clock } from '../../utils/clock.js';
 export function createInboxPushService(database: Database, clock: Clock): PushService {
   return {
     async register(token) {
-      await database.transaction(async (transaction) => {
-        await transaction
-          .delete(deviceTokens)
-          .where(and(eq(deviceTokens.loginId, token.loginId), ne(deviceTokens.value, token.value)));
-        await transaction
-          .insert(deviceTokens)
-          .values(token)
-          .onConflictDoUpdate({ target: deviceTokens.value, set: token });
-      });
+      await database
+        .delete(deviceTokens)
+        .where(and(eq(deviceTokens.loginId, token.loginId), ne(deviceTokens.value, token.value)));
+      await database
+        .insert(deviceTokens)
+        .values(token)
+        .onConflictDoUpdate({ target: deviceTokens.value, set: token });
     },
 
     async send(userId, message) {
