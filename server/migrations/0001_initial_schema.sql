@@ -722,5 +722,5 @@ CREATE INDEX "progress_notes_club_idx" ON "progress_notes" USING btree ("club_id
 CREATE INDEX "progress_notes_author_idx" ON "progress_notes" USING btree ("author_id") WHERE "progress_notes"."author_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_slot_date_key" ON "sessions" USING btree ("slot_id","slot_date");--> statement-breakpoint
 CREATE INDEX "sessions_club_date_idx" ON "sessions" USING btree ("club_id","date");--> statement-breakpoint
-CREATE INDEX "sessions_group_date_idx" ON "sessions" USING btree ("group_id","date");--> statement-breakpoint
+CREATE INDEX "sessions_group_date_idx" ON "sessions" USING btree ("group_id","date","starts_at");--> statement-breakpoint
 CREATE INDEX "sessions_holiday_idx" ON "sessions" USING btree ("holiday_id") WHERE "sessions"."holiday_id" is not null;
