@@ -10,7 +10,11 @@ import {
   insertRow,
 } from '../support/factories.js';
 import { scheduleLesson, sellPackage } from '../support/lessonFactories.js';
-import { insertAbsenceNotice, insertMark } from '../support/scheduleFactories.js';
+import {
+  createRejoinedMembership,
+  insertAbsenceNotice,
+  insertMark,
+} from '../support/scheduleFactories.js';
 import { requestAs, TODAY } from '../support/testServer.js';
 
 async function getSchedule(user, query = {}) {
@@ -36,6 +40,15 @@ it('lists a session once for each of the own children', async () => {
   expect((await getSchedule(guardian)).items).toMatchObject([
     { participantName: 'Marko Melnyk' },
     { participantName: 'Sofia Melnyk' },
+  ]);
+});
+
+it('lists a session once for a child who rejoined with a backdated joinDate', async () => {
+  const { group, guardian, participant } = await createRejoinedMembership();
+  await createSession(group, { date: '2027-03-08' });
+
+  expect((await getSchedule(guardian)).items).toMatchObject([
+    { participantName: participant.name },
   ]);
 });
 

@@ -12,7 +12,7 @@ import {
   createSession,
   createUser,
 } from '../support/factories.js';
-import { readGroupSessions } from '../support/scheduleFactories.js';
+import { createRejoinedMembership, readGroupSessions } from '../support/scheduleFactories.js';
 import { NOW, requestAs, testServer } from '../support/testServer.js';
 
 const WEEK = { startDate: '2027-03-08', endDate: '2027-03-14' };
@@ -185,6 +185,15 @@ describe('GET /sessions/:id', () => {
       presentCount: 1,
       reportedAbsenceCount: 0,
     });
+  });
+
+  it('counts a student who rejoined with a backdated joinDate once', async () => {
+    const { club, group } = await createRejoinedMembership();
+    const session = await createSession(group, { date: '2027-03-08' });
+
+    const response = await requestAs(club.owner).get(`/sessions/${session.id}`);
+
+    expect(response.body.counts.studentCount).toBe(1);
   });
 
   it('returns the mark to the family of a student whose period ended on the session date', async () => {

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
-import { createGroup, insertRow } from './factories.js';
-import { testServer, TODAY } from './testServer.js';
+import { createGroup, createMembership, insertRow } from './factories.js';
+import { requestAs, testServer, TODAY } from './testServer.js';
 import { attendance } from '../../src/models/attendance.js';
 import { absenceNotices } from '../../src/models/notices.js';
 import { sessions } from '../../src/models/sessions.js';
@@ -39,4 +39,11 @@ export function insertAbsenceNotice(membership, date = TODAY) {
     endDate: date,
     reportedBy: membership.guardian.id,
   });
+}
+
+/** Returns a participant's second membership, whose period overlaps the first one's before today. */
+export async function createRejoinedMembership() {
+  const { id, club, group, participant } = await createMembership();
+  await requestAs(club.owner).patch(`/memberships/${id}`).send({ status: 'left' }).expect(200);
+  return createMembership({ group, participant, joinDate: '2027-03-01' });
 }

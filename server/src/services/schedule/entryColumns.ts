@@ -1,9 +1,9 @@
-import { and, between, eq, isNull, ne, sql } from 'drizzle-orm';
+import { and, between, eq, isNull, ne, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { attendance } from '../../models/attendance.js';
 import { individualLessons } from '../../models/lessons.js';
-import { membershipPeriods } from '../../models/memberships.js';
+import { membershipPeriods, memberships } from '../../models/memberships.js';
 import { absenceNotices } from '../../models/notices.js';
 import { sessions } from '../../models/sessions.js';
 import { isNoticeForSession, isPeriodOnSheet } from '../conditions.js';
@@ -14,10 +14,16 @@ import { isNoticeForSession, isPeriodOnSheet } from '../conditions.js';
 export const isAbsenceReported = sql<boolean>`exists (select from ${absenceNotices}
   where ${and(eq(absenceNotices.membershipId, membershipPeriods.membershipId), isNoticeForSession)})`;
 
+/** Counts participants, because a backdated rejoin gives one participant overlapping periods. */
+function countParticipants(periodCondition: SQL | undefined): SQL<number> {
+  return sql`(select count(distinct ${memberships.participantId})::integer from ${membershipPeriods}
+    join ${memberships} on ${eq(memberships.id, membershipPeriods.membershipId)}
+    where ${periodCondition})`;
+}
+
 export const sessionCounts = {
-  studentCount: sql<number>`(select count(*)::integer from ${membershipPeriods} where ${isPeriodOnSheet})`,
-  reportedAbsenceCount: sql<number>`(select count(*)::integer from ${membershipPeriods}
-    where ${isPeriodOnSheet} and ${isAbsenceReported})`,
+  studentCount: countParticipants(isPeriodOnSheet),
+  reportedAbsenceCount: countParticipants(and(isPeriodOnSheet, isAbsenceReported)),
   presentCount: sql<number>`(select count(*)::integer from ${attendance}
     where ${and(eq(attendance.sessionId, sessions.id), eq(attendance.mark, 'present'))})`,
 };

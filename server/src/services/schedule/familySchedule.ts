@@ -1,4 +1,5 @@
 import { and, between, eq, gt, gte, sql } from 'drizzle-orm';
+import { uniqBy } from 'es-toolkit';
 
 import { getEarliestCurrentDate } from './entryRules.js';
 import { membershipEntries } from './membershipEntries.js';
@@ -42,6 +43,7 @@ const getEntriesQuery = definePreparedQuery((database) =>
       clubName: clubs.name,
       address: clubs.address,
       membershipId: memberships.id,
+      participantId: participants.id,
       participantName: participants.name,
     })
     .from(guardians)
@@ -53,7 +55,12 @@ const getEntriesQuery = definePreparedQuery((database) =>
       between(membershipEntries.date, sql.placeholder('startDate'), sql.placeholder('endDate')),
     )
     .where(isSelectedParticipant)
-    .orderBy(membershipEntries.startsAt, collateUkrainian(participants.name))
+    .orderBy(
+      membershipEntries.startsAt,
+      collateUkrainian(participants.name),
+      membershipEntries.mark,
+      memberships.joinDate,
+    )
     .prepare('list_family_schedule_entries'),
 );
 
@@ -100,16 +107,18 @@ const getCountsQuery = definePreparedQuery((database) => {
 });
 
 /** Lists the sessions and lessons of the user's participants by start, one entry a participant. */
-export function listFamilyEntries(
+export async function listFamilyEntries(
   { database }: AppContext,
   userId: string,
   query: FamilyScheduleQuery,
 ): Promise<FamilyEntry[]> {
-  return getEntriesQuery(database).execute({
+  const entries = await getEntriesQuery(database).execute({
     ...query,
     userId,
     participantId: query.participantId ?? null,
   });
+  // A backdated rejoin yields one row per membership. The marked one sorts first.
+  return uniqBy(entries, (entry) => `${entry.id}:${entry.participantId}`);
 }
 
 export async function getFamilySchedule(
