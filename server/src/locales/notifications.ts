@@ -64,6 +64,7 @@ const en = {
     absence_withdrawn: 'Will attend after all: {{dates}}.',
   },
   originalTime: 'Originally {{startsAt}}.',
+  laterLessons: 'Later lessons also cancelled: {{count}}.',
   emailFooter:
     'Times are local to the club. You can turn these e-mails off in Gurtok: Profile → Notifications.',
   errors: {
@@ -152,6 +153,7 @@ const uk: typeof en = {
     absence_withdrawn: 'Усе ж буде на заняттях: {{dates}}.',
   },
   originalTime: 'Було: {{startsAt}}.',
+  laterLessons: 'Також скасовано наступних уроків: {{count}}.',
   emailFooter:
     'Час указано за місцем гуртка. Вимкнути ці листи можна в Gurtok: Профіль → Сповіщення.',
   errors: {

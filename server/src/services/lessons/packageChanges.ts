@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { and, eq, ne } from 'drizzle-orm';
 
-import { cancelMatchingLessons } from './lessonCancellation.js';
+import { cancelMatchingLessons, publishLessonCancellations } from './lessonCancellation.js';
 import { cancelMatchingCharges } from './lessonCharges.js';
 import { type AppContext, runInTransaction, type UserContext } from '../../config/context.js';
 import { charges } from '../../models/finance.js';
@@ -17,7 +17,6 @@ import { NotFoundError, RuleError } from '../../utils/errors.js';
 import { getClubSettings } from '../clubSettings.js';
 import { addCharges } from '../finance/ledger.js';
 import { lockMembership } from '../locks.js';
-import { publishEvents } from '../notifications/publishEvents.js';
 
 export interface LockedPackage extends IndividualPackageRow {
   membership: MembershipRow;
@@ -140,11 +139,7 @@ export function cancelPackage(
     if ((await countUsedLessons(context, packageId)) === 0) {
       await cancelMatchingCharges(context, eq(charges.packageId, packageId));
     }
-    const upcomingLessons = lessons.filter(({ startsAt }) => startsAt > cancelledAt);
-    await publishEvents(
-      context,
-      upcomingLessons.map(({ id }) => ({ type: 'lesson_cancelled', lessonId: id })),
-    );
+    await publishLessonCancellations(context, lessons);
     return { ...lessonPackage, cancelledAt };
   });
 }

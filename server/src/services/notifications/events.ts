@@ -20,7 +20,8 @@ export type DomainEvent =
       endDate: string;
     }
   | { type: 'group_schedule_changed' | 'vacancy_opened'; groupId: string }
-  | { type: 'lesson_cancelled' | 'lesson_moved' | 'lesson_restored'; lessonId: string }
+  | { type: 'lesson_cancelled'; lessonId: string; laterLessonCount?: number }
+  | { type: 'lesson_moved' | 'lesson_restored'; lessonId: string }
   | { type: 'charge_created' | 'charge_due_tomorrow' | 'charge_overdue'; chargeId: string }
   | { type: 'payment_recorded'; paymentId: string }
   | { type: 'pass_visits_low' | 'pass_expiring'; passId: string }

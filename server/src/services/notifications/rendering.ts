@@ -34,9 +34,11 @@ function renderBody(notification: ResolvedNotification, language: Language): str
   });
   const isMove = type === 'session_moved' || type === 'lesson_moved';
   const originalTime = isMove && formatInstant(values.originalStartsAt);
+  const laterLessonCount = type === 'lesson_cancelled' && values.count;
   return compact([
     summary,
     originalTime && t('notifications.originalTime', { startsAt: originalTime }),
+    laterLessonCount && t('notifications.laterLessons', { replace: { count: laterLessonCount } }),
     describeSubject(notification, language),
   ]).join('\n');
 }

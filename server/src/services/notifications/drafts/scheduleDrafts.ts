@@ -10,10 +10,19 @@ import { isPeriodOnSheet } from '../../conditions.js';
 
 type TimedRow = NotificationDraft & { startsAt: Date; originalStartsAt: Date | null };
 
-function convertToDraft({ startsAt, originalStartsAt, ...ids }: TimedRow): NotificationDraft {
+function convertToDraft({
+  startsAt,
+  originalStartsAt,
+  values,
+  ...ids
+}: TimedRow): NotificationDraft {
   return {
     ...ids,
-    values: { startsAt: startsAt.toISOString(), originalStartsAt: originalStartsAt?.toISOString() },
+    values: {
+      ...values,
+      startsAt: startsAt.toISOString(),
+      originalStartsAt: originalStartsAt?.toISOString(),
+    },
   };
 }
 
@@ -51,9 +60,11 @@ export function loadGroupScheduleDrafts(
 
 export async function loadLessonDrafts(
   database: Database,
-  events: { lessonId: string }[],
+  events: { lessonId: string; laterLessonCount?: number }[],
 ): Promise<NotificationDraft[]> {
-  const lessonIds = events.map((event) => event.lessonId);
+  const laterLessonCounts = new Map(
+    events.map((event) => [event.lessonId, event.laterLessonCount]),
+  );
   const rows = await database
     .select({
       ...MEMBERSHIP_DRAFT_COLUMNS,
@@ -63,8 +74,10 @@ export async function loadLessonDrafts(
     })
     .from(individualLessons)
     .innerJoin(memberships, eq(memberships.id, individualLessons.membershipId))
-    .where(inArray(individualLessons.id, lessonIds));
-  return rows.map(convertToDraft);
+    .where(inArray(individualLessons.id, [...laterLessonCounts.keys()]));
+  return rows.map((row) =>
+    convertToDraft({ ...row, values: { count: laterLessonCounts.get(row.subjectId) } }),
+  );
 }
 
 /** The drafts of one range share a subject, so that each guardian gets one message for it. */
