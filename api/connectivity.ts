@@ -27,6 +27,8 @@ export function startConnectivityMonitor(): () => void {
     if (isConnected === false) onlineManager.setOnline(false);
     else void probeServerWhileOffline();
   });
+  // iOS renders the app when it launches it for a background task, without a `change` event.
+  focusManager.setFocused(AppState.currentState !== 'background');
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     focusManager.setFocused(appState === 'active');
   });

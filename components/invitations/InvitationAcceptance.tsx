@@ -12,6 +12,7 @@ import { FormSkeleton } from '@/components/ui/FormSkeleton';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenLoader } from '@/components/ui/ScreenLoader';
+import { useNotificationPermissionPrompt } from '@/hooks/useNotificationPermissionPrompt';
 import { showErrorToast } from '@/utils/toast';
 
 import { InvitationAcceptForm } from './InvitationAcceptForm';
@@ -28,6 +29,7 @@ export function InvitationAcceptance({
 }: InvitationAcceptanceProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const promptForNotifications = useNotificationPermissionPrompt();
   // Each request counts as an attempt, and one after acceptance would fail, so none is automatic.
   const query = usePreviewInvitation(
     { code },
@@ -51,6 +53,7 @@ export function InvitationAcceptance({
 
   async function submitCode(claim?: StudentClaim): Promise<void> {
     await mutation.mutateAsync({ data: { code, claim } });
+    void promptForNotifications();
   }
 
   function renderForm(invitation: InvitationPreview): ReactElement {

@@ -50,9 +50,10 @@ export const SAMPLE_PARTICIPANTS: Participant[] = [
 export function createTokens({
   userId = SAMPLE_USER.id,
   roles = ['parent'],
+  loginId = 'login-1',
   version = 1,
 } = {}): AuthTokens {
-  const claims = { sub: userId, sid: `login-${userId}`, roles, exp: 4_000_000_000, version };
+  const claims = { sub: userId, sid: `${loginId}-${userId}`, roles, exp: 4_000_000_000, version };
   const payload = btoa(JSON.stringify(claims));
   return { accessToken: `header.${payload}.signature`, refreshToken: `refresh-${version}` };
 }

@@ -10,7 +10,8 @@ import { openScreen } from '../support/navigation';
 async function createMemberWithSession(createAccount) {
   const coach = await createAccount({ roles: ['coach'], displayName: 'Olena Koval' });
   const parent = await createAccount();
-  const { group } = await createPublishedClub(coach);
+  // A monthly price would add a second "New charge" entry, depending on the date and the hour.
+  const { group } = await createPublishedClub(coach, { groupValues: { priceUnit: 'visit' } });
   const session = await coach.api.post('/sessions', {
     groupId: group.id,
     startsAt: getKyivInstant(getKyivDate(2), '10:00'),

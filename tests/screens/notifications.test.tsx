@@ -1,8 +1,12 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
+import { AppState } from 'react-native';
 
 import { navigationRef } from '@/app/navigation/navigationRef';
+import { SAMPLE_USER } from '@/dev/mockApi/accounts';
+import { SAMPLE_INVITATION_PREVIEW } from '@/dev/mockApi/enrollment';
 import { createErrorHandler, createHandler } from '@/dev/mockApi/handlers';
 import {
   SAMPLE_ABSENCE_OVERVIEW,
@@ -13,7 +17,7 @@ import {
   SAMPLE_PREFERENCES,
 } from '@/dev/mockApi/notifications';
 
-import { mockApi, USER_ID } from '../support/mockApi';
+import { createTokens, mockApi, USER_ID } from '../support/mockApi';
 import { renderApp, renderScreen } from '../support/renderApp';
 
 function spyOnRoute(method, path, result = undefined) {
@@ -38,6 +42,12 @@ function mockPermission(permission) {
 
 function mockLaunchResponse(response) {
   jest.mocked(Notifications.getLastNotificationResponse).mockReturnValueOnce(response);
+}
+
+function mockDeviceTokenOnce() {
+  jest
+    .mocked(Notifications.getDevicePushTokenAsync)
+    .mockResolvedValueOnce({ type: 'ios', data: 'a1' });
 }
 
 function createPressResponse(userId) {
@@ -102,14 +112,49 @@ describe('device notifications', () => {
   });
 
   it('registers the device token', async () => {
-    jest
-      .mocked(Notifications.getDevicePushTokenAsync)
-      .mockResolvedValueOnce({ type: 'ios', data: 'a1' });
+    mockDeviceTokenOnce();
     const register = spyOnRoute('put', '/me/device-token');
 
     await renderApp();
 
     expect((await waitForRequest(register)).body).toEqual({ value: 'a1', platform: 'ios' });
+  });
+
+  it('registers the device token again after a password reset', async () => {
+    mockDeviceTokenOnce();
+    const register = spyOnRoute('put', '/me/device-token');
+    spyOnRoute('post', '/auth/code/verify', {
+      ...createTokens({ loginId: 'login-2' }),
+      user: SAMPLE_USER,
+    });
+    await renderScreen('ResetPassword', { email: SAMPLE_USER.email });
+    await waitForRequest(register);
+    mockDeviceTokenOnce();
+
+    fireEvent.changeText(await screen.findByLabelText('Code from the e-mail'), '123456');
+    fireEvent.changeText(screen.getByLabelText('New password'), 'second-password');
+    await pressButton('Save');
+
+    await waitFor(() => expect(register).toHaveBeenCalledTimes(2));
+  });
+
+  it('asks for the permission after an invitation is accepted', async () => {
+    mockPermission({ granted: false, canAskAgain: true });
+    spyOnRoute('get', '/invitations/preview', { ...SAMPLE_INVITATION_PREVIEW, kind: 'guardian' });
+    await renderScreen('Invitation', { code: 'K7MQ-2XWD-9FHT' });
+
+    await pressButton('Accept invitation');
+
+    expect(await screen.findByRole('button', { name: 'Turn on' })).toBeOnTheScreen();
+  });
+
+  it('starts unfocused when the system launches the app in the background', async () => {
+    const { currentState } = AppState;
+    AppState.currentState = 'background';
+
+    await renderApp().finally(() => (AppState.currentState = currentState));
+
+    expect(focusManager.isFocused()).toBe(false);
   });
 
   it('registers the background task without a device token', async () => {
