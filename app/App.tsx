@@ -4,7 +4,6 @@ import { ErrorBoundary } from 'react-error-boundary';
 
 import type { NativeAdapters } from '@/adapters/types';
 import { startConnectivityMonitor } from '@/api/connectivity';
-import { CrashScreen } from '@/components/privacy/CrashScreen';
 import { DesignProvider } from '@/components/ui/DesignProvider';
 import { FONT_ASSETS } from '@/constants/fonts';
 import { AccountQueryProvider } from '@/context/AccountQueryProvider';
@@ -12,6 +11,7 @@ import { AdaptersContext } from '@/context/adapters';
 import { useAreTokensLoaded, useUserId } from '@/context/auth';
 
 import { AttendanceSync } from './attendance/AttendanceSync';
+import { CrashScreen } from './CrashScreen';
 import { RootNavigator } from './navigation/RootNavigator';
 import { NotificationSync } from './notifications/NotificationSync';
 import { LanguageSync } from './profile/LanguageSync';

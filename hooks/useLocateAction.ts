@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/context/adapters';
-import { locateDevice, useLocationStore } from '@/context/location';
+import { locateDevice } from '@/context/deviceLocation';
+import { useLocationStore } from '@/context/location';
 import { useConfirm } from '@/hooks/useConfirm';
 import { showErrorToast } from '@/utils/toast';
 

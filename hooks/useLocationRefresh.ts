@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { locateDevice, useLocationStore } from '@/context/location';
+import { locateDevice } from '@/context/deviceLocation';
+import { useLocationStore } from '@/context/location';
 
 /** Locates the device on mount and on each return to the app, such as from the system settings. */
 export function useLocationRefresh(): void {

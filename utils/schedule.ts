@@ -21,12 +21,3 @@ export function getEntryEnd({ startsAt, durationMin }: EntryTiming): number {
 export function getMinutesUntilStart({ startsAt }: EntryTiming, now: number): number {
   return Math.round((Date.parse(startsAt) - now) / MILLISECONDS_PER_MINUTE);
 }
-
-/** Returns the first word of `name` where that tells it apart from the other `familyNames`. */
-export function shortenParticipantName(name: string, familyNames: readonly string[]): string {
-  const [firstWord = name] = name.split(' ');
-  const matchCount = familyNames.filter(
-    (familyName) => familyName.split(' ')[0] === firstWord,
-  ).length;
-  return familyNames.length > 1 && matchCount === 1 ? firstWord : name;
-}

@@ -30,3 +30,12 @@ export function hashString(text: string): number {
     0,
   );
 }
+
+/** Returns the first word of `name` where that tells it apart from the other `familyNames`. */
+export function shortenParticipantName(name: string, familyNames: readonly string[]): string {
+  const [firstWord = name] = name.split(' ');
+  const matchCount = familyNames.filter(
+    (familyName) => familyName.split(' ')[0] === firstWord,
+  ).length;
+  return familyNames.length > 1 && matchCount === 1 ? firstWord : name;
+}

@@ -9,12 +9,14 @@ import type { DiscoverParamList } from '../discover/screens';
 import type { EnrollmentParamList } from '../enrollment/screens';
 import type { LessonParamList } from '../lessons/screens';
 import type { MemberParamList } from '../members/screens';
+import type { NoticeParamList } from '../notices/screens';
 import type { NotificationParamList } from '../notifications/screens';
 import type { PaymentParamList } from '../payments/screens';
 import type { PrivacyParamList } from '../privacy/screens';
 import type { ProfileParamList } from '../profile/screens';
 import type { ScheduleParamList } from '../schedule/screens';
 import type { SpreadsheetParamList } from '../spreadsheets/screens';
+import type { StudentParamList } from '../students/screens';
 
 export type HomeTabParamList = {
   Discover: undefined;
@@ -39,12 +41,14 @@ export type RootStackParamList = {
   EnrollmentParamList &
   LessonParamList &
   MemberParamList &
+  NoticeParamList &
   NotificationParamList &
   PaymentParamList &
   PrivacyParamList &
   ProfileParamList &
   ScheduleParamList &
-  SpreadsheetParamList;
+  SpreadsheetParamList &
+  StudentParamList;
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

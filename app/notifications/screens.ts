@@ -2,8 +2,6 @@ import { AnnouncementsScreen } from './AnnouncementsScreen';
 import { InboxScreen } from './InboxScreen';
 import { NewAnnouncementScreen } from './NewAnnouncementScreen';
 import { NotificationSettingsScreen } from './NotificationSettingsScreen';
-import { ReportAbsenceScreen } from './ReportAbsenceScreen';
-import { ReportPaymentScreen } from './ReportPaymentScreen';
 
 export type NotificationParamList = {
   Inbox: undefined;
@@ -11,8 +9,6 @@ export type NotificationParamList = {
   /** Without `clubId` it lists the announcements of all the user's clubs. */
   Announcements: { clubId?: string };
   NewAnnouncement: { clubId: string };
-  ReportAbsence: { membershipId: string; sessionId?: string };
-  ReportPayment: { chargeId: string };
 };
 
 export const NOTIFICATION_SCREENS = {
@@ -20,6 +16,4 @@ export const NOTIFICATION_SCREENS = {
   NotificationSettings: NotificationSettingsScreen,
   Announcements: AnnouncementsScreen,
   NewAnnouncement: NewAnnouncementScreen,
-  ReportAbsence: ReportAbsenceScreen,
-  ReportPayment: ReportPaymentScreen,
 };

@@ -5,7 +5,7 @@ import type { CreateGroupChargeRequest } from '@/api/generated/api.schemas';
 import { useCreateCharge } from '@/api/generated/charges';
 import type { ScreenProps } from '@/app/navigation/types';
 import { ChargeForm } from '@/components/finance/ChargeForm';
-import { MembershipFormLoader } from '@/components/finance/MembershipFormLoader';
+import { FinanceFormLoader } from '@/components/finance/FinanceFormLoader';
 import { showSavedAmountToast } from '@/components/finance/savedAmountToast';
 
 export function AddChargeScreen({ route, navigation }: ScreenProps<'AddCharge'>): ReactElement {
@@ -24,7 +24,7 @@ export function AddChargeScreen({ route, navigation }: ScreenProps<'AddCharge'>)
   }
 
   return (
-    <MembershipFormLoader membershipId={membershipId} title={t('finance.charge.newTitle')}>
+    <FinanceFormLoader membershipId={membershipId} title={t('finance.charge.newTitle')}>
       {({ finance, header }) => (
         <ChargeForm
           header={header}
@@ -32,6 +32,6 @@ export function AddChargeScreen({ route, navigation }: ScreenProps<'AddCharge'>)
           onSubmit={(charge) => saveCharge(charge, finance.currency)}
         />
       )}
-    </MembershipFormLoader>
+    </FinanceFormLoader>
   );
 }

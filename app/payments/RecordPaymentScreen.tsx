@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/types';
-import { MembershipFormLoader } from '@/components/finance/MembershipFormLoader';
+import { FinanceFormLoader } from '@/components/finance/FinanceFormLoader';
 import { PaymentForm } from '@/components/finance/PaymentForm';
 
 export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>): ReactElement {
@@ -10,10 +10,10 @@ export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>): Re
   const { membershipId, chargeId, amountMinor } = route.params;
 
   return (
-    <MembershipFormLoader membershipId={membershipId} title={t('finance.payment.title')}>
+    <FinanceFormLoader membershipId={membershipId} title={t('finance.payment.title')}>
       {(formProps) => (
         <PaymentForm {...formProps} chargeId={chargeId} defaultAmountMinor={amountMinor} />
       )}
-    </MembershipFormLoader>
+    </FinanceFormLoader>
   );
 }

@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { exportAttendance, exportPayments, exportRoster } from '@/api/generated/exports';
-import { PeriodStepper } from '@/components/attendance/PeriodStepper';
 import { ExportCard } from '@/components/spreadsheets/ExportCard';
 import { Header } from '@/components/ui/Header';
+import { PeriodStepper } from '@/components/ui/PeriodStepper';
 import { Screen } from '@/components/ui/Screen';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';

@@ -5,13 +5,13 @@ import type { AttendanceHistory, AttendanceRecord } from '@/api/generated/api.sc
 import { CardsSkeleton } from '@/components/ui/CardsSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListContent } from '@/components/ui/ListContent';
+import { PeriodStepper } from '@/components/ui/PeriodStepper';
 import { useFormatters } from '@/hooks/useFormatters';
 import { type QueryResult, useQueryState } from '@/hooks/useQueryState';
 import { addMonths, getMonthEnd, getToday } from '@/utils/dates';
 
 import { AttendanceCalendar } from './AttendanceCalendar';
 import { AttendanceRateCard } from './AttendanceRateCard';
-import { PeriodStepper } from './PeriodStepper';
 
 interface AttendanceHistoryContentProps {
   /** The history of the month that starts on `monthStart`. */

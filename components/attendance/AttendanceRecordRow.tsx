@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AttendanceRecord } from '@/api/generated/api.schemas';
-import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/utils/text';
 
-import { MARK_APPEARANCES } from './markAppearance';
+import { MarkBadge } from './MarkBadge';
 
 interface AttendanceRecordRowProps {
   record: AttendanceRecord;
@@ -23,7 +22,6 @@ export function AttendanceRecordRow({
 }: AttendanceRecordRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const { icon, badgeTone } = MARK_APPEARANCES[record.mark];
 
   return (
     <Row
@@ -31,7 +29,7 @@ export function AttendanceRecordRow({
       subtitle={joinDetails(record.groupName ?? t('attendance.history.individualLesson'), detail)}
       onPress={onPress}
     >
-      <Badge icon={icon} tone={badgeTone} label={t(`attendance.marks.${record.mark}`)} />
+      <MarkBadge mark={record.mark} />
     </Row>
   );
 }

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SheetSession } from '@/api/generated/api.schemas';
-import { HeaderMenu } from '@/components/students/HeaderMenu';
 import type { SheetAction } from '@/components/ui/ActionSheet';
 import { Header } from '@/components/ui/Header';
+import { HeaderMenu } from '@/components/ui/HeaderMenu';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/utils/text';
 

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useUpdateBilling } from '@/api/generated/finance';
-import type { MembershipFormProps } from '@/components/finance/MembershipFormLoader';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { MoneyField } from '@/components/form/MoneyField';
@@ -13,6 +12,8 @@ import { formatAmount, formatMoney } from '@/utils/money';
 import { showSuccessToast } from '@/utils/toast';
 import { createMoneySchema, makeOptional } from '@/utils/validation';
 
+import type { FinanceFormProps } from './FinanceFormLoader';
+
 const BILLING_MODES = ['groupPrice', 'pass'] as const;
 
 const schema = z.object({
@@ -20,7 +21,7 @@ const schema = z.object({
   billingMode: z.enum(BILLING_MODES),
 });
 
-export function BillingForm({ finance, header }: MembershipFormProps): ReactElement {
+export function BillingForm({ finance, header }: FinanceFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const billingMutation = useUpdateBilling();

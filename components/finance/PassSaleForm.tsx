@@ -7,7 +7,6 @@ import { z } from 'zod';
 
 import type { PassType } from '@/api/generated/api.schemas';
 import { useSellPass } from '@/api/generated/passes';
-import type { MembershipFormProps } from '@/components/finance/MembershipFormLoader';
 import { PassSalePreview } from '@/components/finance/PassSalePreview';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
@@ -27,6 +26,8 @@ import {
   makeOptional,
 } from '@/utils/validation';
 
+import type { FinanceFormProps } from './FinanceFormLoader';
+
 const BILLING_MODES = ['pass', 'groupPrice'] as const;
 
 const schema = z.object({
@@ -37,7 +38,7 @@ const schema = z.object({
   dueDate: makeOptional(createDateSchema()),
 });
 
-interface PassSaleFormProps extends MembershipFormProps {
+interface PassSaleFormProps extends FinanceFormProps {
   passTypes: PassType[];
 }
 

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useRecordPayment } from '@/api/generated/payments';
-import type { MembershipFormProps } from '@/components/finance/MembershipFormLoader';
 import { showSavedAmountToast } from '@/components/finance/savedAmountToast';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
@@ -16,6 +15,8 @@ import { getToday } from '@/utils/dates';
 import { formatAmount } from '@/utils/money';
 import { createDateSchema, createMoneySchema } from '@/utils/validation';
 
+import type { FinanceFormProps } from './FinanceFormLoader';
+
 const PAYMENT_METHODS = ['cash', 'transfer', 'other'] as const;
 
 const schema = z.object({
@@ -24,7 +25,7 @@ const schema = z.object({
   method: z.enum(PAYMENT_METHODS),
 });
 
-interface PaymentFormProps extends MembershipFormProps {
+interface PaymentFormProps extends FinanceFormProps {
   chargeId?: string;
   defaultAmountMinor?: number;
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FamilyEntry } from '@/api/generated/api.schemas';
-import { EntryMarkBadge } from '@/components/schedule/EntryMarkBadge';
+import { MarkBadge } from '@/components/attendance/MarkBadge';
 import { ScheduleEntryCard } from '@/components/schedule/ScheduleEntryCard';
 import { Badge } from '@/components/ui/Badge';
 import { useNow } from '@/hooks/useNow';
@@ -34,7 +34,7 @@ export function FamilyEntryCard({ entry, participantLabel }: FamilyEntryCardProp
       subtitle={entry.clubName}
       onPress={openEntry}
     >
-      {entry.mark && <EntryMarkBadge mark={entry.mark} />}
+      {entry.mark && <MarkBadge mark={entry.mark} />}
       {!entry.mark && entry.isAbsenceReported && (
         <Badge label={t('schedule.family.absenceReported')} />
       )}

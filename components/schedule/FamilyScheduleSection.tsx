@@ -12,7 +12,7 @@ import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Stack } from '@/components/ui/Stack';
 import type { QueryResult } from '@/hooks/useQueryState';
-import { shortenParticipantName } from '@/utils/schedule';
+import { shortenParticipantName } from '@/utils/text';
 
 interface FamilyScheduleSectionProps {
   query: QueryResult<FamilySchedule>;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Participant } from '@/api/generated/api.schemas';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { shortenParticipantName } from '@/utils/schedule';
+import { shortenParticipantName } from '@/utils/text';
 
 interface ParticipantSwitcherProps {
   participants: readonly Participant[];

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { SessionDetails, SessionFamilyMember } from '@/api/generated/api.schemas';
+import { MarkBadge } from '@/components/attendance/MarkBadge';
 import { AbsenceNoticeSection } from '@/components/notices/AbsenceNoticeSection';
-import { EntryMarkBadge } from '@/components/schedule/EntryMarkBadge';
 import { Avatar } from '@/components/ui/Avatar';
 import { Row } from '@/components/ui/Row';
 import { useNow } from '@/hooks/useNow';
@@ -23,7 +23,7 @@ export function SessionFamilySection({ session, member }: SessionFamilySectionPr
       <Row
         title={member.participantName}
         leading={<Avatar name={member.participantName} />}
-        trailing={member.mark && <EntryMarkBadge mark={member.mark} />}
+        trailing={member.mark && <MarkBadge mark={member.mark} />}
       />
       {canReportAbsence && (
         <AbsenceNoticeSection membershipId={member.membershipId} sessionId={session.id} />

@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 
-import { chooseCity, locateDevice, selectSearchOrigin, useLocationStore } from '@/context/location';
+import { locateDevice } from '@/context/deviceLocation';
+import { chooseCity, selectSearchOrigin, useLocationStore } from '@/context/location';
 
 const LVIV = { name: 'Львів', nameEn: 'Lviv', lat: 49.84, lng: 24.03 };
 

@@ -2,27 +2,28 @@ import type { ReactElement, ReactNode } from 'react';
 
 import type { MembershipFinance } from '@/api/generated/api.schemas';
 import { useGetMembershipFinance } from '@/api/generated/finance';
-import { FinanceHeader } from '@/components/finance/FinanceHeader';
 import { FormSkeleton } from '@/components/ui/FormSkeleton';
 import { ScreenLoader } from '@/components/ui/ScreenLoader';
 
-export interface MembershipFormProps {
+import { FinanceHeader } from './FinanceHeader';
+
+export interface FinanceFormProps {
   finance: MembershipFinance;
   header: ReactElement;
 }
 
-interface MembershipFormLoaderProps {
+interface FinanceFormLoaderProps {
   membershipId: string;
   title: string;
-  children: (formProps: MembershipFormProps) => ReactNode;
+  children: (formProps: FinanceFormProps) => ReactNode;
 }
 
 /** Loads a membership's finance, then renders a form under a header that names the student. */
-export function MembershipFormLoader({
+export function FinanceFormLoader({
   membershipId,
   title,
   children,
-}: MembershipFormLoaderProps): ReactElement {
+}: FinanceFormLoaderProps): ReactElement {
   const query = useGetMembershipFinance(membershipId);
   const header = <FinanceHeader title={title} subtitle={query.data?.participantName} />;
 

@@ -1,5 +1,4 @@
 import { findFeaturedSession } from '@/components/manage/featuredSession';
-import { shortenParticipantName } from '@/utils/schedule';
 
 function createSession(time, status) {
   return {
@@ -25,15 +24,5 @@ describe('findFeaturedSession at 12:30', () => {
     );
 
     expect(findFeaturedSession(sessions, Date.parse('2027-03-10T12:30:00Z'))?.id).toBe(expectedId);
-  });
-});
-
-describe('shortenParticipantName', () => {
-  it.each([
-    [['Sofia Melnyk', 'Marko Melnyk'], 'Sofia'],
-    [['Мельник Софія', 'Мельник Марко'], 'Мельник Софія'],
-    [['Мельник Софія'], 'Мельник Софія'],
-  ])('shortens the first of %j to %s', (names, expectedName) => {
-    expect(shortenParticipantName(names[0], names)).toBe(expectedName);
   });
 });

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
-import { IconButton } from '@/components/ui/IconButton';
+import { ActionSheet, type SheetAction } from './ActionSheet';
+import { IconButton } from './IconButton';
 
 interface HeaderMenuProps {
   title: string;

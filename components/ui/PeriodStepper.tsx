@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { Inline } from '@/components/ui/Inline';
-import { Stack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
-import type { LabeledAction } from '@/components/ui/types';
+import { IconButton } from './IconButton';
+import { Inline } from './Inline';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import type { LabeledAction } from './types';
 
 interface StepAction extends LabeledAction {
   disabled?: boolean;
