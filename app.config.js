@@ -31,6 +31,8 @@ module.exports = {
     package: APPLICATION_ID,
     // The query cache holds children's data, which must stay out of cloud backups.
     allowBackup: false,
+    // Expo's template declares it, and the app draws no overlay.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
