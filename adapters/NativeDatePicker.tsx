@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { type ReactElement, useState } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
@@ -8,20 +8,34 @@ import { Sheet } from '@/components/ui/Sheet';
 
 import type { DatePickerProps } from './types/datePicker';
 
-/** Android shows the picker as its own system dialog. */
+const MONDAY_INDEX = 1;
+
+/**
+ * Opens Android's system dialog once. The library's component opens it again whenever a callback
+ * changes, which resets the selection.
+ */
 function AndroidDatePicker({
   title: _title,
+  mode,
   onConfirm,
   ...pickerProps
-}: DatePickerProps): ReactElement {
-  return (
-    <DateTimePicker
-      {...pickerProps}
-      testID="date-picker"
-      is24Hour
-      onValueChange={(_event, value) => onConfirm(value)}
-    />
+}: DatePickerProps): null {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...pickerProps,
+      mode,
+      is24Hour: true,
+      firstDayOfWeek: MONDAY_INDEX,
+      onValueChange: (_event, value) => onConfirm(value),
+    }),
   );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+
+  return null;
 }
 
 /** iOS draws the picker inline, so it needs a sheet and a confirm button around it. */
@@ -38,6 +52,7 @@ function IosDatePicker({
   return (
     <Sheet
       visible
+      draggable={false}
       title={title}
       onDismiss={onDismiss}
       footer={

@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 
 import type { AuthTokens, TokenStorage } from '@/adapters/types/tokenStorage';
 
-export interface AccessTokenClaims {
+interface AccessTokenClaims {
   sub: string;
   /** Identifies the sign-in; the same in every token that a refresh yields. */
   sid: string;
@@ -34,8 +34,12 @@ function setTokens(tokens: AuthTokens | null): void {
 /** Reads the tokens from `storage`, which `saveTokens` writes to from then on. */
 export async function loadTokens(storage: TokenStorage): Promise<void> {
   tokenStorage = storage;
-  // A keystore failure counts as signed out. Unhandled, it would keep the splash screen up.
-  setTokens(await storage.readTokens().catch(() => null));
+  try {
+    setTokens(await storage.readTokens());
+  } catch {
+    // A keystore failure or a malformed token would otherwise keep the splash screen up.
+    setTokens(null);
+  }
 }
 
 /** Signs in with `tokens`, or signs out with null. */

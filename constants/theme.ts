@@ -40,7 +40,8 @@ function createBodyStyle(fontFamily: string, fontSize: number, lineHeight: numbe
 }
 
 export const TYPOGRAPHY = {
-  hero: createDisplayStyle(56),
+  // The padding holds the diacritics of the first line, which the tighter line height would clip.
+  hero: { ...createDisplayStyle(56), lineHeight: 62, paddingTop: 14 },
   title: createDisplayStyle(32),
   headline: createDisplayStyle(24),
   section: createDisplayStyle(20),

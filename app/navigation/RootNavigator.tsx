@@ -22,6 +22,9 @@ const SCREENS_BY_STAGE: Record<AuthStage, ScreenComponents> = {
   signedIn: SIGNED_IN_SCREENS,
 };
 
+// By default iOS 26 goes back on a swipe anywhere, including a stroke on the signature pad.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 function renderScreens(screens: ScreenComponents): ReactElement[] {
@@ -43,7 +46,7 @@ export function RootNavigator(): ReactElement {
       theme={theme.dark ? darkNavigationTheme : lightNavigationTheme}
       onReady={hideSplashScreen}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {renderScreens(SCREENS_BY_STAGE[stage])}
       </Stack.Navigator>
     </NavigationContainer>

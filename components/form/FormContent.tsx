@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { Stack } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
+import { SetKeyboardClearanceContext } from '@/context/keyboardClearance';
 import { useScreenScroll } from '@/hooks/useScreenScroll';
 
 interface FormContentProps {
@@ -19,14 +20,17 @@ export function FormContent({
   children,
 }: FormContentProps): ReactElement {
   const scrollProps = useScreenScroll();
+  const [clearance, setClearance] = useState(0);
 
   return (
     <KeyboardAwareScrollView
       {...scrollProps}
-      bottomOffset={footerHeight + 2 * SPACING.xxl}
+      bottomOffset={footerHeight + 2 * SPACING.xxl + clearance}
       scrollEnabled={scrollEnabled}
     >
-      <Stack gap="lg">{children}</Stack>
+      <SetKeyboardClearanceContext value={setClearance}>
+        <Stack gap="lg">{children}</Stack>
+      </SetKeyboardClearanceContext>
     </KeyboardAwareScrollView>
   );
 }

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MapMarkerProps } from '@/adapters/types/map';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import type { IconName } from '@/constants/icons';
 import { MIN_TOUCH_TARGET, RADIUS, SHADOW } from '@/constants/theme';
 import { useAdapters } from '@/context/adapters';
 import { useAppTheme } from '@/hooks/useAppTheme';
@@ -35,8 +36,11 @@ export function MapPin({
     borderColor: colors.onDarkSurface,
   };
 
+  // Android draws a marker to a bitmap once, so a change of its appearance needs a new marker.
+  const appearanceKey = [size, icon, clubCount, colorStyle.backgroundColor].join();
+
   return (
-    <MapMarker key={`${size}:${icon}`} size={size} isRaised={isSelected} {...markerProps}>
+    <MapMarker key={appearanceKey} size={size} isRaised={isSelected} {...markerProps}>
       <View style={{ width: size, height: size }}>
         <View style={[styles.circle, colorStyle]}>
           {icon ? (

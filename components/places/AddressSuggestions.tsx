@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { Place } from '@/api/generated/api.schemas';
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -8,12 +9,15 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { Stack } from '@/components/ui/Stack';
 import { RADIUS } from '@/constants/theme';
+import { useKeyboardClearance } from '@/context/keyboardClearance';
 import { useSearchOrigin } from '@/context/location';
 import { usePlaceSearch } from '@/hooks/usePlaceSearch';
 import { useRegionName } from '@/hooks/useRegionName';
 import type { GeoPoint } from '@/utils/geometry';
 
 const MAX_SUGGESTION_COUNT = 4;
+/** The share of the window's height that stays free for suggestions above the keyboard. */
+const KEYBOARD_CLEARANCE_RATIO = 0.15;
 
 interface AddressSuggestionsProps {
   text: string;
@@ -35,6 +39,8 @@ export function AddressSuggestions({
   const getRegionName = useRegionName();
   const origin = useSearchOrigin();
   const query = usePlaceSearch(text);
+
+  useKeyboardClearance(useWindowDimensions().height * KEYBOARD_CLEARANCE_RATIO);
 
   function selectPlace(place: Place): void {
     const isStreetUnlisted = place.placeType === 'city' && place.isPartialMatch;

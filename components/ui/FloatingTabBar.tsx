@@ -5,7 +5,6 @@ import {
 import { type ReactElement, use } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { CountBadge } from '@/components/ui/CountBadge';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { TONE_COLORS } from '@/constants/colors';
@@ -16,7 +15,7 @@ const SIDE_MARGIN = 10;
 const ICON_SIZE = 24;
 const NARROW_TAB_WIDTH = 72;
 
-/** The `tabBar` of the bottom tab navigator. Reads the `title`, `tabBarIcon` and `tabBarBadge` options. */
+/** The `tabBar` of the bottom tab navigator. Reads the `title` and `tabBarIcon` options. */
 export function FloatingTabBar({
   state,
   descriptors,
@@ -33,6 +32,7 @@ export function FloatingTabBar({
       onLayout={({ nativeEvent }) => setTabBarHeight?.(nativeEvent.layout.height)}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, SIDE_MARGIN) }]}
     >
+      <View style={[styles.backdrop, { backgroundColor: colors.background }]} />
       <View
         role="tablist"
         style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.divider }]}
@@ -40,7 +40,6 @@ export function FloatingTabBar({
         {state.routes.map((route, index) => {
           const options = descriptors[route.key]?.options;
           const label = options?.title ?? route.name;
-          const badgeCount = Number(options?.tabBarBadge) || 0;
           const isFocused = index === state.index;
           const tone = isFocused ? 'primary' : 'secondary';
 
@@ -58,7 +57,7 @@ export function FloatingTabBar({
             <Touchable
               key={route.key}
               role="tab"
-              aria-label={badgeCount > 0 ? `${label}, ${badgeCount}` : label}
+              aria-label={label}
               aria-selected={isFocused}
               onPress={handlePress}
               style={[styles.tab, isNarrow && styles.narrowTab]}
@@ -79,7 +78,6 @@ export function FloatingTabBar({
               >
                 {label}
               </Text>
-              <CountBadge count={badgeCount} style={styles.badge} />
             </Touchable>
           );
         })}
@@ -95,6 +93,14 @@ const styles = StyleSheet.create({
     right: SIDE_MARGIN,
     bottom: 0,
     pointerEvents: 'box-none',
+  },
+  // Hides the content that scrolls below the bar.
+  backdrop: {
+    position: 'absolute',
+    top: RADIUS.sheet,
+    bottom: 0,
+    left: -SIDE_MARGIN,
+    right: -SIDE_MARGIN,
   },
   bar: {
     flexDirection: 'row',
@@ -114,5 +120,4 @@ const styles = StyleSheet.create({
   // Sized by its label, so that the longest one is not truncated.
   narrowTab: { flexBasis: 'auto', flexShrink: 1 },
   label: { fontSize: 11 },
-  badge: { position: 'absolute', top: 5, left: '56%' },
 });

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
-import type { SheetContentProps } from '@/components/ui/SheetContent';
-import { SheetModal } from '@/components/ui/SheetModal';
+import { SheetModal, type SheetModalProps } from '@/components/ui/SheetModal';
 
-export interface SheetProps extends SheetContentProps {
+export interface SheetProps extends SheetModalProps {
   visible: boolean;
 }
 
 /** A modal bottom sheet sized to its content. It does not avoid the keyboard: use it without text inputs. */
-export function Sheet({ visible, ...contentProps }: SheetProps): ReactElement | null {
-  return visible ? <SheetModal {...contentProps} /> : null;
+export function Sheet({ visible, ...modalProps }: SheetProps): ReactElement | null {
+  return visible ? <SheetModal {...modalProps} /> : null;
 }

@@ -1,6 +1,6 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { type ReactElement, use, useEffect, useRef } from 'react';
+import { type ReactElement, use, useEffect, useEffectEvent, useRef } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,26 +9,33 @@ import { SheetContainer } from '@/components/ui/SheetContainer';
 import { SheetContent, type SheetContentProps } from '@/components/ui/SheetContent';
 import { SPACING } from '@/constants/theme';
 
+export interface SheetModalProps extends SheetContentProps {
+  /** Set to false when the content handles vertical drags, as a picker wheel does. */
+  draggable?: boolean;
+}
+
 /** Presented while mounted. On unmount the library animates it closed with its last content. */
-export function SheetModal(props: SheetContentProps): ReactElement {
-  const { onDismiss } = props;
+export function SheetModal({ draggable = true, ...contentProps }: SheetModalProps): ReactElement {
+  const { onDismiss } = contentProps;
   const insets = useSafeAreaInsets();
   const navigation = use(NavigationContext);
   const route = use(NavigationRouteContext);
   const modalRef = useRef<BottomSheetModal>(null);
+  const handleBackPress = useEffectEvent(onDismiss);
 
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
   }, []);
 
+  // The newest listener takes precedence, so subscribing again would outrank a dialog above the sheet.
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
+      handleBackPress();
       return true;
     });
     return () => subscription.remove();
-  }, [onDismiss]);
+  }, []);
 
   // The sheet renders above the navigator and would otherwise cover the next screen.
   useEffect(() => navigation?.addListener('blur', () => onDismiss()), [navigation, onDismiss]);
@@ -45,6 +52,7 @@ export function SheetModal(props: SheetContentProps): ReactElement {
       onDismiss={handleDismiss}
       stackBehavior="push"
       topInset={insets.top + SPACING.xl}
+      enableContentPanningGesture={draggable}
       enableOverDrag={false}
       // Leaves horizontal drags to sliders and chip rows.
       activeOffsetY={[-10, 10]}
@@ -61,7 +69,7 @@ export function SheetModal(props: SheetContentProps): ReactElement {
       {/* The portal host is outside the navigation container. */}
       <NavigationContext value={navigation}>
         <NavigationRouteContext value={route}>
-          <SheetContent {...props} />
+          <SheetContent {...contentProps} />
         </NavigationRouteContext>
       </NavigationContext>
     </BottomSheetModal>

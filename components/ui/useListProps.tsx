@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, RefreshControl, type ScrollViewProps, StyleSheet, View } from 'react-native';
 
+import { KeyboardSpacer } from '@/components/ui/KeyboardSpacer';
 import { NextPageIndicator } from '@/components/ui/NextPageIndicator';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Stack } from '@/components/ui/Stack';
@@ -21,7 +22,6 @@ export interface ListOptions<TData> {
   gap?: SpacingToken;
   /** Runs on pull-to-refresh in addition to `query.refetch`. */
   onRefresh?: () => unknown;
-  onEndReached?: () => void;
 }
 
 interface SharedListProps extends ScrollViewProps {
@@ -42,7 +42,6 @@ export function useListProps<TData>({
   listFooter,
   gap = 'sm',
   onRefresh,
-  onEndReached,
 }: ListOptions<TData>): SharedListProps {
   const { contentContainerStyle, ...scrollProps } = useScreenScroll();
   const refreshProps = useQueryRefresh(query, onRefresh);
@@ -51,7 +50,6 @@ export function useListProps<TData>({
     if (query.hasNextPage && query.fetchStatus === 'idle' && !query.isFetchNextPageError) {
       void query.fetchNextPage?.();
     }
-    onEndReached?.();
   }
 
   return {
@@ -71,6 +69,7 @@ export function useListProps<TData>({
       <Stack>
         <NextPageIndicator query={query} />
         {listFooter}
+        <KeyboardSpacer />
       </Stack>
     ),
     onEndReached: handleEndReached,
