@@ -18,7 +18,9 @@ const PRICE_SCALES = {
 export function PriceFilter({ filters, onChange }: FilterControlProps): ReactElement {
   const { t } = useTranslation();
   const scale = PRICE_SCALES[filters.priceUnit ?? 'month'];
-  const { priceUnit, minPriceMinor = scale.min, maxPriceMinor = scale.max } = filters;
+  const { priceUnit } = filters;
+  const minPriceMinor = filters.minPriceMinor ?? scale.min;
+  const maxPriceMinor = filters.maxPriceMinor ?? scale.max;
 
   function changeRange(lowerBound: number, upperBound: number): void {
     onChange({
