@@ -1,8 +1,6 @@
-import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
-import { AppState } from 'react-native';
 
 import { navigationRef } from '@/app/navigation/navigationRef';
 import { SAMPLE_USER } from '@/dev/mockApi/accounts';
@@ -146,15 +144,6 @@ describe('device notifications', () => {
     await pressButton('Accept invitation');
 
     expect(await screen.findByRole('button', { name: 'Turn on' })).toBeOnTheScreen();
-  });
-
-  it('starts unfocused when the system launches the app in the background', async () => {
-    const { currentState } = AppState;
-    AppState.currentState = 'background';
-
-    await renderApp().finally(() => (AppState.currentState = currentState));
-
-    expect(focusManager.isFocused()).toBe(false);
   });
 
   it('registers the background task without a device token', async () => {

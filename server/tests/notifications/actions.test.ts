@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createApplication, SIGNATURE_INPUT } from '../support/enrollmentFactories.js';
 import {
@@ -253,5 +253,28 @@ describe("a guardian's request", () => {
     const messages = await collectMessages(membership.guardian, await createRequest(membership));
 
     expectOneMessageEach(messages, type, coaches);
+  });
+});
+
+describe("at night in the club's time zone", () => {
+  beforeEach(() => {
+    testServer.context.clock.setNow('2027-03-10T00:30:00Z');
+  });
+
+  it("does not defer a coach's charge", async () => {
+    const { id, club, guardian } = await createMembership();
+    const body = { ...CHARGE_INPUT, membershipId: id };
+
+    const messages = await collectMessages(club.owner, ['post', '/charges', body]);
+
+    expectOneMessageEach(messages, 'charge_created', [guardian]);
+  });
+
+  it.each(GUARDIAN_ACTION_CASES)('does not defer %s', async (type, createRequest) => {
+    const membership = await createMembership();
+
+    const messages = await collectMessages(membership.guardian, await createRequest(membership));
+
+    expectOneMessageEach(messages, type, [membership.club.owner]);
   });
 });
