@@ -3,6 +3,8 @@ import { create } from 'axios';
 import { i18n } from '@/locales/i18n';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+/** `REQUEST_TIMEOUT_MS` is too short for a file on a slow mobile network. */
+export const FILE_TRANSFER_TIMEOUT_MS = 60_000;
 
 export const axiosInstance = create({
   timeout: REQUEST_TIMEOUT_MS,

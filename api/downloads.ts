@@ -1,6 +1,8 @@
 import type { AxiosRequestConfig } from 'axios';
 
-const DOWNLOAD_TIMEOUT_MS = 60_000;
+import { FILE_TRANSFER_TIMEOUT_MS } from './axiosInstance';
+
+export type FileRequest = (options: AxiosRequestConfig) => Promise<unknown>;
 
 /** A refusal is JSON, although the request asked for bytes. */
 function parseErrorBody(
@@ -13,12 +15,10 @@ function parseErrorBody(
 }
 
 /** Calls a file operation of the generated client for its bytes, which a native `Blob` cannot give. */
-export function downloadFile(
-  requestFile: (options: AxiosRequestConfig) => Promise<unknown>,
-): Promise<ArrayBuffer> {
+export function downloadFile(requestFile: FileRequest): Promise<ArrayBuffer> {
   return requestFile({
     responseType: 'arraybuffer',
-    timeout: DOWNLOAD_TIMEOUT_MS,
+    timeout: FILE_TRANSFER_TIMEOUT_MS,
     transformResponse: parseErrorBody,
   }) as Promise<ArrayBuffer>;
 }

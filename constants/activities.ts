@@ -46,7 +46,7 @@ export const ACTIVITIES = {
   boardGames: { category: 'other', icon: 'dice-multiple' },
 } as const satisfies Record<string, { category: CategoryKey; icon: IconName }>;
 
-export type Activity = keyof typeof ACTIVITIES;
+type Activity = keyof typeof ACTIVITIES;
 
 export const ACTIVITY_KEYS = Object.keys(ACTIVITIES) as Activity[];
 

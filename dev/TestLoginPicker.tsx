@@ -2,8 +2,8 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getErrorMessage } from '@/api/errors';
 import { useSignInWithPassword } from '@/api/generated/auth';
+import { showFailureToast } from '@/api/mutationToasts';
 import { saveTokens } from '@/api/tokens';
 import { navigationRef } from '@/app/navigation/navigationRef';
 import { Icon } from '@/components/ui/Icon';
@@ -13,7 +13,6 @@ import type { IconName } from '@/constants/icons';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
 import { useAuthStage } from '@/context/auth';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { showErrorToast } from '@/utils/toast';
 
 // The accounts that server/dev/seed/accounts.ts creates.
 const SEED_PASSWORD = 'gurtok-dev';
@@ -34,7 +33,7 @@ export function TestLoginPicker(): ReactElement | null {
   const signIn = useSignInWithPassword({
     mutation: {
       onSuccess: (tokens) => saveTokens(tokens),
-      onError: (error) => showErrorToast(getErrorMessage(error)),
+      onError: showFailureToast,
     },
   });
 

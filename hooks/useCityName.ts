@@ -1,10 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
+import { useLanguage } from '@/context/language';
 import type { City } from '@/context/location';
 
 /** Returns a function that names a city in the current language. */
 export function useCityName(): (city: City) => string {
-  const { i18n } = useTranslation();
-  const isUkrainian = i18n.language === 'uk';
+  const isUkrainian = useLanguage() === 'uk';
   return (city) => (isUkrainian ? city.name : city.nameEn);
 }

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { getErrorMessage, hasErrorCode } from '@/api/errors';
-import { showErrorToast } from '@/utils/toast';
+import { hasErrorCode } from '@/api/errors';
+import { showFailureToast } from '@/api/mutationToasts';
 
 /** Treats the refusal of a too early request as success, because the previous code is still valid. */
 export function ignoreRecentCodeError(error: unknown): void {
@@ -12,11 +12,11 @@ export function ignoreRecentCodeError(error: unknown): void {
 export function useCodeRequest(
   requestCode: () => Promise<unknown>,
   onSent: () => void,
-): UseMutationResult<unknown, Error, void> {
+): UseMutationResult<unknown, unknown, void> {
   return useMutation({
     mutationFn: () => requestCode().catch(ignoreRecentCodeError),
     meta: { skipsInvalidation: true },
     onSuccess: onSent,
-    onError: (error) => showErrorToast(getErrorMessage(error)),
+    onError: showFailureToast,
   });
 }

@@ -1,6 +1,6 @@
-import { getErrorMessage } from '@/api/errors';
+import { showFailureToast } from '@/api/mutationToasts';
 import type { ConfirmOptions } from '@/context/confirm';
-import { showErrorToast, showSuccessToast } from '@/utils/toast';
+import { showSuccessToast } from '@/utils/toast';
 
 import { useConfirm } from './useConfirm';
 
@@ -15,9 +15,6 @@ export function useConfirmedAction(): (action: ConfirmedAction) => Promise<void>
 
   return async ({ runAction, successMessage, ...confirmOptions }) => {
     if (!(await confirm({ destructive: true, ...confirmOptions }))) return;
-    await runAction().then(
-      () => showSuccessToast(successMessage),
-      (error: unknown) => showErrorToast(getErrorMessage(error)),
-    );
+    await runAction().then(() => showSuccessToast(successMessage), showFailureToast);
   };
 }

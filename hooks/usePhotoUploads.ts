@@ -2,12 +2,10 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { AxiosRequestConfig } from 'axios';
 import { useState } from 'react';
 
+import { FILE_TRANSFER_TIMEOUT_MS } from '@/api/axiosInstance';
 import { getErrorMessage } from '@/api/errors';
 import { useAdapters } from '@/context/adapters';
 import { showErrorToast } from '@/utils/toast';
-
-/** The default timeout is too short for a photo on a slow mobile network. */
-const UPLOAD_TIMEOUT_MS = 60_000;
 
 export interface PhotoUpload {
   uri: string;
@@ -52,7 +50,7 @@ export function usePhotoUploads(
       await sendFile(
         { file },
         {
-          timeout: UPLOAD_TIMEOUT_MS,
+          timeout: FILE_TRANSFER_TIMEOUT_MS,
           onUploadProgress: (event) => updateUpload(uri, { progress: event.progress ?? 0 }),
         },
       );

@@ -18,7 +18,7 @@ export interface QueryResult<TData> {
   fetchNextPage?: () => Promise<unknown>;
 }
 
-export type QueryState<TData> =
+type QueryState<TData> =
   | { status: 'loading' }
   | { status: 'error'; message: string; isOffline: boolean }
   | { status: 'success'; data: TData; isOffline: boolean; refetchErrorMessage?: string };

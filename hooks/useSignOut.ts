@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { signOut } from '@/context/auth';
 import { useConfirm } from '@/hooks/useConfirm';
-import { usePendingMarkCount } from '@/hooks/usePendingMarkCount';
+
+import { useAttendanceQueue } from './useAttendanceQueue';
 
 /** Returns a function that signs out after a confirmation, which warns of unsent marks. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const pendingMarkCount = usePendingMarkCount();
+  const pendingMarkCount = useAttendanceQueue().pendingMarks.length;
   const hasPendingMarks = pendingMarkCount > 0;
 
   return async () => {

@@ -19,7 +19,7 @@ declare module 'i18next' {
 }
 
 /** Returns the first of the device's preferred languages that the app has, or Ukrainian. */
-export function getDeviceLanguage(): Language {
+function getDeviceLanguage(): Language {
   const supportedLanguages = getLocales().flatMap(({ languageCode }) =>
     LANGUAGES.filter((language) => language === languageCode),
   );

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
+import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { i18n } from '@/locales/i18n';
 import { createRequiredTextSchema } from '@/utils/validation';
 
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
-export const MAX_NAME_LENGTH = 100;
 
 const passwordTextSchema = z.string().max(MAX_PASSWORD_LENGTH, {
   error: () => i18n.t('common.validation.maxLength', { count: MAX_PASSWORD_LENGTH }),

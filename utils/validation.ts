@@ -81,19 +81,19 @@ export function createMoneySchema({ allowZero = false } = {}): TextSchema<number
 }
 
 export function createDateSchema(): z.ZodString {
-  const error = (): string => i18n.t('common.validation.date');
-  return z.string({ error }).refine(isValidDate, { error });
+  const getMessage = (): string => i18n.t('common.validation.date');
+  return z.string({ error: getMessage }).refine(isValidDate, { error: getMessage });
 }
 
 export function createTimeSchema(): z.ZodString {
-  const error = (): string => i18n.t('common.validation.time');
-  return z.string({ error }).refine(isValidTime, { error });
+  const getMessage = (): string => i18n.t('common.validation.time');
+  return z.string({ error: getMessage }).refine(isValidTime, { error: getMessage });
 }
 
 /** A required `ChoiceField` or `SelectField` whose unselected value is ''. */
 export function createSelectionSchema(): z.ZodString {
-  const error = (): string => i18n.t('common.validation.selection');
-  return z.string({ error }).min(1, { error });
+  const getMessage = (): string => i18n.t('common.validation.selection');
+  return z.string({ error: getMessage }).min(1, { error: getMessage });
 }
 
 /** A `MultiChoiceField` with at least one selected item. */

@@ -12,8 +12,8 @@ import { PeriodStepper } from '@/components/ui/PeriodStepper';
 import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
 import { useAttendanceQueue } from '@/hooks/useAttendanceQueue';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useNow } from '@/hooks/useNow';
-import { addDays, getDateInZone } from '@/utils/dates';
+import { useToday } from '@/hooks/useToday';
+import { addDays } from '@/utils/dates';
 
 const MAX_DAY_OFFSET = 7;
 
@@ -25,7 +25,7 @@ export function AttendanceSheetsScreen(): ReactElement {
   const { pendingMarks } = useAttendanceQueue();
   const [dayOffset, setDayOffset] = useState(0);
   const timeZone = query.data?.items[0]?.session.timeZone;
-  const date = addDays(getDateInZone(useNow(), timeZone), dayOffset);
+  const date = addDays(useToday(timeZone), dayOffset);
 
   function listDaySheets(list: AttendanceSheetList): AttendanceSheet[] {
     return list.items

@@ -14,8 +14,7 @@ import { useNextEntryText } from '@/components/schedule/useNextEntryText';
 import { Header } from '@/components/ui/Header';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { TabStrip } from '@/components/ui/TabStrip';
-import { useNow } from '@/hooks/useNow';
-import { getDateInZone } from '@/utils/dates';
+import { useToday } from '@/hooks/useToday';
 import { getWeekRange } from '@/utils/schedule';
 
 import type { TabScreenProps } from '../navigation/types';
@@ -24,7 +23,7 @@ const SECTIONS = ['schedule', 'attendance', 'progress', 'rules'] as const;
 
 export function MyClassesScreen({ route, navigation }: TabScreenProps<'MyClasses'>): ReactElement {
   const { t } = useTranslation();
-  const today = getDateInZone(useNow());
+  const today = useToday();
   const section = route.params?.section ?? 'schedule';
   const selectedDate = route.params?.date ?? today;
 

@@ -48,7 +48,7 @@ export function ClubScreen({ navigation, route }: ScreenProps<'Club'>): ReactEle
             individualOffer && (
               <Button
                 variant="form"
-                label={t('clubs.individualLessons')}
+                label={t('common.individualLessons')}
                 onPress={() =>
                   navigation.navigate('Apply', { clubId, groupId: individualOffer.id })
                 }

@@ -27,7 +27,7 @@ export function GroupEditorScreen({ route }: ScreenProps<'GroupEditor'>): ReactE
   const header =
     groupType === 'individual' ? (
       <Header
-        title={t('clubs.individualLessons')}
+        title={t('common.individualLessons')}
         subtitle={t('clubs.groups.addOfferHint')}
         watermarkText={t('clubs.watermark')}
       />

@@ -35,7 +35,7 @@ export function MyApplicationsScreen({ navigation }: ScreenProps<'MyApplications
           title={t('enrollment.mine.emptyTitle')}
           message={t('enrollment.mine.emptyMessage')}
           action={{
-            label: t('enrollment.findClub'),
+            label: t('common.findClub'),
             onPress: () => navigation.popTo('Home', { screen: 'Discover' }),
           }}
         />

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useUpdateApplication } from '@/api/generated/applications';
-import { MAX_NOTE_LENGTH } from '@/components/enrollment/useApplyForm';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Header } from '@/components/ui/Header';
+import { MAX_NOTE_LENGTH } from '@/constants/limits';
 import { useAppForm } from '@/hooks/useAppForm';
 import { showSuccessToast } from '@/utils/toast';
 import { createRequiredTextSchema } from '@/utils/validation';
@@ -25,12 +25,15 @@ export function RejectApplicationScreen({
 }: ScreenProps<'RejectApplication'>): ReactElement {
   const { t } = useTranslation();
   const { applicationId, participantName } = route.params;
-  const mutation = useUpdateApplication();
+  const updateApplication = useUpdateApplication();
   const form = useAppForm({
     schema: rejectionSchema,
     defaultValues: { rejectReason: '' },
     onSubmit: async ({ rejectReason }) => {
-      await mutation.mutateAsync({ id: applicationId, data: { status: 'rejected', rejectReason } });
+      await updateApplication.mutateAsync({
+        id: applicationId,
+        data: { status: 'rejected', rejectReason },
+      });
       showSuccessToast(t('enrollment.reject.done'));
       // Also closes the application's screen, from which this one is opened.
       navigation.pop(2);

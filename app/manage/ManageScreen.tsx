@@ -35,7 +35,7 @@ export function ManageScreen({ navigation }: TabScreenProps<'Manage'>): ReactEle
           />
         }
         query={query}
-        skeleton={<CardsSkeleton count={4} showImage={false} />}
+        skeleton={<CardsSkeleton />}
         topContent={<PendingMarksBanner showSheetsLink={isOffline} />}
       >
         {({ overview }) =>

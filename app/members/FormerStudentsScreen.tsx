@@ -51,7 +51,7 @@ export function FormerStudentsScreen({
       renderItem={(membership) => (
         <Row
           title={membership.participantName}
-          subtitle={membership.groupName ?? t('enrollment.individualLessons')}
+          subtitle={membership.groupName ?? t('common.individualLessons')}
           leading={<Avatar name={membership.participantName} />}
           onPress={() => navigation.navigate('Student', { membershipId: membership.id })}
         >

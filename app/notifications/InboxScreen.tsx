@@ -9,8 +9,8 @@ import {
   useMarkAllNotificationsRead,
   useMarkNotificationRead,
 } from '@/api/generated/notifications';
+import { FAILURE_TOAST_OPTIONS } from '@/api/mutationToasts';
 import { InboxEntryCard } from '@/components/notifications/InboxEntryCard';
-import { ERROR_TOAST_OPTIONS } from '@/components/notifications/mutationOptions';
 import { PermissionBanner } from '@/components/notifications/PermissionBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
@@ -36,7 +36,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement 
   });
   const countQuery = useGetUnreadCount();
   const markRead = useMarkNotificationRead();
-  const markAllRead = useMarkAllNotificationsRead(ERROR_TOAST_OPTIONS);
+  const markAllRead = useMarkAllNotificationsRead(FAILURE_TOAST_OPTIONS);
   const unreadCount = countQuery.data?.unreadCount ?? 0;
 
   function groupEntriesByDay({ items }: InboxPage): ListSection<InboxEntry>[] {

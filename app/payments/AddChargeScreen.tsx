@@ -11,10 +11,10 @@ import { showSavedAmountToast } from '@/components/finance/savedAmountToast';
 export function AddChargeScreen({ route, navigation }: ScreenProps<'AddCharge'>): ReactElement {
   const { t } = useTranslation();
   const { membershipId } = route.params;
-  const chargeMutation = useCreateCharge();
+  const createCharge = useCreateCharge();
 
   async function saveCharge(charge: CreateGroupChargeRequest, currency: string): Promise<void> {
-    const savedCharge = await chargeMutation.mutateAsync({ data: { ...charge, membershipId } });
+    const savedCharge = await createCharge.mutateAsync({ data: { ...charge, membershipId } });
     showSavedAmountToast(t('finance.charge.added'), {
       savedMinor: savedCharge.amountMinor,
       submittedMinor: charge.amountMinor,

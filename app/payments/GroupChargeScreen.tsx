@@ -19,7 +19,7 @@ export function GroupChargeScreen({ route, navigation }: ScreenProps<'GroupCharg
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { clubId } = route.params;
-  const chargeMutation = useCreateGroupCharge();
+  const createGroupCharge = useCreateGroupCharge();
   const query = useListClubGroups(clubId, {
     query: {
       select: ({ items }) =>
@@ -41,7 +41,7 @@ export function GroupChargeScreen({ route, navigation }: ScreenProps<'GroupCharg
     });
     if (!isConfirmed) return false;
 
-    const { chargeCount } = await chargeMutation.mutateAsync({ id: groupId, data });
+    const { chargeCount } = await createGroupCharge.mutateAsync({ id: groupId, data });
     showSuccessToast(t('finance.groupCharge.added', { count: chargeCount }));
     navigation.goBack();
     return true;

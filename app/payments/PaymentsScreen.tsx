@@ -16,26 +16,26 @@ import { joinDetails } from '@/utils/text';
 
 /** Prefers the largest debt, then the largest unpaid amount, then the server's order. */
 function findDefaultMembership(memberships: MembershipFinance[]): MembershipFinance | undefined {
-  const [mostOwing] = memberships
+  const [largestDebtMembership] = memberships
     .filter((finance) => finance.balanceMinor < 0)
     .sort(
       (first, second) =>
         second.debtMinor - first.debtMinor || first.balanceMinor - second.balanceMinor,
     );
-  return mostOwing ?? memberships[0];
+  return largestDebtMembership ?? memberships[0];
 }
 
 export function PaymentsScreen({ navigation }: TabScreenProps<'Payments'>): ReactElement {
   const { t } = useTranslation();
   const query = useGetFamilyFinance();
   const [selectedId, setSelectedId] = useState<string>();
-  const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
+  const [isSwitcherVisible, setIsSwitcherVisible] = useState(false);
 
   const memberships = query.data?.memberships ?? [];
   const finance =
     memberships.find(({ membershipId }) => membershipId === selectedId) ??
     findDefaultMembership(memberships);
-  const openSwitcher = memberships.length > 1 ? () => setIsSwitcherOpen(true) : undefined;
+  const openSwitcher = memberships.length > 1 ? () => setIsSwitcherVisible(true) : undefined;
 
   return (
     <Screen
@@ -56,8 +56,8 @@ export function PaymentsScreen({ navigation }: TabScreenProps<'Payments'>): Reac
             {openSwitcher && <FamilyTotalRow totals={totals} onPress={openSwitcher} />}
             <FinanceSummary finance={finance} />
             <MembershipSwitcherSheet
-              visible={isSwitcherOpen}
-              onDismiss={() => setIsSwitcherOpen(false)}
+              visible={isSwitcherVisible}
+              onDismiss={() => setIsSwitcherVisible(false)}
               memberships={memberships}
               value={finance.membershipId}
               onChange={setSelectedId}
@@ -69,7 +69,7 @@ export function PaymentsScreen({ navigation }: TabScreenProps<'Payments'>): Reac
             title={t('finance.family.emptyTitle')}
             message={t('finance.family.emptyMessage')}
             action={{
-              label: t('finance.family.findClub'),
+              label: t('common.findClub'),
               onPress: () => navigation.navigate('Discover'),
             }}
           />

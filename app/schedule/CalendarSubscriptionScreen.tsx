@@ -6,8 +6,8 @@ import {
   useGetCalendarSubscription,
   useResetCalendarSubscription,
 } from '@/api/generated/calendar';
+import { createToastOptions } from '@/api/mutationToasts';
 import { CalendarLink } from '@/components/schedule/CalendarLink';
-import { createToastOptions } from '@/components/schedule/toastOptions';
 import { Button } from '@/components/ui/Button';
 import { DetailSkeleton } from '@/components/ui/DetailSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';

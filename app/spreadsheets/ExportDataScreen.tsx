@@ -7,8 +7,8 @@ import { Header } from '@/components/ui/Header';
 import { PeriodStepper } from '@/components/ui/PeriodStepper';
 import { Screen } from '@/components/ui/Screen';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useNow } from '@/hooks/useNow';
-import { addMonths, getDateInZone, getMonthStart } from '@/utils/dates';
+import { useToday } from '@/hooks/useToday';
+import { addMonths, getMonthStart } from '@/utils/dates';
 
 import type { ScreenProps } from '../navigation/types';
 
@@ -16,7 +16,7 @@ export function ExportDataScreen({ route }: ScreenProps<'ExportData'>): ReactEle
   const { clubId } = route.params;
   const { t } = useTranslation();
   const { formatMonthYear } = useFormatters();
-  const today = getDateInZone(useNow());
+  const today = useToday();
   const [monthStart, setMonthStart] = useState(getMonthStart(today));
   const month = monthStart.slice(0, 7);
 

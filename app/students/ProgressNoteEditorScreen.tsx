@@ -6,13 +6,12 @@ import { useCreateProgressNote, useUpdateProgressNote } from '@/api/generated/pr
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { Header } from '@/components/ui/Header';
+import { MAX_NOTE_LENGTH } from '@/constants/limits';
 import { useAppForm } from '@/hooks/useAppForm';
 import { showSuccessToast } from '@/utils/toast';
 import { createRequiredTextSchema } from '@/utils/validation';
 
 import type { ScreenProps } from '../navigation/types';
-
-const MAX_NOTE_LENGTH = 2_000;
 
 const schema = z.object({ text: createRequiredTextSchema(MAX_NOTE_LENGTH) });
 

@@ -28,7 +28,7 @@ export function StudentScreen({ route, navigation }: ScreenProps<'Student'>): Re
 
   function getSubtitle({ groupName, age }: StudentProfile): string {
     return joinDetails(
-      groupName ?? t('students.individualLessons'),
+      groupName ?? t('common.individualLessons'),
       age !== null && t('common.years', { count: age }),
     );
   }

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeleteAnnouncement } from '@/api/generated/announcements';
 import type { Announcement } from '@/api/generated/api.schemas';
-import { ERROR_TOAST_OPTIONS } from '@/components/notifications/mutationOptions';
-import { Avatar } from '@/components/ui/Avatar';
+import { FAILURE_TOAST_OPTIONS } from '@/api/mutationToasts';
+import { AuthorLine } from '@/components/ui/AuthorLine';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Inline';
-import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -18,7 +17,7 @@ export function AnnouncementCard({ announcement }: { announcement: Announcement 
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const confirm = useConfirm();
-  const deletion = useDeleteAnnouncement(ERROR_TOAST_OPTIONS);
+  const deleteAnnouncement = useDeleteAnnouncement(FAILURE_TOAST_OPTIONS);
   const { id, clubName, groupName } = announcement;
   const authorName = announcement.authorName ?? clubName;
 
@@ -29,31 +28,26 @@ export function AnnouncementCard({ announcement }: { announcement: Announcement 
       confirmLabel: t('common.delete'),
       destructive: true,
     });
-    if (isConfirmed) deletion.mutate({ id });
+    if (isConfirmed) deleteAnnouncement.mutate({ id });
   }
 
   return (
     <Card>
-      <Inline>
-        <Avatar name={authorName} />
-        <Stack fill gap="none">
-          <Text variant="bodyBold" numberOfLines={2}>
-            {authorName}
-          </Text>
-          <Text variant="caption" tone="secondary">
-            {formatDateTime(announcement.createdAt)}
-          </Text>
-        </Stack>
-        {announcement.canDelete && (
-          <IconButton
-            icon="trash-can-outline"
-            tone="secondary"
-            label={t('notifications.announcements.delete')}
-            disabled={deletion.isPending || deletion.isSuccess}
-            onPress={() => void confirmDeletion()}
-          />
-        )}
-      </Inline>
+      <AuthorLine
+        name={authorName}
+        caption={formatDateTime(announcement.createdAt)}
+        actions={
+          announcement.canDelete && (
+            <IconButton
+              icon="trash-can-outline"
+              tone="secondary"
+              label={t('notifications.announcements.delete')}
+              disabled={deleteAnnouncement.isPending || deleteAnnouncement.isSuccess}
+              onPress={() => void confirmDeletion()}
+            />
+          )
+        }
+      />
       <Text selectable>{announcement.text}</Text>
       <Inline wrap>
         <Badge

@@ -35,7 +35,7 @@ export function AnnouncementForm({
 }: AnnouncementFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const creation = useCreateAnnouncement();
+  const createAnnouncement = useCreateAnnouncement();
   const [id] = useState(randomUUID);
   const form = useAppForm({
     schema,
@@ -43,7 +43,7 @@ export function AnnouncementForm({
     serverFieldNames: { groupId: 'audience' },
     onSubmit: async ({ audience, text }) => {
       const groupId = audience === WHOLE_CLUB ? null : audience;
-      await creation.mutateAsync({ data: { id, clubId, groupId, text } });
+      await createAnnouncement.mutateAsync({ data: { id, clubId, groupId, text } });
       showSuccessToast(t('notifications.announcements.sent'));
       navigation.goBack();
     },

@@ -19,6 +19,7 @@ import {
   CATEGORY_ICONS,
   isCatalogActivity,
 } from '@/constants/activities';
+import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { useActivityName } from '@/hooks/useActivityName';
 import { useAppForm } from '@/hooks/useAppForm';
 import { i18n } from '@/locales/i18n';
@@ -31,7 +32,7 @@ import {
 const MAX_ACTIVITY_LENGTH = 40;
 
 const schema = z.object({
-  name: createRequiredTextSchema(100),
+  name: createRequiredTextSchema(MAX_NAME_LENGTH),
   categories: createMultiSelectionSchema(z.enum(Category)),
   activityAreas: z.array(z.string()),
   customActivities: z

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api/errors';
 import { useGetClub } from '@/api/generated/clubs';
+import { showFailureToast } from '@/api/mutationToasts';
 import { ClubCompletionBanner } from '@/components/clubs/ClubCompletionBanner';
 import { ClubSectionRows } from '@/components/clubs/ClubSectionRows';
 import { ClubPhotoEditor } from '@/components/photos/ClubPhotoEditor';
@@ -18,14 +18,14 @@ import { Stack } from '@/components/ui/Stack';
 import { useClubUpdate } from '@/hooks/useClubUpdate';
 import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { useNotificationPermissionPrompt } from '@/hooks/useNotificationPermissionPrompt';
-import { showErrorToast, showSuccessToast } from '@/utils/toast';
+import { showSuccessToast } from '@/utils/toast';
 
 /** The editor of an existing club: its photos, a row per section, and publishing. */
 export function ClubEditorMenu({ clubId }: { clubId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runConfirmedAction = useConfirmedAction();
-  const promptForNotificationPermission = useNotificationPermissionPrompt();
+  const promptForNotifications = useNotificationPermissionPrompt();
   const query = useGetClub(clubId);
   const clubUpdate = useClubUpdate(clubId);
   const { name, published, coachRole, completion } = query.data ?? {};
@@ -37,9 +37,9 @@ export function ClubEditorMenu({ clubId }: { clubId: string }): ReactElement {
       {
         onSuccess: () => {
           showSuccessToast(t('clubs.editor.publishedToast'));
-          void promptForNotificationPermission();
+          void promptForNotifications();
         },
-        onError: (error) => showErrorToast(getErrorMessage(error)),
+        onError: showFailureToast,
       },
     );
   }

@@ -15,7 +15,7 @@ export function ClubSectionRows({ club }: { club: Club }): ReactElement {
   const groupCount = club.groups.filter((group) => group.groupType === 'group').length;
   const groupSummary = joinDetails(
     groupCount > 0 && t('clubs.groupCount', { count: groupCount }),
-    club.groups.length > groupCount && t('clubs.individualLessons'),
+    club.groups.length > groupCount && t('common.individualLessons'),
   );
   const paymentSummary = t(
     club.paymentDetails ? 'clubs.editor.paymentSummary' : 'clubs.editor.notAdded',

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getErrorMessage } from '@/api/errors';
 import type { Club } from '@/api/generated/api.schemas';
+import { showFailureToast } from '@/api/mutationToasts';
 import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Inline';
@@ -15,7 +15,6 @@ import { SCREEN_PADDING, SPACING } from '@/constants/theme';
 import { useAdapters } from '@/context/adapters';
 import { ScreenScrolledContext } from '@/context/screenFrame';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { showErrorToast } from '@/utils/toast';
 
 /** Overlays the carousel, and becomes a solid header once the page is scrolled. */
 export function ClubTopBar({ club }: { club: Club }): ReactElement {
@@ -32,7 +31,7 @@ export function ClubTopBar({ club }: { club: Club }): ReactElement {
       .shareText(
         t('clubs.page.shareMessage', { name: club.name, url: `${LINK_PREFIX}clubs/${club.id}` }),
       )
-      .catch((error: unknown) => showErrorToast(getErrorMessage(error)));
+      .catch(showFailureToast);
   }
 
   return (

@@ -48,7 +48,7 @@ export function ClubListView({
     { ...search.params, sort, bbox },
     { keepsPreviousData: true, skipsPersistence: search.hasConditions },
   );
-  const needsRoomForEmptyState =
+  const isHeaderCollapsed =
     height < MIN_EMPTY_STATE_WINDOW_HEIGHT && query.data?.items.length === 0;
   const emptyAction = search.hasConditions
     ? { label: t('discover.filters.clear'), onPress: search.clearSearch }
@@ -63,7 +63,7 @@ export function ClubListView({
         <DiscoverHeader
           loadedClubs={query.data?.items ?? []}
           hasNextPage={query.hasNextPage}
-          collapsed={needsRoomForEmptyState}
+          collapsed={isHeaderCollapsed}
         />
       }
       tabStrip={

@@ -1,10 +1,11 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { Inline } from '@/components/ui/Inline';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Text } from '@/components/ui/Text';
+import type { IconName } from '@/constants/icons';
 import { RADIUS, SHADOW, SPACING } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
 

@@ -33,7 +33,7 @@ export interface ClubCluster extends MapPoint {
   bbox: string;
 }
 
-export interface ClusterIndex {
+interface ClusterIndex {
   supercluster: Supercluster<MapPoint>;
   /** Zero when the points are clubs. */
   cellSizeDegrees: number;

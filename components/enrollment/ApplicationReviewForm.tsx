@@ -35,7 +35,7 @@ export function ApplicationReviewForm({
   const navigation = useNavigation();
   const { formatDayMonth } = useFormatters();
   // A refusal can mean that the application was withdrawn or its group has filled up.
-  const mutation = useUpdateApplication({
+  const updateApplication = useUpdateApplication({
     mutation: { onError: () => void screenProps.query.refetch() },
   });
   const [startOption, setStartOption] = useState<StartOption>('desiredStart');
@@ -52,7 +52,10 @@ export function ApplicationReviewForm({
     defaultValues: { firstChargeMinor: formatOfferAmount(firstChargeOffer) },
     onSubmit: async (values) => {
       const firstChargeMinor = firstChargeOffer ? values.firstChargeMinor : undefined;
-      await mutation.mutateAsync({ id, data: { status: 'accepted', joinDate, firstChargeMinor } });
+      await updateApplication.mutateAsync({
+        id,
+        data: { status: 'accepted', joinDate, firstChargeMinor },
+      });
       showSuccessToast(t('enrollment.application.accepted', { name: participantName }));
       navigation.goBack();
     },

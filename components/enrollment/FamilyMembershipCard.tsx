@@ -21,20 +21,20 @@ export function FamilyMembershipCard({ membership }: { membership: Membership })
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDayMonth } = useFormatters();
-  const confirmAction = useConfirmedAction();
-  const mutation = useUpdateMembership();
+  const runConfirmedAction = useConfirmedAction();
+  const updateMembership = useUpdateMembership();
   const { id, clubName, participantName, rulesSignedAt } = membership;
-  const groupName = membership.groupName ?? t('enrollment.individualLessons');
+  const groupName = membership.groupName ?? t('common.individualLessons');
 
   function leaveClub(): Promise<void> {
-    return confirmAction({
+    return runConfirmedAction({
       title: t('enrollment.leave.title'),
       message: t('enrollment.leave.message', {
         name: participantName,
         classes: joinDetails(clubName, groupName),
       }),
       confirmLabel: t('enrollment.leave.action'),
-      runAction: () => mutation.mutateAsync({ id, data: { status: 'left' } }),
+      runAction: () => updateMembership.mutateAsync({ id, data: { status: 'left' } }),
       successMessage: t('enrollment.leave.done'),
     });
   }
@@ -69,7 +69,7 @@ export function FamilyMembershipCard({ membership }: { membership: Membership })
           <LinkButton
             tone="secondary"
             label={t('enrollment.leave.action')}
-            disabled={mutation.isPending}
+            disabled={updateMembership.isPending}
             onPress={leaveClub}
           />
         )}

@@ -34,7 +34,7 @@ export function FamilyRulesSection({
           title={t('enrollment.rules.emptyTitle')}
           message={t('enrollment.rules.emptyMessage')}
           action={{
-            label: t('enrollment.findClub'),
+            label: t('common.findClub'),
             onPress: () => navigation.navigate('Home', { screen: 'Discover' }),
           }}
           secondaryAction={{

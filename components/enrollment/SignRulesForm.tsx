@@ -28,12 +28,12 @@ export function SignRulesForm({
 }: SignRulesFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const mutation = useSignRules({ mutation: { onError: () => onRefused() } });
+  const signRules = useSignRules({ mutation: { onError: () => onRefused() } });
   const form = useAppForm({
     schema: signRulesSchema,
     defaultValues: { signature: createEmptySignature(rules) },
     onSubmit: async ({ signature }) => {
-      await mutation.mutateAsync({ id: membershipId, data: signature });
+      await signRules.mutateAsync({ id: membershipId, data: signature });
       showSuccessToast(t('enrollment.rules.signed'));
       navigation.goBack();
     },

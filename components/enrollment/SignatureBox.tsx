@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,12 +22,8 @@ export function SignatureBox({
   onDrawingChange,
 }: SignatureBoxProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { SignaturePad } = useAdapters();
   const [clearCount, setClearCount] = useState(0);
-
-  // From iOS 26 a swipe anywhere on the screen goes back, and so would a stroke to the right.
-  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   function clearSignature(): void {
     setClearCount(clearCount + 1);

@@ -7,15 +7,16 @@ import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 
 export function WithdrawButton({ applicationId }: { applicationId: string }): ReactElement {
   const { t } = useTranslation();
-  const confirmAction = useConfirmedAction();
-  const mutation = useUpdateApplication();
+  const runConfirmedAction = useConfirmedAction();
+  const updateApplication = useUpdateApplication();
 
   function withdrawApplication(): Promise<void> {
-    return confirmAction({
+    return runConfirmedAction({
       title: t('enrollment.withdraw.title'),
       message: t('enrollment.withdraw.message'),
       confirmLabel: t('enrollment.withdraw.action'),
-      runAction: () => mutation.mutateAsync({ id: applicationId, data: { status: 'withdrawn' } }),
+      runAction: () =>
+        updateApplication.mutateAsync({ id: applicationId, data: { status: 'withdrawn' } }),
       successMessage: t('enrollment.withdraw.done'),
     });
   }
@@ -25,7 +26,7 @@ export function WithdrawButton({ applicationId }: { applicationId: string }): Re
       compact
       variant="secondary"
       label={t('enrollment.withdraw.action')}
-      busy={mutation.isPending}
+      busy={updateApplication.isPending}
       onPress={withdrawApplication}
     />
   );

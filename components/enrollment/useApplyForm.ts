@@ -5,6 +5,7 @@ import { getMe } from '@/api/generated/account';
 import type { Application, Club, Group, Participant } from '@/api/generated/api.schemas';
 import { useCreateApplication } from '@/api/generated/applications';
 import { useCreateParticipant } from '@/api/generated/participants';
+import { MAX_NOTE_LENGTH } from '@/constants/limits';
 import { type AppForm, useAppForm } from '@/hooks/useAppForm';
 import { i18n } from '@/locales/i18n';
 import { getToday, isValidDate } from '@/utils/dates';
@@ -12,8 +13,6 @@ import { createDateSchema, createSelectionSchema, createTextSchema } from '@/uti
 
 import { NEW_PARTICIPANT } from './ParticipantField';
 import { createEmptySignature, signatureSchema } from './SigningFormScreen';
-
-export const MAX_NOTE_LENGTH = 2_000;
 
 const applySchema = z
   .object({
@@ -59,13 +58,13 @@ export function useApplyForm({
   onRefused,
   onApplied,
 }: ApplyFormOptions): AppForm<z.infer<typeof applySchema>> {
-  const participantMutation = useCreateParticipant();
-  const applicationMutation = useCreateApplication({ mutation: { onError: () => onRefused() } });
+  const createParticipant = useCreateParticipant();
+  const createApplication = useCreateApplication({ mutation: { onError: () => onRefused() } });
   const initialGroup = club.groups.find(({ id }) => id === initialGroupId);
 
   async function createOwnParticipant(birthDate: string): Promise<string> {
     const { displayName } = await getMe();
-    const participant = await participantMutation.mutateAsync({
+    const participant = await createParticipant.mutateAsync({
       data: { name: displayName, birthDate, isSelf: true },
     });
     return participant.id;
@@ -87,7 +86,7 @@ export function useApplyForm({
           ? await createOwnParticipant(birthDate)
           : values.participantId;
       onApplied(
-        await applicationMutation.mutateAsync({ data: { ...values, ...signature, participantId } }),
+        await createApplication.mutateAsync({ data: { ...values, ...signature, participantId } }),
       );
     },
   });

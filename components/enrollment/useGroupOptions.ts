@@ -46,7 +46,7 @@ export function useGroupOptions(groups: Group[]): GroupOptions {
       ...groups
         .filter((group) => group.groupType === 'group')
         .map((group) => ({ ...createOption(group), disabled: group.remainingCapacity === 0 })),
-      { value: INDIVIDUAL_LESSONS, label: t('enrollment.individualLessons') },
+      { value: INDIVIDUAL_LESSONS, label: t('common.individualLessons') },
     ],
   };
 }

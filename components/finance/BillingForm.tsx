@@ -24,7 +24,7 @@ const schema = z.object({
 export function BillingForm({ finance, header }: FinanceFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const billingMutation = useUpdateBilling();
+  const updateBilling = useUpdateBilling();
   const { group, currency, billingMode, personalPriceMinor } = finance;
   const isMonthlyGroup = group?.priceUnit === 'month';
   const modeLabels = {
@@ -41,7 +41,7 @@ export function BillingForm({ finance, header }: FinanceFormProps): ReactElement
       personalPriceMinor: personalPriceMinor === null ? '' : formatAmount(personalPriceMinor),
     },
     onSubmit: async (data) => {
-      await billingMutation.mutateAsync({ id: finance.membershipId, data });
+      await updateBilling.mutateAsync({ id: finance.membershipId, data });
       showSuccessToast(t('common.saved'));
       navigation.goBack();
     },

@@ -9,12 +9,12 @@ import { formatMoney } from '@/utils/money';
 
 export function CancelChargeButton({ charge }: { charge: ChargeDetails }): ReactElement {
   const { t } = useTranslation();
-  const confirmAction = useConfirmedAction();
-  const cancellation = useCancelCharge();
+  const runConfirmedAction = useConfirmedAction();
+  const cancelCharge = useCancelCharge();
 
   function confirmCancellation(): void {
     const { id, paidMinor, amountMinor, currency } = charge;
-    void confirmAction({
+    void runConfirmedAction({
       title: t('finance.charge.cancelTitle'),
       message:
         paidMinor > 0
@@ -23,7 +23,7 @@ export function CancelChargeButton({ charge }: { charge: ChargeDetails }): React
       confirmLabel: t('finance.charge.cancel'),
       cancelLabel: t('finance.keep'),
       successMessage: t('finance.charge.cancelDone'),
-      runAction: () => cancellation.mutateAsync({ id }),
+      runAction: () => cancelCharge.mutateAsync({ id }),
     });
   }
 
@@ -31,7 +31,7 @@ export function CancelChargeButton({ charge }: { charge: ChargeDetails }): React
     <Button
       variant="secondary"
       label={t('finance.charge.cancel')}
-      busy={cancellation.isPending}
+      busy={cancelCharge.isPending}
       onPress={confirmCancellation}
     />
   );

@@ -32,7 +32,7 @@ export function MemberAmountRow({
     <Row
       title={participantName}
       subtitle={joinDetails(
-        member.groupName ?? t('finance.individualLessons'),
+        member.groupName ?? t('common.individualLessons'),
         membershipStatus !== 'active' && t(`finance.membershipStatuses.${membershipStatus}`),
       )}
       leading={<Avatar name={participantName} />}

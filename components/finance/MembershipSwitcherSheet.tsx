@@ -23,7 +23,7 @@ export function MembershipSwitcherSheet({
   function describeMembership(finance: MembershipFinance): string {
     const { group, membershipStatus, balanceMinor, debtMinor, currency } = finance;
     return joinDetails(
-      group?.name ?? t('finance.individualLessons'),
+      group?.name ?? t('common.individualLessons'),
       membershipStatus !== 'active' && t(`finance.membershipStatuses.${membershipStatus}`),
       balanceMinor < 0
         ? t('finance.family.unpaidAmount', { amount: formatMoney(-balanceMinor, currency) })

@@ -19,17 +19,17 @@ import { useFormatters } from '@/hooks/useFormatters';
 export function PassDetailsContent({ pass }: { pass: PassDetails }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatDateTime } = useFormatters();
-  const confirmAction = useConfirmedAction();
-  const cancellation = useCancelPass();
+  const runConfirmedAction = useConfirmedAction();
+  const cancelPass = useCancelPass();
 
   function confirmCancellation(): void {
-    void confirmAction({
+    void runConfirmedAction({
       title: t('finance.pass.cancelTitle'),
       message: t('finance.pass.cancelMessage'),
       confirmLabel: t('finance.pass.cancel'),
       cancelLabel: t('finance.keep'),
       successMessage: t('finance.pass.cancelDone'),
-      runAction: () => cancellation.mutateAsync({ id: pass.id }),
+      runAction: () => cancelPass.mutateAsync({ id: pass.id }),
     });
   }
 
@@ -61,7 +61,7 @@ export function PassDetailsContent({ pass }: { pass: PassDetails }): ReactElemen
         <Button
           variant="secondary"
           label={t('finance.pass.cancel')}
-          busy={cancellation.isPending}
+          busy={cancelPass.isPending}
           onPress={confirmCancellation}
         />
       )}

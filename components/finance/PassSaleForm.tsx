@@ -46,7 +46,7 @@ export function PassSaleForm({ finance, header, passTypes }: PassSaleFormProps):
   const { t } = useTranslation();
   const { formatPassTerms } = useGroupFormatters();
   const navigation = useNavigation();
-  const saleMutation = useSellPass();
+  const sellPass = useSellPass();
   const [id] = useState(randomUUID);
   const { membershipId, currency } = finance;
 
@@ -63,7 +63,7 @@ export function PassSaleForm({ finance, header, passTypes }: PassSaleFormProps):
       dueDate: '',
     },
     onSubmit: async ({ priceMinor, dueDate, ...values }) => {
-      await saleMutation.mutateAsync({
+      await sellPass.mutateAsync({
         data: {
           ...values,
           id,

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { useRecordPayment } from '@/api/generated/payments';
 import { showSavedAmountToast } from '@/components/finance/savedAmountToast';
@@ -13,17 +12,9 @@ import { MoneyField } from '@/components/form/MoneyField';
 import { useAppForm } from '@/hooks/useAppForm';
 import { getToday } from '@/utils/dates';
 import { formatAmount } from '@/utils/money';
-import { createDateSchema, createMoneySchema } from '@/utils/validation';
 
 import type { FinanceFormProps } from './FinanceFormLoader';
-
-const PAYMENT_METHODS = ['cash', 'transfer', 'other'] as const;
-
-const schema = z.object({
-  amountMinor: createMoneySchema(),
-  paymentDate: createDateSchema(),
-  method: z.enum(PAYMENT_METHODS),
-});
+import { paymentSchema, usePaymentMethodOptions } from './paymentFields';
 
 interface PaymentFormProps extends FinanceFormProps {
   chargeId?: string;
@@ -38,7 +29,8 @@ export function PaymentForm({
 }: PaymentFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const paymentMutation = useRecordPayment();
+  const methodOptions = usePaymentMethodOptions();
+  const recordPayment = useRecordPayment();
   const [id] = useState(randomUUID);
   const { membershipId, charges } = finance;
 
@@ -46,14 +38,14 @@ export function PaymentForm({
   const description = charges.find((charge) => charge.id === chargeId)?.description;
   const lastMethod = charges.flatMap((charge) => charge.method ?? []).at(-1);
   const form = useAppForm({
-    schema,
+    schema: paymentSchema,
     defaultValues: {
       amountMinor: defaultAmountMinor ? formatAmount(defaultAmountMinor) : '',
       paymentDate: today,
       method: lastMethod ?? 'cash',
     },
     onSubmit: async (values) => {
-      const payment = await paymentMutation.mutateAsync({
+      const payment = await recordPayment.mutateAsync({
         data: { ...values, id, membershipId, chargeId },
       });
       showSavedAmountToast(t('finance.payment.recorded'), {
@@ -81,7 +73,7 @@ export function PaymentForm({
         control={control}
         name="method"
         label={t('finance.payment.method')}
-        options={PAYMENT_METHODS.map((value) => ({ value, label: t(`finance.methods.${value}`) }))}
+        options={methodOptions}
       />
       <DateField
         control={control}

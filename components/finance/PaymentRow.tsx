@@ -29,20 +29,20 @@ export function PaymentRow({
 }: PaymentRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDayMonth } = useFormatters();
-  const confirmAction = useConfirmedAction();
-  const voidMutation = useVoidPayment();
+  const runConfirmedAction = useConfirmedAction();
+  const voidPayment = useVoidPayment();
   const amount = formatMoney(payment.amountMinor, currency);
   const displayedMinor = allocatedMinor ?? payment.amountMinor;
   const isVoided = payment.voidedAt !== null;
 
   function confirmVoid(): void {
-    void confirmAction({
+    void runConfirmedAction({
       title: t('finance.payment.voidTitle'),
       message: t('finance.payment.voidMessage', { amount }),
       confirmLabel: t('finance.payment.void'),
       cancelLabel: t('finance.keep'),
       successMessage: t('finance.payment.voidDone'),
-      runAction: () => voidMutation.mutateAsync({ id: payment.id }),
+      runAction: () => voidPayment.mutateAsync({ id: payment.id }),
     });
   }
 
@@ -76,7 +76,7 @@ export function PaymentRow({
             icon="cancel"
             tone="secondary"
             label={t('finance.payment.voidAmount', { amount })}
-            disabled={voidMutation.isPending}
+            disabled={voidPayment.isPending}
             onPress={confirmVoid}
           />
         )

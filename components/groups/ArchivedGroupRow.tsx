@@ -1,20 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api/errors';
 import type { Group } from '@/api/generated/api.schemas';
 import { useRestoreGroup } from '@/api/generated/groups';
+import { FAILURE_TOAST_OPTIONS } from '@/api/mutationToasts';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Row } from '@/components/ui/Row';
 import { useFormatters } from '@/hooks/useFormatters';
-import { showErrorToast } from '@/utils/toast';
 
 export function ArchivedGroupRow({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const { formatAgeRange } = useFormatters();
-  const restoreGroup = useRestoreGroup({
-    mutation: { onError: (error) => showErrorToast(getErrorMessage(error)) },
-  });
+  const restoreGroup = useRestoreGroup(FAILURE_TOAST_OPTIONS);
 
   return (
     <Row

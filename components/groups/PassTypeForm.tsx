@@ -15,6 +15,7 @@ import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
 import { Banner } from '@/components/ui/Banner';
 import { Row } from '@/components/ui/Row';
+import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { formatAmount } from '@/utils/money';
@@ -28,7 +29,7 @@ import {
 const DEFAULT_VALID_DAYS = 30;
 
 const schema = z.object({
-  name: createRequiredTextSchema(100),
+  name: createRequiredTextSchema(MAX_NAME_LENGTH),
   visits: makeOptional(createIntegerSchema(1, 999)),
   validDays: createIntegerSchema(1, 730),
   priceMinor: createMoneySchema({ allowZero: true }),

@@ -2,6 +2,7 @@ import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import { type Group, type GroupType, PriceUnit } from '@/api/generated/api.schemas';
+import { MAX_DURATION_MINUTES, MAX_NAME_LENGTH, MIN_DURATION_MINUTES } from '@/constants/limits';
 import { i18n } from '@/locales/i18n';
 import { formatAmount } from '@/utils/money';
 import {
@@ -14,7 +15,7 @@ import {
 export const DEFAULT_SLOT = { weekday: 1, startTime: '17:00', durationMin: '60' };
 
 export const groupFormSchema = z.object({
-  name: createRequiredTextSchema(100),
+  name: createRequiredTextSchema(MAX_NAME_LENGTH),
   ageMin: createIntegerSchema(0, 120),
   ageMax: createIntegerSchema(0, 120),
   /** Null for the individual offer, which has no capacity field. */
@@ -26,7 +27,7 @@ export const groupFormSchema = z.object({
       id: z.string().optional(),
       weekday: z.number(),
       startTime: createTimeSchema(),
-      durationMin: createIntegerSchema(5, 720),
+      durationMin: createIntegerSchema(MIN_DURATION_MINUTES, MAX_DURATION_MINUTES),
     }),
   ),
 });
@@ -40,7 +41,7 @@ export function getNewGroupValues(groupType: GroupType): GroupFormValues {
   return groupType === 'individual'
     ? {
         ...sharedValues,
-        name: i18n.t('clubs.individualLessons'),
+        name: i18n.t('common.individualLessons'),
         capacity: null,
         priceUnit: 'visit',
         slots: [],

@@ -36,9 +36,10 @@ export function InvitationAcceptance({
     { query: { staleTime: 'static', gcTime: 0, meta: { skipsPersistence: true } } },
   );
   const participantsQuery = useListParticipants();
-  const mutation = useAcceptInvitation({
+  const acceptInvitation = useAcceptInvitation({
     mutation: {
-      // The new role reaches the tabs in the next access token. The invitation is accepted even if this refresh fails.
+      // The new role reaches the tabs in the next access token.
+      // The invitation is accepted even if this refresh fails.
       onSuccess: () => refreshTokens().catch(() => showErrorToast(t('invitations.roleDelayed'))),
       onError: () => void query.refetch(),
     },
@@ -52,7 +53,7 @@ export function InvitationAcceptance({
   );
 
   async function submitCode(claim?: StudentClaim): Promise<void> {
-    await mutation.mutateAsync({ data: { code, claim } });
+    await acceptInvitation.mutateAsync({ data: { code, claim } });
     void promptForNotifications();
   }
 
@@ -67,7 +68,7 @@ export function InvitationAcceptance({
     );
   }
 
-  if (mutation.isSuccess && query.data) {
+  if (acceptInvitation.isSuccess && query.data) {
     const { kind } = query.data;
     const screen = kind === 'coach' ? 'Manage' : 'MyClasses';
     return (

@@ -12,16 +12,16 @@ import { getDateInZone } from '@/utils/dates';
 export function InvitationRow({ invitation }: { invitation: Invitation }): ReactElement {
   const { t } = useTranslation();
   const { formatDayMonth, formatTime } = useFormatters();
-  const confirmAction = useConfirmedAction();
-  const mutation = useRevokeInvitation();
+  const runConfirmedAction = useConfirmedAction();
+  const revokeInvitation = useRevokeInvitation();
   const { id, createdAt, expiresAt } = invitation;
 
   function confirmRevocation(): Promise<void> {
-    return confirmAction({
+    return runConfirmedAction({
       title: t('invitations.revoke.title'),
       message: t('invitations.revoke.message'),
       confirmLabel: t('invitations.revoke.action'),
-      runAction: () => mutation.mutateAsync({ id }),
+      runAction: () => revokeInvitation.mutateAsync({ id }),
       successMessage: t('invitations.revoke.done'),
     });
   }
@@ -38,7 +38,7 @@ export function InvitationRow({ invitation }: { invitation: Invitation }): React
           icon="link-variant-off"
           tone="error"
           label={t('invitations.revoke.action')}
-          disabled={mutation.isPending}
+          disabled={revokeInvitation.isPending}
           onPress={confirmRevocation}
         />
       }

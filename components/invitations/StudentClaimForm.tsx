@@ -13,8 +13,8 @@ import {
   SigningFormScreen,
 } from '@/components/enrollment/SigningFormScreen';
 import { TextField } from '@/components/form/TextField';
+import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { useAppForm } from '@/hooks/useAppForm';
-import { MAX_NAME_LENGTH } from '@/utils/accountValidation';
 import { createSelectionSchema, createTextSchema } from '@/utils/validation';
 
 import type { InvitationFormProps } from './InvitationAcceptForm';

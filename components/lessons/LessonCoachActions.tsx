@@ -4,16 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import type { LessonDetails, LessonStatus } from '@/api/generated/api.schemas';
 import { useUpdateLesson } from '@/api/generated/lessons';
-import { createToastOptions } from '@/components/schedule/toastOptions';
+import { createToastOptions } from '@/api/mutationToasts';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
-import { useNow } from '@/hooks/useNow';
-import { getDateInZone } from '@/utils/dates';
+import { useToday } from '@/hooks/useToday';
 
 export function LessonCoachActions({ lesson }: { lesson: LessonDetails }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = getDateInZone(useNow(), lesson.timeZone);
+  const today = useToday(lesson.timeZone);
   const { mutate, isPending } = useUpdateLesson(createToastOptions(t('common.saved')));
   const lessonId = lesson.id;
 

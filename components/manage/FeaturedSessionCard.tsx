@@ -14,7 +14,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { getEntryEnd, getMinutesUntilStart } from '@/utils/schedule';
 import { joinDetails } from '@/utils/text';
 
-const STARTS_NOW_WINDOW_MIN = 5;
+const STARTS_NOW_WINDOW_MINUTES = 5;
 
 interface FeaturedSessionCardProps {
   session: ClubSessionEntry;
@@ -34,9 +34,9 @@ export function FeaturedSessionCard({
 
   function formatCountdown(): string {
     const minutesUntilStart = getMinutesUntilStart(session, now);
-    if (minutesUntilStart > STARTS_NOW_WINDOW_MIN)
+    if (minutesUntilStart > STARTS_NOW_WINDOW_MINUTES)
       return t('manage.startsIn', { duration: formatDuration(minutesUntilStart) });
-    if (minutesUntilStart >= -STARTS_NOW_WINDOW_MIN) return t('manage.startsNow');
+    if (minutesUntilStart >= -STARTS_NOW_WINDOW_MINUTES) return t('manage.startsNow');
     return t(getEntryEnd(session) > now ? 'manage.inProgress' : 'manage.ended');
   }
 

@@ -16,14 +16,14 @@ import type { MembershipFormProps } from './MembershipFormLoader';
 export function AddMembershipForm({ header, membership, club }: MembershipFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const mutation = useCreateMembership();
-  const [id] = useState(() => randomUUID());
+  const createMembership = useCreateMembership();
+  const [id] = useState(randomUUID);
   const { clubId, participantId, participantName } = membership;
   const form = useAppForm({
     schema: enrollmentSchema,
     defaultValues: { groupId: '', joinDate: getToday(club.timeZone), firstChargeMinor: '' },
     onSubmit: async (values) => {
-      await mutation.mutateAsync({ data: { ...values, id, clubId, participantId } });
+      await createMembership.mutateAsync({ data: { ...values, id, clubId, participantId } });
       showSuccessToast(t('members.student.added', { name: participantName }));
       navigation.goBack();
     },

@@ -42,8 +42,8 @@ export function AddStudentForm({
 }: AddStudentFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const mutation = useAddStudent();
-  const [membershipId, setMembershipId] = useState(() => randomUUID());
+  const addStudent = useAddStudent();
+  const [membershipId, setMembershipId] = useState(randomUUID);
   const [addedNames, setAddedNames] = useState<string[]>([]);
   const hasAddedStudent = addedNames.length > 0;
   const isIndividual =
@@ -57,7 +57,7 @@ export function AddStudentForm({
       joinDate: getToday(club.timeZone),
     },
     onSubmit: async (values): Promise<void> => {
-      const { participantName } = await mutation.mutateAsync({
+      const { participantName } = await addStudent.mutateAsync({
         data: { ...values, id: membershipId, clubId: club.id },
       });
       setMembershipId(randomUUID());

@@ -20,23 +20,23 @@ export function CoachRow({ clubId, coach, isViewedByOwner }: CoachRowProps): Rea
   const { t } = useTranslation();
   const { userId } = coach;
   const isCurrentUser = useUserId() === userId;
-  const confirmAction = useConfirmedAction();
-  const transferMutation = useTransferClub();
-  const removalMutation = useRemoveCoach();
+  const runConfirmedAction = useConfirmedAction();
+  const transferClub = useTransferClub();
+  const removeCoach = useRemoveCoach();
   const removalAction = useRemovalAction({
     listName: 'coaches',
     contact: coach,
-    removeContact: () => removalMutation.mutateAsync({ id: clubId, userId }),
+    removeContact: () => removeCoach.mutateAsync({ id: clubId, userId }),
   });
   const transferAction: SheetAction = {
     icon: 'crown-outline',
     label: t('members.coaches.transfer'),
     onPress: () =>
-      confirmAction({
+      runConfirmedAction({
         title: t('members.coaches.transferTitle'),
         message: t('members.coaches.transferMessage', { name: coach.displayName }),
         confirmLabel: t('members.coaches.transfer'),
-        runAction: () => transferMutation.mutateAsync({ id: clubId, data: { userId } }),
+        runAction: () => transferClub.mutateAsync({ id: clubId, data: { userId } }),
         successMessage: t('members.coaches.transferred'),
       }),
   };

@@ -19,11 +19,11 @@ export function GuardianRow({
   canRemove,
 }: GuardianRowProps): ReactElement {
   const { t } = useTranslation();
-  const mutation = useRemoveGuardian();
+  const removeGuardian = useRemoveGuardian();
   const removalAction = useRemovalAction({
     listName: 'guardians',
     contact: guardian,
-    removeContact: () => mutation.mutateAsync({ id: participantId, userId: guardian.userId }),
+    removeContact: () => removeGuardian.mutateAsync({ id: participantId, userId: guardian.userId }),
   });
 
   return (

@@ -18,18 +18,18 @@ export function MembershipActionList({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirmAction = useConfirmedAction();
-  const mutation = useUpdateMembership();
+  const runConfirmedAction = useConfirmedAction();
+  const updateMembership = useUpdateMembership();
   const routeParams = { membershipId: membership.id };
 
   function changeStatus(status: 'paused' | 'left'): Promise<void> {
     const action = status === 'left' ? 'end' : 'pause';
-    return confirmAction({
+    return runConfirmedAction({
       title: t(`members.${action}.title`),
       message: t(`members.${action}.message`, { name: membership.participantName }),
       confirmLabel: t(`members.actions.${action}`),
       destructive: status === 'left',
-      runAction: () => mutation.mutateAsync({ id: membership.id, data: { status } }),
+      runAction: () => updateMembership.mutateAsync({ id: membership.id, data: { status } }),
       successMessage: t(`members.${action}.done`),
     });
   }
@@ -51,7 +51,7 @@ export function MembershipActionList({
           icon="pause-circle-outline"
           title={t('members.actions.pause')}
           showChevron={false}
-          disabled={mutation.isPending}
+          disabled={updateMembership.isPending}
           onPress={() => changeStatus('paused')}
         />
       )}
@@ -79,7 +79,7 @@ export function MembershipActionList({
             title={t('members.actions.end')}
             titleTone="error"
             showChevron={false}
-            disabled={mutation.isPending}
+            disabled={updateMembership.isPending}
             onPress={() => changeStatus('left')}
           />
         </>

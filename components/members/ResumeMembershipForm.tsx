@@ -29,7 +29,7 @@ export function ResumeMembershipForm({
 }: MembershipFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const mutation = useUpdateMembership();
+  const updateMembership = useUpdateMembership();
   const { coachOptions } = useGroupOptions(club.groups);
   const { firstChargeOffer } = membership;
 
@@ -40,7 +40,10 @@ export function ResumeMembershipForm({
       firstChargeMinor: formatOfferAmount(firstChargeOffer),
     },
     onSubmit: async (values) => {
-      await mutation.mutateAsync({ id: membership.id, data: { status: 'active', ...values } });
+      await updateMembership.mutateAsync({
+        id: membership.id,
+        data: { status: 'active', ...values },
+      });
       showSuccessToast(t('members.resume.done'));
       navigation.goBack();
     },

@@ -14,7 +14,7 @@ import { StudentFields, studentSchema } from './StudentFields';
 export function StudentEditorForm({ header, membership }: MembershipFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const mutation = useUpdateUnclaimedStudent();
+  const updateUnclaimedStudent = useUpdateUnclaimedStudent();
   const student = membership.unclaimedStudent;
   const form = useAppForm({
     schema: studentSchema,
@@ -26,7 +26,7 @@ export function StudentEditorForm({ header, membership }: MembershipFormProps): 
       guardianEmail: student?.guardianEmail ?? '',
     },
     onSubmit: async (data) => {
-      await mutation.mutateAsync({ id: membership.id, data });
+      await updateUnclaimedStudent.mutateAsync({ id: membership.id, data });
       showSuccessToast(t('common.saved'));
       navigation.goBack();
     },

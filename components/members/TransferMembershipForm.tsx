@@ -31,13 +31,13 @@ export function TransferMembershipForm({
   const { t } = useTranslation();
   const { coachOptions } = useGroupOptions(club.groups);
   const navigation = useNavigation();
-  const mutation = useUpdateMembership();
+  const updateMembership = useUpdateMembership();
   const currentValue = membership.groupId ?? INDIVIDUAL_LESSONS;
   const form = useAppForm({
     schema: transferSchema,
     defaultValues: { groupId: '', firstChargeMinor: '' },
     onSubmit: async (data) => {
-      await mutation.mutateAsync({ id: membership.id, data });
+      await updateMembership.mutateAsync({ id: membership.id, data });
       showSuccessToast(t('members.transfer.done'));
       navigation.goBack();
     },
@@ -53,7 +53,7 @@ export function TransferMembershipForm({
     <FormScreen header={header} form={form} submitLabel={t('members.transfer.confirm')}>
       <DetailRow
         label={t('members.transfer.currentGroup')}
-        value={membership.groupName ?? t('enrollment.individualLessons')}
+        value={membership.groupName ?? t('common.individualLessons')}
       />
       <SelectField
         control={form.control}

@@ -20,7 +20,7 @@ export function useRemovalAction({
 }: RemovalOptions): SheetAction {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirmAction = useConfirmedAction();
+  const runConfirmedAction = useConfirmedAction();
   const isCurrentUser = useUserId() === contact.userId;
   const textKey = `members.${listName}.${isCurrentUser ? 'leave' : 'remove'}` as const;
 
@@ -29,7 +29,7 @@ export function useRemovalAction({
     label: t(textKey),
     destructive: true,
     onPress: () =>
-      confirmAction({
+      runConfirmedAction({
         title: t(`${textKey}Title`),
         message: t(`${textKey}Message`, { name: contact.displayName }),
         confirmLabel: t(textKey),

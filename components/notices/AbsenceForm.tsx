@@ -38,7 +38,7 @@ export function AbsenceForm({ header, membershipId, overview }: AbsenceFormProps
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const navigation = useNavigation();
-  const creation = useCreateAbsenceNotice();
+  const createAbsenceNotice = useCreateAbsenceNotice();
   const { today, timeZone, items: notices } = overview;
   const sessionOptions = overview.sessions
     .filter((session) => !session.noticeId)
@@ -56,7 +56,7 @@ export function AbsenceForm({ header, membershipId, overview }: AbsenceFormProps
     },
     onSubmit: async ({ scope, sessionId, startDate, endDate, reason }) => {
       const period = scope === 'session' ? { sessionId } : { startDate, endDate };
-      await creation.mutateAsync({ data: { ...period, membershipId, reason } });
+      await createAbsenceNotice.mutateAsync({ data: { ...period, membershipId, reason } });
       showSuccessToast(t('notices.absence.sent'));
       navigation.goBack();
     },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useWithdrawAbsenceNotice } from '@/api/generated/absence-notices';
 import type { AbsenceNotice } from '@/api/generated/api.schemas';
-import { ERROR_TOAST_OPTIONS } from '@/components/notifications/mutationOptions';
+import { FAILURE_TOAST_OPTIONS } from '@/api/mutationToasts';
 import { Banner } from '@/components/ui/Banner';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -13,7 +13,7 @@ export function AbsenceNoticeBanner({ notice }: { notice: AbsenceNotice }): Reac
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
   const confirm = useConfirm();
-  const withdrawal = useWithdrawAbsenceNotice(ERROR_TOAST_OPTIONS);
+  const withdrawAbsenceNotice = useWithdrawAbsenceNotice(FAILURE_TOAST_OPTIONS);
   const dates = formatDateRange(notice.startDate, notice.endDate);
 
   async function confirmWithdrawal(): Promise<void> {
@@ -22,7 +22,7 @@ export function AbsenceNoticeBanner({ notice }: { notice: AbsenceNotice }): Reac
       message: t('notices.absence.withdrawMessage', { dates }),
       confirmLabel: t('notices.withdraw'),
     });
-    if (isConfirmed) withdrawal.mutate({ id: notice.id });
+    if (isConfirmed) withdrawAbsenceNotice.mutate({ id: notice.id });
   }
 
   return (

@@ -2,36 +2,38 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getErrorMessage } from '@/api/errors';
 import type { PaymentNotice } from '@/api/generated/api.schemas';
 import { useDecidePaymentNotice } from '@/api/generated/payment-notices';
+import { showFailureToast } from '@/api/mutationToasts';
 import { PaymentNoticeCard } from '@/components/notices/PaymentNoticeCard';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Inline } from '@/components/ui/Inline';
 import { useConfirm } from '@/hooks/useConfirm';
 import { formatMoney } from '@/utils/money';
-import { showErrorToast, showSuccessToast } from '@/utils/toast';
+import { showSuccessToast } from '@/utils/toast';
 
 /** A pending notice with the coach's Confirm and Decline. */
 export function PaymentNoticeDecision({ notice }: { notice: PaymentNotice }): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const decision = useDecidePaymentNotice({
+  const decidePaymentNotice = useDecidePaymentNotice({
     mutation: {
       onSuccess: ({ status }) => {
         if (status === 'confirmed') showSuccessToast(t('notices.payment.confirmed'));
       },
       // A refusal means that the notice or its charge has changed since it was loaded.
       onError: (error, _variables, _result, { client }) => {
-        showErrorToast(getErrorMessage(error));
+        showFailureToast(error);
         void client.invalidateQueries();
       },
     },
   });
   const { id, excessMinor, currency } = notice;
   const hasExcess = excessMinor > 0;
-  const submittedStatus = decision.isError ? undefined : decision.variables?.data.status;
+  const submittedStatus = decidePaymentNotice.isError
+    ? undefined
+    : decidePaymentNotice.variables?.data.status;
 
   async function confirmPayment(): Promise<void> {
     const isConfirmed =
@@ -42,7 +44,7 @@ export function PaymentNoticeDecision({ notice }: { notice: PaymentNotice }): Re
         confirmLabel: t('notices.payment.recordExcess'),
       }));
     if (isConfirmed)
-      decision.mutate({ id, data: { status: 'confirmed', allowsExcess: hasExcess } });
+      decidePaymentNotice.mutate({ id, data: { status: 'confirmed', allowsExcess: hasExcess } });
   }
 
   async function declinePayment(): Promise<void> {
@@ -52,7 +54,7 @@ export function PaymentNoticeDecision({ notice }: { notice: PaymentNotice }): Re
       confirmLabel: t('notices.payment.decline'),
       destructive: true,
     });
-    if (isConfirmed) decision.mutate({ id, data: { status: 'declined' } });
+    if (isConfirmed) decidePaymentNotice.mutate({ id, data: { status: 'declined' } });
   }
 
   return (

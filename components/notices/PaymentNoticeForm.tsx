@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
-import { type ChargeNoticeState, PaymentMethod } from '@/api/generated/api.schemas';
+import type { ChargeNoticeState } from '@/api/generated/api.schemas';
 import { useCreatePaymentNotice } from '@/api/generated/payment-notices';
+import { paymentSchema, usePaymentMethodOptions } from '@/components/finance/paymentFields';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -14,13 +14,6 @@ import { Banner } from '@/components/ui/Banner';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useNotificationPermissionPrompt } from '@/hooks/useNotificationPermissionPrompt';
 import { formatAmount } from '@/utils/money';
-import { createDateSchema, createMoneySchema } from '@/utils/validation';
-
-const schema = z.object({
-  amountMinor: createMoneySchema(),
-  paymentDate: createDateSchema(),
-  method: z.enum(PaymentMethod),
-});
 
 interface PaymentNoticeFormProps {
   header: ReactNode;
@@ -35,26 +28,23 @@ export function PaymentNoticeForm({
 }: PaymentNoticeFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const promptForPermission = useNotificationPermissionPrompt();
-  const creation = useCreatePaymentNotice();
+  const methodOptions = usePaymentMethodOptions();
+  const promptForNotifications = useNotificationPermissionPrompt();
+  const createPaymentNotice = useCreatePaymentNotice();
   const [id] = useState(randomUUID);
   const form = useAppForm({
-    schema,
+    schema: paymentSchema,
     defaultValues: {
       amountMinor: formatAmount(state.unpaidMinor),
       paymentDate: state.today,
       method: 'transfer',
     },
     onSubmit: async (payment) => {
-      await creation.mutateAsync({ data: { ...payment, id, chargeId } });
+      await createPaymentNotice.mutateAsync({ data: { ...payment, id, chargeId } });
       navigation.goBack();
-      void promptForPermission();
+      void promptForNotifications();
     },
   });
-  const methodOptions = Object.values(PaymentMethod).map((method) => ({
-    value: method,
-    label: t(`finance.methods.${method}`),
-  }));
 
   return (
     <FormScreen header={header} form={form} submitLabel={t('notices.payment.submit')}>

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { ChargeNoticeState } from '@/api/generated/api.schemas';
 import { useGetChargeNoticeState, useWithdrawPaymentNotice } from '@/api/generated/payment-notices';
+import { FAILURE_TOAST_OPTIONS } from '@/api/mutationToasts';
 import { PaymentNoticeCard } from '@/components/notices/PaymentNoticeCard';
 import { PaymentNoticeDecision } from '@/components/notices/PaymentNoticeDecision';
-import { ERROR_TOAST_OPTIONS } from '@/components/notifications/mutationOptions';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -20,7 +20,7 @@ export function PaymentNoticeSection({ chargeId }: { chargeId: string }): ReactE
   const navigation = useNavigation();
   const confirm = useConfirm();
   const query = useGetChargeNoticeState(chargeId);
-  const withdrawal = useWithdrawPaymentNotice(ERROR_TOAST_OPTIONS);
+  const withdrawPaymentNotice = useWithdrawPaymentNotice(FAILURE_TOAST_OPTIONS);
 
   async function confirmWithdrawal(noticeId: string): Promise<void> {
     const isConfirmed = await confirm({
@@ -28,7 +28,7 @@ export function PaymentNoticeSection({ chargeId }: { chargeId: string }): ReactE
       message: t('notices.payment.withdrawMessage'),
       confirmLabel: t('notices.withdraw'),
     });
-    if (isConfirmed) withdrawal.mutate({ id: noticeId });
+    if (isConfirmed) withdrawPaymentNotice.mutate({ id: noticeId });
   }
 
   function renderState({ notice, isCoach, canReport, currency }: ChargeNoticeState): ReactNode {
@@ -40,7 +40,7 @@ export function PaymentNoticeSection({ chargeId }: { chargeId: string }): ReactE
             compact
             variant="secondary"
             label={t('notices.withdraw')}
-            busy={withdrawal.isPending}
+            busy={withdrawPaymentNotice.isPending}
             onPress={() => void confirmWithdrawal(notice.id)}
           />
         </PaymentNoticeCard>

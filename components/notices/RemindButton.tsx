@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useListDebtReminders, useSendDebtReminder } from '@/api/generated/notifications';
-import { ERROR_TOAST_OPTIONS } from '@/components/notifications/mutationOptions';
+import { showFailureToast } from '@/api/mutationToasts';
 import { IconButton } from '@/components/ui/IconButton';
 import { showSuccessToast } from '@/utils/toast';
 
@@ -12,9 +12,9 @@ const STALE_TIME_MS = 5 * 60_000;
 export function RemindButton({ membershipId }: { membershipId: string }): ReactElement {
   const { t } = useTranslation();
   const { data } = useListDebtReminders({ query: { staleTime: STALE_TIME_MS } });
-  const reminder = useSendDebtReminder({
+  const sendDebtReminder = useSendDebtReminder({
     mutation: {
-      ...ERROR_TOAST_OPTIONS.mutation,
+      onError: showFailureToast,
       onSuccess: ({ isDeferred }) =>
         showSuccessToast(t(isDeferred ? 'notices.remind.deferred' : 'notices.remind.sent')),
     },
@@ -26,8 +26,8 @@ export function RemindButton({ membershipId }: { membershipId: string }): ReactE
       icon={isSentToday ? 'bell-check' : 'bell-ring-outline'}
       tone={isSentToday ? 'success' : 'primary'}
       label={t(isSentToday ? 'notices.remind.alreadySent' : 'notices.remind.action')}
-      disabled={isSentToday || reminder.isPending}
-      onPress={() => reminder.mutate({ id: membershipId })}
+      disabled={isSentToday || sendDebtReminder.isPending}
+      onPress={() => sendDebtReminder.mutate({ id: membershipId })}
     />
   );
 }

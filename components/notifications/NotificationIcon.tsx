@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { NotificationType } from '@/api/generated/api.schemas';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
+import type { IconName } from '@/constants/icons';
 import { RADIUS } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
 

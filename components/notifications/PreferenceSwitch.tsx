@@ -7,7 +7,7 @@ import {
   getGetNotificationPreferencesQueryKey,
   useUpdateNotificationPreferences,
 } from '@/api/generated/notifications';
-import { ERROR_TOAST_OPTIONS } from '@/components/notifications/mutationOptions';
+import { showFailureToast } from '@/api/mutationToasts';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { IconName } from '@/constants/icons';
 
@@ -21,16 +21,18 @@ interface PreferenceSwitchProps {
 export function PreferenceSwitch({ name, icon, preferences }: PreferenceSwitchProps): ReactElement {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
-  const update = useUpdateNotificationPreferences({
+  const updateNotificationPreferences = useUpdateNotificationPreferences({
     mutation: {
-      ...ERROR_TOAST_OPTIONS.mutation,
+      onError: showFailureToast,
       // Mutations with one scope run in order, so the last response holds every change.
       scope: { id: 'notificationPreferences' },
       meta: { skipsInvalidation: true },
       onSuccess: (data) => queryClient.setQueryData(getGetNotificationPreferencesQueryKey(), data),
     },
   });
-  const pendingValue = update.isPending ? update.variables.data[name] : undefined;
+  const pendingValue = updateNotificationPreferences.isPending
+    ? updateNotificationPreferences.variables.data[name]
+    : undefined;
 
   return (
     <SwitchRow
@@ -38,7 +40,7 @@ export function PreferenceSwitch({ name, icon, preferences }: PreferenceSwitchPr
       label={t(`notifications.settings.${name}.label`)}
       description={t(`notifications.settings.${name}.description`)}
       value={pendingValue ?? preferences[name]}
-      onChange={(value) => update.mutate({ data: { [name]: value } })}
+      onChange={(value) => updateNotificationPreferences.mutate({ data: { [name]: value } })}
     />
   );
 }

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api/errors';
 import type { Club } from '@/api/generated/api.schemas';
 import { useDeleteClubPhoto, useReorderClubPhotos } from '@/api/generated/photos';
+import { FAILURE_TOAST_OPTIONS } from '@/api/mutationToasts';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { useConfirmedAction } from '@/hooks/useConfirmedAction';
-import { showErrorToast } from '@/utils/toast';
 
 interface ClubPhotoSheetProps {
   club: Club;
@@ -23,9 +22,7 @@ export function ClubPhotoSheet({
 }: ClubPhotoSheetProps): ReactElement | null {
   const { t } = useTranslation();
   const runConfirmedAction = useConfirmedAction();
-  const reorderPhotos = useReorderClubPhotos({
-    mutation: { onError: (error) => showErrorToast(getErrorMessage(error)) },
-  });
+  const reorderPhotos = useReorderClubPhotos(FAILURE_TOAST_OPTIONS);
   const deletePhoto = useDeleteClubPhoto();
 
   const currentIds = club.photos.map((photo) => photo.id);

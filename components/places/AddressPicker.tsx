@@ -14,7 +14,7 @@ import type { GeoPoint } from '@/utils/geometry';
 
 const STREET_ZOOM = 15;
 
-export interface AddressValue extends GeoPoint {
+interface AddressValue extends GeoPoint {
   address: string;
 }
 

@@ -2,11 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ProgressNote } from '@/api/generated/api.schemas';
-import { Avatar } from '@/components/ui/Avatar';
+import { AuthorLine } from '@/components/ui/AuthorLine';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { Inline } from '@/components/ui/Inline';
-import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getDateInZone } from '@/utils/dates';
@@ -26,21 +24,14 @@ export function ProgressNoteCard({ note, subject, actions }: ProgressNoteCardPro
 
   return (
     <Card>
-      <Inline>
-        <Avatar name={authorName} />
-        <Stack fill gap="none">
-          <Text variant="bodyBold" numberOfLines={2}>
-            {authorName}
-          </Text>
-          <Text variant="caption" tone="secondary">
-            {joinDetails(
-              formatDayMonth(getDateInZone(note.createdAt)),
-              note.editedAt && t('students.notes.edited'),
-            )}
-          </Text>
-        </Stack>
-        {actions}
-      </Inline>
+      <AuthorLine
+        name={authorName}
+        caption={joinDetails(
+          formatDayMonth(getDateInZone(note.createdAt)),
+          note.editedAt && t('students.notes.edited'),
+        )}
+        actions={actions}
+      />
       <Text selectable>{note.text}</Text>
       {subject ? <Badge label={subject} /> : null}
     </Card>

@@ -9,6 +9,7 @@ import { NumberField } from '@/components/form/NumberField';
 import { TimeField } from '@/components/form/TimeField';
 import { Inline } from '@/components/ui/Inline';
 import { Stack } from '@/components/ui/Stack';
+import { MAX_DURATION_MINUTES, MIN_DURATION_MINUTES } from '@/constants/limits';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
@@ -16,14 +17,12 @@ import { getTimeInZone, toInstant } from '@/utils/dates';
 import type { EntryTiming } from '@/utils/schedule';
 import { createDateSchema, createIntegerSchema, createTimeSchema } from '@/utils/validation';
 
-const MIN_DURATION_MIN = 5;
-const MAX_DURATION_MIN = 720;
-const DEFAULT_DURATION_MIN = 60;
+const DEFAULT_DURATION_MINUTES = 60;
 
 const timingSchema = z.object({
   date: createDateSchema(),
   time: createTimeSchema(),
-  durationMin: createIntegerSchema(MIN_DURATION_MIN, MAX_DURATION_MIN),
+  durationMin: createIntegerSchema(MIN_DURATION_MINUTES, MAX_DURATION_MINUTES),
 });
 
 interface EntryTimingFormProps {
@@ -62,7 +61,7 @@ export function EntryTimingForm({
     defaultValues: {
       date: defaultDate,
       time: defaultTiming ? getTimeInZone(defaultTiming.startsAt, timeZone) : '',
-      durationMin: String(defaultTiming?.durationMin ?? DEFAULT_DURATION_MIN),
+      durationMin: String(defaultTiming?.durationMin ?? DEFAULT_DURATION_MINUTES),
     },
     serverFieldNames: { startsAt: 'date' },
     onSubmit,

@@ -34,7 +34,7 @@ export function FamilyScheduleSection({
   const nextEntry = query.data?.nextEntry;
   const pendingCount = query.data?.pendingApplicationCount ?? 0;
   const findClubAction = {
-    label: t('schedule.family.findClub'),
+    label: t('common.findClub'),
     onPress: () => navigation.navigate('Home', { screen: 'Discover' }),
   };
   const pendingApplicationsRow = pendingCount > 0 && (

@@ -9,8 +9,8 @@ import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
 import { SectionListContent } from '@/components/ui/SectionListContent';
 import type { LabeledAction } from '@/components/ui/types';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useNow } from '@/hooks/useNow';
-import { getDateInZone, getWeekDates } from '@/utils/dates';
+import { useToday } from '@/hooks/useToday';
+import { getWeekDates } from '@/utils/dates';
 
 interface DatedEntry {
   date: string;
@@ -41,7 +41,7 @@ export function WeekScheduleList<TData, TEntry extends DatedEntry>({
 }: WeekScheduleListProps<TData, TEntry>): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeDay } = useFormatters();
-  const today = getDateInZone(useNow(), timeZone);
+  const today = useToday(timeZone);
   // Placeholder data belongs to another week, where it would display as an empty one.
   const weekQuery = query.isPlaceholderData ? { ...query, data: undefined } : query;
   const entries = weekQuery.data ? getItems(weekQuery.data) : [];

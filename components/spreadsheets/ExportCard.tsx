@@ -1,18 +1,15 @@
-import { useMutation } from '@tanstack/react-query';
-import type { AxiosRequestConfig } from 'axios';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { downloadFile } from '@/api/downloads';
-import { getErrorMessage } from '@/api/errors';
+import type { FileRequest } from '@/api/downloads';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { Inline } from '@/components/ui/Inline';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useAdapters } from '@/context/adapters';
-import { showErrorToast } from '@/utils/toast';
+import type { IconName } from '@/constants/icons';
+import { useFileDownload } from '@/hooks/useFileDownload';
 
 import { XLSX_MIME_TYPE } from './mimeTypes';
 
@@ -21,21 +18,16 @@ interface ExportCardProps {
   icon: IconName;
   /** The date or month in the file's name. */
   period: string;
-  requestFile: (options: AxiosRequestConfig) => Promise<Blob>;
+  requestFile: FileRequest;
 }
 
 export function ExportCard({ subject, icon, period, requestFile }: ExportCardProps): ReactElement {
   const { t } = useTranslation();
-  const { files } = useAdapters();
   const title = t(`spreadsheets.export.${subject}.title`);
 
-  const { mutate, isPending } = useMutation({
-    meta: { skipsInvalidation: true },
-    mutationFn: async () => {
-      const content = await downloadFile(requestFile);
-      await files.shareFile({ name: `${title} ${period}.xlsx`, mimeType: XLSX_MIME_TYPE, content });
-    },
-    onError: (error) => showErrorToast(getErrorMessage(error)),
+  const download = useFileDownload(requestFile, {
+    name: `${title} ${period}.xlsx`,
+    mimeType: XLSX_MIME_TYPE,
   });
 
   return (
@@ -55,8 +47,8 @@ export function ExportCard({ subject, icon, period, requestFile }: ExportCardPro
         icon="export-variant"
         label={t('common.share')}
         aria-label={t('spreadsheets.export.share', { title })}
-        busy={isPending}
-        onPress={() => mutate()}
+        busy={download.isPending}
+        onPress={() => download.mutate()}
       />
     </Card>
   );

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api/errors';
 import type { ImportPreview } from '@/api/generated/api.schemas';
+import { showFailureToast } from '@/api/mutationToasts';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/hooks/useConfirm';
-import { showErrorToast } from '@/utils/toast';
 
 import type { ImportWizard } from './useImportWizard';
 
@@ -21,7 +20,7 @@ export function ImportButton({ wizard, preview }: ImportButtonProps): ReactEleme
   const { studentCount, rowCounts } = preview.summary;
 
   function handleError(error: Error): void {
-    showErrorToast(getErrorMessage(error));
+    showFailureToast(error);
     void previewQuery.refetch();
   }
 

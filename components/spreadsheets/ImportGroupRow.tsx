@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ImportGroup, ImportTarget } from '@/api/generated/api.schemas';
+import { convertToGroupId, INDIVIDUAL_LESSONS } from '@/components/enrollment/useGroupOptions';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { OptionSheet } from '@/components/ui/OptionSheet';
@@ -10,9 +11,6 @@ import { Row } from '@/components/ui/Row';
 import { joinDetails } from '@/utils/text';
 
 import type { ImportWizard } from './useImportWizard';
-
-/** The option value of the target whose `groupId` is null. */
-const INDIVIDUAL_LESSONS = 'individual';
 
 interface ImportGroupRowProps {
   wizard: ImportWizard;
@@ -46,7 +44,7 @@ export function ImportGroupRow({ wizard, group, targets }: ImportGroupRowProps):
     const otherAssignments = (options.groupAssignments ?? []).filter(
       (assignment) => assignment.sourceName !== sourceName,
     );
-    const groupId = value === INDIVIDUAL_LESSONS ? null : value;
+    const groupId = convertToGroupId(value);
     updateOptions({ groupAssignments: [...otherAssignments, { sourceName, groupId }] });
   }
 

@@ -16,7 +16,7 @@ interface LayoutPickerProps {
 /** Chooses the sheet or the header row. */
 export function LayoutPicker({ label, hint, ...choice }: LayoutPickerProps): ReactElement {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>
       <PickerInput
@@ -24,9 +24,14 @@ export function LayoutPicker({ label, hint, ...choice }: LayoutPickerProps): Rea
         hint={hint}
         valueText={choice.options.find(({ value }) => value === choice.value)?.label}
         placeholder={t('common.select')}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetVisible(true)}
       />
-      <OptionSheet {...choice} title={label} visible={isOpen} onDismiss={() => setIsOpen(false)} />
+      <OptionSheet
+        {...choice}
+        title={label}
+        visible={isSheetVisible}
+        onDismiss={() => setIsSheetVisible(false)}
+      />
     </>
   );
 }

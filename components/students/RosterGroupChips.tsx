@@ -19,7 +19,7 @@ export function RosterGroupChips({ roster, value, onChange }: RosterGroupChipsPr
   const options = [
     { id: undefined, name: t('common.all') },
     ...roster.groups,
-    ...(hasIndividualStudents ? [{ id: null, name: t('students.individualLessons') }] : []),
+    ...(hasIndividualStudents ? [{ id: null, name: t('common.individualLessons') }] : []),
   ];
 
   return (

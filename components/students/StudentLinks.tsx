@@ -37,7 +37,7 @@ export function StudentLinks({ student }: { student: StudentProfile }): ReactEle
       />
       <Row
         icon="account-clock-outline"
-        title={t('students.individualLessons')}
+        title={t('common.individualLessons')}
         subtitle={t('students.profile.lessonsHint')}
         onPress={() => navigation.navigate('StudentLessons', { membershipId })}
       />

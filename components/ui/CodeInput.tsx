@@ -7,7 +7,7 @@ import { InputContainer } from '@/components/ui/InputContainer';
 import { Text } from '@/components/ui/Text';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
-export const CODE_LENGTH = 6;
+const CODE_LENGTH = 6;
 
 interface CodeInputProps {
   label: string;

@@ -8,7 +8,7 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
   const [options, setOptions] = useState<ConfirmOptions>();
   const resolveRef = useRef<(isConfirmed: boolean) => void>(undefined);
 
-  function confirm(nextOptions: ConfirmOptions): Promise<boolean> {
+  function requestConfirmation(nextOptions: ConfirmOptions): Promise<boolean> {
     // A request that is still open counts as declined.
     resolveRef.current?.(false);
     Keyboard.dismiss();
@@ -24,7 +24,7 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
   }
 
   return (
-    <ConfirmContext value={confirm}>
+    <ConfirmContext value={requestConfirmation}>
       {children}
       {options && <ConfirmDialog {...options} onClose={handleClose} />}
     </ConfirmContext>

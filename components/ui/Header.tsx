@@ -27,8 +27,6 @@ interface HeaderProps extends HeaderTitleProps {
   leading?: 'logo' | 'back';
   /** The text beside the back chevron, such as the previous screen's title. */
   backLabel?: string;
-  /** Defaults to `navigation.goBack`. */
-  onBack?: () => void;
   /** `IconButton`s with `variant="header"`. */
   actions?: ReactNode;
   /** Keeps the header on one line regardless of the scroll offset and the keyboard. */
@@ -42,7 +40,6 @@ export function Header({
   watermarkText,
   leading,
   backLabel,
-  onBack,
   actions,
   collapsed = false,
 }: HeaderProps): ReactElement {
@@ -55,7 +52,7 @@ export function Header({
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   const isCollapsed = collapsed || isScrolled || isKeyboardVisible;
-  const hasBackButton = leading ? leading === 'back' : Boolean(onBack) || !isInsideTabs;
+  const hasBackButton = leading ? leading === 'back' : !isInsideTabs;
 
   return (
     <View style={[styles.header, { backgroundColor: colors.primary, paddingTop: insets.top }]}>
@@ -65,7 +62,7 @@ export function Header({
         {hasBackButton ? (
           <Touchable
             aria-label={t('common.back')}
-            onPress={onBack ?? navigation.goBack}
+            onPress={navigation.goBack}
             style={styles.backButton}
           >
             <Icon name="chevron-left" size={28} tone="onPrimary" />

@@ -12,7 +12,7 @@ interface HeaderMenuProps {
 /** A header button that opens `actions` in a bottom sheet. */
 export function HeaderMenu({ title, actions }: HeaderMenuProps): ReactElement {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   return (
     <>
@@ -20,13 +20,13 @@ export function HeaderMenu({ title, actions }: HeaderMenuProps): ReactElement {
         variant="header"
         icon="dots-horizontal"
         label={t('common.moreActions')}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetVisible(true)}
       />
       <ActionSheet
-        visible={isOpen}
+        visible={isSheetVisible}
         title={title}
         actions={actions}
-        onDismiss={() => setIsOpen(false)}
+        onDismiss={() => setIsSheetVisible(false)}
       />
     </>
   );

@@ -6,8 +6,6 @@ import { type Tone, TONE_COLORS } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
-export type { IconName };
-
 interface IconProps {
   name: IconName;
   size?: number;

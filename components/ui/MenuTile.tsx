@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
@@ -14,17 +13,16 @@ interface MenuTileProps {
   icon: IconName;
   label: string;
   onPress: () => void;
-  badgeCount?: number;
 }
 
 /** Place tiles in `<Inline wrap align="stretch">`: two columns, or one where labels would not fit. */
-export function MenuTile({ icon, label, onPress, badgeCount = 0 }: MenuTileProps): ReactElement {
+export function MenuTile({ icon, label, onPress }: MenuTileProps): ReactElement {
   const { fontScale } = useWindowDimensions();
 
   return (
     <Card
       variant="filled"
-      aria-label={badgeCount > 0 ? `${label}, ${badgeCount}` : label}
+      aria-label={label}
       onPress={onPress}
       style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * Math.max(fontScale, 1) }]}
     >
@@ -32,7 +30,6 @@ export function MenuTile({ icon, label, onPress, badgeCount = 0 }: MenuTileProps
       <Text variant="bodyBold" style={styles.label}>
         {label}
       </Text>
-      <CountBadge count={badgeCount} />
     </Card>
   );
 }

@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { CountBadge } from '@/components/ui/CountBadge';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
@@ -10,7 +9,7 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 const NARROW_WINDOW_WIDTH = 360;
 
 interface TabStripProps<TValue extends string> {
-  tabs: readonly { value: TValue; label: string; badgeCount?: number }[];
+  tabs: readonly { value: TValue; label: string }[];
   value: TValue;
   onChange: (value: NoInfer<TValue>) => void;
 }
@@ -48,7 +47,7 @@ export function TabStrip<TValue extends string>({
               <Touchable
                 key={tab.value}
                 role="tab"
-                aria-label={tab.badgeCount ? `${tab.label}, ${tab.badgeCount}` : tab.label}
+                aria-label={tab.label}
                 aria-selected={isSelected}
                 onPress={() => onChange(tab.value)}
                 style={styles.tab}
@@ -60,7 +59,6 @@ export function TabStrip<TValue extends string>({
                 >
                   {tab.label}
                 </Text>
-                <CountBadge count={tab.badgeCount ?? 0} />
                 {isSelected && (
                   <View style={[styles.indicator, { backgroundColor: colors.accent }]} />
                 )}

@@ -8,7 +8,7 @@ import { type TextVariant, TYPOGRAPHY } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { normalizeApostrophes } from '@/utils/text';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: Tone;
   align?: TextStyle['textAlign'];

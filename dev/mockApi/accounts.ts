@@ -35,7 +35,7 @@ export const SAMPLE_CHILD: Participant = {
   isSelf: false,
 };
 
-export const SAMPLE_PARTICIPANTS: Participant[] = [
+const SAMPLE_PARTICIPANTS: Participant[] = [
   SAMPLE_CHILD,
   {
     ...SAMPLE_CHILD,

@@ -25,7 +25,7 @@ const student = {
   isCoach: true,
 };
 
-export const sampleLesson: LessonDetails = {
+export const SAMPLE_LESSON: LessonDetails = {
   ...student,
   id: 'lesson-1',
   clubId: 'club-1',
@@ -48,7 +48,7 @@ export const sampleLesson: LessonDetails = {
   },
 };
 
-const lessonPackage: PackageWithLessons = {
+const LESSON_PACKAGE: PackageWithLessons = {
   id: 'package-1',
   clubId: 'club-1',
   membershipId: 'membership-1',
@@ -58,14 +58,14 @@ const lessonPackage: PackageWithLessons = {
   cancelledAt: null,
   createdAt: '2026-03-10T10:00:00.000Z',
   counts: { heldCount: 0, missedCount: 0, plannedCount: 1, unscheduledCount: 3 },
-  lessons: [sampleLesson],
+  lessons: [SAMPLE_LESSON],
 };
 
-export const samplePackageList: PackageList = {
+export const SAMPLE_PACKAGE_LIST: PackageList = {
   ...student,
   membershipStatus: 'active',
   lessonPriceMinor: 20_000,
-  items: [lessonPackage],
+  items: [LESSON_PACKAGE],
 };
 
 export const lessonHandlers: HttpHandler[] = [
@@ -76,8 +76,8 @@ export const lessonHandlers: HttpHandler[] = [
         membershipId: 'membership-1',
         participantName: student.participantName,
         groupName: null,
-        scheduledUntil: sampleLesson.startsAt,
-        counts: lessonPackage.counts,
+        scheduledUntil: SAMPLE_LESSON.startsAt,
+        counts: LESSON_PACKAGE.counts,
       },
       {
         membershipId: 'membership-2',
@@ -88,29 +88,29 @@ export const lessonHandlers: HttpHandler[] = [
       },
     ],
   })),
-  createHandler<PackageList>('get', '/memberships/:id/packages', () => samplePackageList),
+  createHandler<PackageList>('get', '/memberships/:id/packages', () => SAMPLE_PACKAGE_LIST),
   createHandler<PackagePreview>('get', '/packages/preview', () => ({
     chargeCount: 3,
     chargeMinor: 33_333,
     totalMinor: 99_999,
   })),
   createHandler<LessonPreview>('get', '/packages/:id/lesson-preview', () => ({
-    lastDate: sampleLesson.date,
+    lastDate: SAMPLE_LESSON.date,
     chargeTotalMinor: 20_000,
-    conflicts: [{ id: 'session-1', title: 'Juniors', startsAt: sampleLesson.startsAt }],
+    conflicts: [{ id: 'session-1', title: 'Juniors', startsAt: SAMPLE_LESSON.startsAt }],
   })),
   createHandler<IndividualPackage, CreatePackageInput>('post', '/packages', ({ body }) => ({
-    ...lessonPackage,
+    ...LESSON_PACKAGE,
     ...body,
   })),
-  createHandler<IndividualPackage>('post', '/packages/:id/cancel', () => lessonPackage),
-  createHandler<LessonDetails>('get', '/lessons/:id', () => sampleLesson),
+  createHandler<IndividualPackage>('post', '/packages/:id/cancel', () => LESSON_PACKAGE),
+  createHandler<LessonDetails>('get', '/lessons/:id', () => SAMPLE_LESSON),
   createHandler<Lesson, CreateLessonInput>('post', '/lessons', ({ body }) => ({
-    ...sampleLesson,
+    ...SAMPLE_LESSON,
     ...body,
   })),
   createHandler<Lesson, UpdateLessonInput>('patch', '/lessons/:id', ({ body }) => ({
-    ...sampleLesson,
+    ...SAMPLE_LESSON,
     ...body,
   })),
 ];

@@ -23,7 +23,7 @@ import { createHandler } from './handlers';
 
 const today = getToday(DEFAULT_TIME_ZONE);
 
-const swimSchool: DashboardClub = {
+const DASHBOARD_CLUB: DashboardClub = {
   id: 'club-1',
   name: 'Dnipro Swim School',
   role: 'owner',
@@ -32,15 +32,15 @@ const swimSchool: DashboardClub = {
   currency: 'UAH',
 };
 const clubs = [
-  swimSchool,
-  { ...swimSchool, id: 'club-2', name: 'Gambit Chess Club', published: false },
+  DASHBOARD_CLUB,
+  { ...DASHBOARD_CLUB, id: 'club-2', name: 'Gambit Chess Club', published: false },
 ];
 const counts = { studentCount: 14, reportedAbsenceCount: 1, presentCount: 0 };
 
-export const sampleSession: SessionDetails = {
+export const SAMPLE_SESSION: SessionDetails = {
   id: 'session-1',
-  clubId: swimSchool.id,
-  clubName: swimSchool.name,
+  clubId: DASHBOARD_CLUB.id,
+  clubName: DASHBOARD_CLUB.name,
   address: 'Khreshchatyk Street, 22, Kyiv',
   timeZone: DEFAULT_TIME_ZONE,
   groupId: 'group-1',
@@ -56,10 +56,10 @@ export const sampleSession: SessionDetails = {
   familyMembers: [],
 };
 
-const clubEntry: ClubSessionEntry = { ...sampleSession, entryType: 'session', counts };
+const CLUB_ENTRY: ClubSessionEntry = { ...SAMPLE_SESSION, entryType: 'session', counts };
 
-export const sampleFamilyEntry: FamilyEntry = {
-  ...sampleSession,
+export const SAMPLE_FAMILY_ENTRY: FamilyEntry = {
+  ...SAMPLE_SESSION,
   entryType: 'session',
   membershipId: 'membership-1',
   participantName: 'Sofia Melnyk',
@@ -68,9 +68,9 @@ export const sampleFamilyEntry: FamilyEntry = {
   hasOneVisitLeft: false,
 };
 
-export const sampleFamilySchedule: FamilySchedule = {
-  items: [sampleFamilyEntry],
-  nextEntry: sampleFamilyEntry,
+export const SAMPLE_FAMILY_SCHEDULE: FamilySchedule = {
+  items: [SAMPLE_FAMILY_ENTRY],
+  nextEntry: SAMPLE_FAMILY_ENTRY,
   membershipCount: 1,
   pendingApplicationCount: 0,
 };
@@ -82,7 +82,7 @@ const holiday: Holiday = {
   groupName: null,
   reason: 'Spring break',
 };
-const subscription: CalendarSubscription = {
+const CALENDAR_SUBSCRIPTION: CalendarSubscription = {
   url: 'https://gurtok.example/calendars/token/gurtok.ics',
 };
 
@@ -90,30 +90,30 @@ export const scheduleHandlers: HttpHandler[] = [
   createHandler<Dashboard>('get', '/me/dashboard', ({ query }) => ({
     clubs,
     overview: {
-      club: clubs.find(({ id }) => id === query.get('clubId')) ?? swimSchool,
+      club: clubs.find(({ id }) => id === query.get('clubId')) ?? DASHBOARD_CLUB,
       pendingApplicationCount: 3,
       pendingPaymentNoticeCount: 0,
       studentCount: 118,
       debtMinor: 430_000,
-      entries: [clubEntry],
+      entries: [CLUB_ENTRY],
       unmarkedEntries: [],
     },
   })),
-  createHandler<FamilySchedule>('get', '/me/schedule', () => sampleFamilySchedule),
+  createHandler<FamilySchedule>('get', '/me/schedule', () => SAMPLE_FAMILY_SCHEDULE),
   createHandler<ClubSchedule>('get', '/clubs/:id/schedule', () => ({
-    clubName: swimSchool.name,
+    clubName: DASHBOARD_CLUB.name,
     timeZone: DEFAULT_TIME_ZONE,
-    groups: [{ id: clubEntry.groupId, name: clubEntry.groupName }],
-    items: [clubEntry],
+    groups: [{ id: CLUB_ENTRY.groupId, name: CLUB_ENTRY.groupName }],
+    items: [CLUB_ENTRY],
   })),
-  createHandler<SessionList>('get', '/sessions', () => ({ items: [sampleSession] })),
-  createHandler<SessionDetails>('get', '/sessions/:id', () => sampleSession),
+  createHandler<SessionList>('get', '/sessions', () => ({ items: [SAMPLE_SESSION] })),
+  createHandler<SessionDetails>('get', '/sessions/:id', () => SAMPLE_SESSION),
   createHandler<Session, CreateSessionInput>('post', '/sessions', ({ body }) => ({
-    ...sampleSession,
+    ...SAMPLE_SESSION,
     ...body,
   })),
   createHandler<Session, UpdateSessionInput>('patch', '/sessions/:id', ({ body }) => ({
-    ...sampleSession,
+    ...SAMPLE_SESSION,
     ...body,
   })),
   createHandler<HolidayList>('get', '/clubs/:id/holidays', () => ({ items: [holiday] })),
@@ -122,7 +122,7 @@ export const scheduleHandlers: HttpHandler[] = [
     cancelledCount: 2,
   })),
   createHandler('delete', '/holidays/:id', () => undefined),
-  createHandler<CalendarSubscription>('get', '/me/calendar', () => subscription),
-  createHandler<CalendarSubscription>('post', '/me/calendar', () => subscription),
+  createHandler<CalendarSubscription>('get', '/me/calendar', () => CALENDAR_SUBSCRIPTION),
+  createHandler<CalendarSubscription>('post', '/me/calendar', () => CALENDAR_SUBSCRIPTION),
   createHandler('delete', '/me/calendar', () => undefined),
 ];

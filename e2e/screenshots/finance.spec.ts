@@ -77,7 +77,7 @@ defineScenes('finance', [
     PARENT,
     'Home',
     getPaymentsTabParams,
-    'finance.individualLessons',
+    'common.individualLessons',
     'finance.family.total',
   ),
   createScene(

@@ -6,7 +6,7 @@ import moment from 'moment-timezone';
 // Factories arrange data through the public API, as the given accounts.
 
 const signatureFile = readFileSync(path.join(__dirname, 'signature.png'));
-export const SIGNATURE_PNG = `data:image/png;base64,${signatureFile.toString('base64')}`;
+const SIGNATURE_PNG = `data:image/png;base64,${signatureFile.toString('base64')}`;
 
 /** Returns the date `dayOffset` days from today in Kyiv. */
 export function getKyivDate(dayOffset = 0) {

@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 
 import { navigationRef } from '@/app/navigation/navigationRef';
 import { LINK_PREFIX } from '@/constants/links';
+import { enqueueMarks } from '@/context/attendanceQueue';
 import { loadLanguage } from '@/context/language';
 import { SAMPLE_CHILD, SAMPLE_USER } from '@/dev/mockApi/accounts';
 import {
@@ -11,18 +12,13 @@ import {
   createHandler,
   createNetworkErrorHandler,
 } from '@/dev/mockApi/handlers';
-import { usePendingMarkCount } from '@/hooks/usePendingMarkCount';
 import { i18n } from '@/locales/i18n';
 
-import { createTokens, mockApi } from '../support/mockApi';
+import { createTokens, mockApi, USER_ID } from '../support/mockApi';
 import { renderApp, renderScreen } from '../support/renderApp';
-
-jest.mock('@/hooks/usePendingMarkCount');
 
 const SIGNED_OUT = { tokens: null };
 const { email } = SAMPLE_USER;
-
-beforeEach(() => jest.mocked(usePendingMarkCount).mockReturnValue(0));
 
 /** Answers a route with `result` and returns the list that its request bodies are appended to. */
 function recordBodies(method, path, result = undefined) {
@@ -228,7 +224,15 @@ describe('child removal', () => {
 
 describe('sign-out', () => {
   it('warns of unsent attendance marks', async () => {
-    jest.mocked(usePendingMarkCount).mockReturnValue(3);
+    mockApi.use(createNetworkErrorHandler());
+    await enqueueMarks(
+      USER_ID,
+      ['anna', 'danylo', 'ivanna'].map((membershipId) => ({
+        sessionId: 'session-1',
+        membershipId,
+        mark: 'present',
+      })),
+    );
     await renderProfile();
 
     await pressText('Sign out');

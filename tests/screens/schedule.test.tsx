@@ -3,8 +3,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '@/app/navigation/navigationRef';
 import { createErrorHandler, createHandler } from '@/dev/mockApi/handlers';
-import { sampleLesson, samplePackageList } from '@/dev/mockApi/lessons';
-import { sampleFamilyEntry, sampleFamilySchedule, sampleSession } from '@/dev/mockApi/schedule';
+import { SAMPLE_LESSON, SAMPLE_PACKAGE_LIST } from '@/dev/mockApi/lessons';
+import {
+  SAMPLE_FAMILY_ENTRY,
+  SAMPLE_FAMILY_SCHEDULE,
+  SAMPLE_SESSION,
+} from '@/dev/mockApi/schedule';
 
 import { mockApi } from '../support/mockApi';
 import { renderApp, renderScreen } from '../support/renderApp';
@@ -26,9 +30,9 @@ function recordRequestBodies(method, path, result) {
 
 function renderMyClasses(scheduleValues) {
   mockApi.use(
-    createHandler('get', '/me/schedule', () => ({ ...sampleFamilySchedule, ...scheduleValues })),
+    createHandler('get', '/me/schedule', () => ({ ...SAMPLE_FAMILY_SCHEDULE, ...scheduleValues })),
   );
-  return renderScreen('Home', { screen: 'MyClasses', params: { date: sampleSession.date } });
+  return renderScreen('Home', { screen: 'MyClasses', params: { date: SAMPLE_SESSION.date } });
 }
 
 describe('Manage', () => {
@@ -73,7 +77,7 @@ describe('My classes', () => {
 
   it('shows a cancellation instead of the pass warning', async () => {
     await renderMyClasses({
-      items: [{ ...sampleFamilyEntry, status: 'cancelled', hasOneVisitLeft: true }],
+      items: [{ ...SAMPLE_FAMILY_ENTRY, status: 'cancelled', hasOneVisitLeft: true }],
     });
 
     expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
@@ -153,8 +157,8 @@ describe('club schedule', () => {
 });
 
 it.each([
-  ['CancelSession', '/sessions/:id', sampleSession],
-  ['CancelLesson', '/lessons/:id', sampleLesson],
+  ['CancelSession', '/sessions/:id', SAMPLE_SESSION],
+  ['CancelLesson', '/lessons/:id', SAMPLE_LESSON],
 ])('%s sends the reason', async (screenName, path, result) => {
   const bodies = recordRequestBodies('patch', path, result);
   await renderScreen(screenName, { sessionId: 'session-1', lessonId: 'lesson-1' });
@@ -192,7 +196,7 @@ describe('individual lessons', () => {
   });
 
   it('schedules the remaining lessons weekly in one request', async () => {
-    const bodies = recordRequestBodies('post', '/lessons', sampleLesson);
+    const bodies = recordRequestBodies('post', '/lessons', SAMPLE_LESSON);
     await renderScreen('ScheduleLessons', { membershipId: 'membership-1', packageId: 'package-1' });
 
     fireEvent.press(await screen.findByText('Repeat weekly'));
@@ -213,7 +217,7 @@ describe('individual lessons', () => {
   it('is read-only for a family', async () => {
     mockApi.use(
       createHandler('get', '/memberships/:id/packages', () => ({
-        ...samplePackageList,
+        ...SAMPLE_PACKAGE_LIST,
         isCoach: false,
       })),
     );
