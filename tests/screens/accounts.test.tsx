@@ -14,32 +14,12 @@ import {
 } from '@/dev/mockApi/handlers';
 import { i18n } from '@/locales/i18n';
 
-import { createTokens, mockApi, USER_ID } from '../support/mockApi';
+import { fillField, pressText } from '../support/interactions';
+import { createTokens, mockApi, mockRoute, USER_ID } from '../support/mockApi';
 import { renderApp, renderScreen } from '../support/renderApp';
 
 const SIGNED_OUT = { tokens: null };
 const { email } = SAMPLE_USER;
-
-/** Answers a route with `result` and returns the list that its request bodies are appended to. */
-function recordBodies(method, path, result = undefined) {
-  const bodies = [];
-  mockApi.use(
-    createHandler(method, path, ({ body }) => {
-      bodies.push(body);
-      return result;
-    }),
-  );
-  return bodies;
-}
-
-async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-async function pressText(text) {
-  const elements = await screen.findAllByText(text);
-  await act(async () => fireEvent.press(elements.at(-1)));
-}
 
 function renderProfile() {
   return renderScreen('Home', { screen: 'Profile' });
@@ -126,7 +106,7 @@ describe('profile', () => {
   });
 
   it('sends a cleared phone as null', async () => {
-    const bodies = recordBodies('patch', '/me', SAMPLE_USER);
+    const bodies = mockRoute('patch', '/me', SAMPLE_USER);
     await renderScreen('ProfileEditor');
 
     await fillField('Phone', '');
@@ -137,8 +117,8 @@ describe('profile', () => {
   });
 
   it('sets a first password without a current one', async () => {
-    mockApi.use(createHandler('get', '/me', () => ({ ...SAMPLE_USER, hasPassword: false })));
-    const bodies = recordBodies('put', '/me/password');
+    mockRoute('get', '/me', { ...SAMPLE_USER, hasPassword: false });
+    const bodies = mockRoute('put', '/me/password');
     await renderScreen('ChangePassword');
 
     await fillField('New password', 'second-password');
@@ -173,7 +153,7 @@ describe('profile', () => {
   });
 
   it('sends the chosen language to the server', async () => {
-    const bodies = recordBodies('patch', '/me', SAMPLE_USER);
+    const bodies = mockRoute('patch', '/me', SAMPLE_USER);
     await renderProfile();
 
     await pressText('Language');
@@ -248,7 +228,7 @@ describe('sign-out', () => {
     await screen.findByText('Sign out?');
     await pressText('Sign out');
     await screen.findByText('Find your club');
-    const bodies = recordBodies('post', '/auth/logout');
+    const bodies = mockRoute('post', '/auth/logout');
     act(() => onlineManager.setOnline(true));
 
     await waitFor(() => expect(bodies).toEqual([{ refreshToken: 'refresh-1' }]));

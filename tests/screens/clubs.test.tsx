@@ -12,40 +12,17 @@ import {
   SAMPLE_INDIVIDUAL_OFFER,
   SAMPLE_OWNED_CLUB,
 } from '@/dev/mockApi/clubs';
-import { createErrorHandler, createHandler } from '@/dev/mockApi/handlers';
+import { createErrorHandler } from '@/dev/mockApi/handlers';
 
-import { mockApi } from '../support/mockApi';
+import { fillFields, pressButton, pressControl } from '../support/interactions';
+import { mockApi, mockRoute } from '../support/mockApi';
 import { renderScreen } from '../support/renderApp';
 
 const clubId = SAMPLE_CLUB.id;
 const groupId = SAMPLE_GROUP.id;
 
 function mockClub(changes = {}) {
-  mockApi.use(
-    createHandler('get', `/clubs/${clubId}`, () => ({ ...SAMPLE_OWNED_CLUB, ...changes })),
-  );
-}
-
-/** Answers the route with `result`, and returns the array that receives the request bodies. */
-function captureBodies(method, path, result = undefined) {
-  const bodies = [];
-  mockApi.use(
-    createHandler(method, path, ({ body }) => {
-      bodies.push(body);
-      return result;
-    }),
-  );
-  return bodies;
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function fillFields(textsByLabel) {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    fireEvent.changeText(await screen.findByLabelText(label), text);
-  }
+  mockRoute('get', `/clubs/${clubId}`, { ...SAMPLE_OWNED_CLUB, ...changes });
 }
 
 describe('club page', () => {
@@ -93,11 +70,11 @@ describe('club page', () => {
 
 describe('club editor', () => {
   it('creates a club with catalog and custom activities', async () => {
-    const bodies = captureBodies('post', '/clubs', SAMPLE_OWNED_CLUB);
+    const bodies = mockRoute('post', '/clubs', SAMPLE_OWNED_CLUB);
     await renderScreen('MyClubs');
     await pressButton('Create club');
-    fireEvent.press(await screen.findByRole('checkbox', { name: 'Education' }));
-    fireEvent.press(await screen.findByRole('checkbox', { name: 'Chess' }));
+    await pressControl('checkbox', 'Education');
+    await pressControl('checkbox', 'Chess');
     await fillFields({ 'Club name': 'Gambit', 'Other activities': 'Go, Draughts,' });
 
     await pressButton('Continue');
@@ -138,7 +115,7 @@ describe('club editor', () => {
   });
 
   it('sends only the fields of the edited section', async () => {
-    const bodies = captureBodies('patch', '/clubs/:id', SAMPLE_OWNED_CLUB);
+    const bodies = mockRoute('patch', '/clubs/:id', SAMPLE_OWNED_CLUB);
     await renderScreen('ClubSectionEditor', { clubId, section: 'rules' });
     await fillFields({ 'Rules text': 'Bring a cap.' });
 
@@ -150,7 +127,7 @@ describe('club editor', () => {
 
 describe('groups', () => {
   it('sends an id for a kept slot and none for an added slot', async () => {
-    const bodies = captureBodies('patch', '/groups/:id', SAMPLE_GROUP);
+    const bodies = mockRoute('patch', '/groups/:id', SAMPLE_GROUP);
     await renderScreen('Groups', { clubId });
     await pressButton('Edit: Dolphins');
     await pressButton('Remove class 1');
@@ -173,7 +150,7 @@ describe('groups', () => {
   });
 
   it('creates an individual offer without capacity and slots', async () => {
-    const bodies = captureBodies('post', '/groups', SAMPLE_INDIVIDUAL_OFFER);
+    const bodies = mockRoute('post', '/groups', SAMPLE_INDIVIDUAL_OFFER);
     await renderScreen('GroupEditor', { clubId, groupType: 'individual' });
     await fillFields({ 'Age from': '7', 'Age to': '17', 'Price per lesson': '450,50' });
 
@@ -187,7 +164,7 @@ describe('groups', () => {
   });
 
   it('sends an empty visit count as unlimited', async () => {
-    const bodies = captureBodies('post', '/pass-types');
+    const bodies = mockRoute('post', '/pass-types');
     await renderScreen('PassTypeEditor', { clubId, groupId });
     await fillFields({ Name: 'Month', Price: '2000' });
 
@@ -203,7 +180,7 @@ describe('groups', () => {
 
 describe('photos', () => {
   it('crops and compresses a photo before the upload', async () => {
-    const bodies = captureBodies('post', '/clubs/:id/photos');
+    const bodies = mockRoute('post', '/clubs/:id/photos');
     const createFormDataPart = jest.spyOn(nativeAdapters.files, 'createFormDataPart');
     await renderScreen('ClubEditor', { clubId });
     await pressButton('Add photo');
@@ -250,7 +227,7 @@ describe('photos', () => {
     await pressButton('Add photo');
     await pressButton('Take a photo');
     await screen.findByText('Photo not uploaded');
-    const bodies = captureBodies('post', '/clubs/:id/photos');
+    const bodies = mockRoute('post', '/clubs/:id/photos');
 
     await pressButton('Retry');
 
@@ -271,7 +248,7 @@ describe('photos', () => {
   });
 
   it('moves the new cover to the first index', async () => {
-    const bodies = captureBodies('put', '/clubs/:id/photos/order');
+    const bodies = mockRoute('put', '/clubs/:id/photos/order');
     await renderScreen('ClubEditor', { clubId });
     await pressButton('Photo 2 of 2');
 
@@ -281,7 +258,7 @@ describe('photos', () => {
   });
 
   it('uploads a profile photo with a circular crop', async () => {
-    const bodies = captureBodies('put', '/me/photo');
+    const bodies = mockRoute('put', '/me/photo');
     await renderScreen('Home', { screen: 'Profile' });
     await pressButton('Change profile photo');
 

@@ -10,9 +10,10 @@ import {
   SAMPLE_MEMBERSHIP,
   SAMPLE_SIGNED_RULES,
 } from '@/dev/mockApi/enrollment';
-import { createErrorHandler, createHandler } from '@/dev/mockApi/handlers';
+import { createErrorHandler } from '@/dev/mockApi/handlers';
 
-import { mockApi } from '../support/mockApi';
+import { fillField, pressButton, pressControl, pressText } from '../support/interactions';
+import { mockApi, mockRoute } from '../support/mockApi';
 import { renderApp, renderScreen } from '../support/renderApp';
 
 const CLUB_PARAMS = { clubId: SAMPLE_CLUB.id };
@@ -21,34 +22,13 @@ const APPLICATION_PARAMS = { applicationId: SAMPLE_APPLICATION.id };
 const MEMBERSHIP_PARAMS = { membershipId: SAMPLE_MEMBERSHIP.id };
 const SIGNATURE = { rulesAccepted: true, signaturePng: 'data:image/png;base64,c3Ryb2tl' };
 
-/** Answers a route with `result`, and returns the list that collects its requests. */
-function stubRoute(method, path, result = undefined) {
-  const requests = [];
-  mockApi.use(
-    createHandler(method, path, (request) => {
-      requests.push(request);
-      return result;
-    }),
-  );
-  return requests;
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function confirmDialog(title, buttonName) {
-  await screen.findByText(title);
-  fireEvent.press(screen.getAllByRole('button', { name: buttonName }).at(-1));
-}
-
 async function signRules() {
-  fireEvent.press(await screen.findByRole('checkbox', { name: /I have read the rules/ }));
+  await pressControl('checkbox', /I have read the rules/);
   fireEvent(screen.getByTestId('signature-canvas'), 'end');
 }
 
 async function signForSofia() {
-  fireEvent.press(await screen.findByRole('radio', { name: /Sofia Melnyk/ }));
+  await pressControl('radio', /Sofia Melnyk/);
   await signRules();
 }
 
@@ -74,10 +54,10 @@ describe('Apply', () => {
   });
 
   it('warns of a child outside the age range', async () => {
-    stubRoute('get', '/clubs/:id', { ...SAMPLE_CLUB, groups: [{ ...SAMPLE_GROUP, ageMin: 8 }] });
+    mockRoute('get', '/clubs/:id', { ...SAMPLE_CLUB, groups: [{ ...SAMPLE_GROUP, ageMin: 8 }] });
     await renderScreen('Apply', GROUP_PARAMS);
 
-    fireEvent.press(await screen.findByRole('radio', { name: /Marko Melnyk/ }));
+    await pressControl('radio', /Marko Melnyk/);
 
     expect(screen.getByText(/This group is for another age: 8–10 years/)).toBeOnTheScreen();
   });
@@ -85,7 +65,7 @@ describe('Apply', () => {
   it('shows changed rules and requires a new signature', async () => {
     await renderScreen('Apply', GROUP_PARAMS);
     await signForSofia();
-    stubRoute('get', '/clubs/:id', { ...SAMPLE_CLUB, rulesVersion: 9, rulesText: 'Bring a cap.' });
+    mockRoute('get', '/clubs/:id', { ...SAMPLE_CLUB, rulesVersion: 9, rulesText: 'Bring a cap.' });
     mockApi.use(
       createErrorHandler('post', '/applications', 422, {
         code: 'rules_outdated',
@@ -102,7 +82,7 @@ describe('Apply', () => {
 
 describe('applications', () => {
   it('shows a family its position on the waitlist', async () => {
-    stubRoute('get', '/me/applications', {
+    mockRoute('get', '/me/applications', {
       items: [{ ...SAMPLE_APPLICATION, waitlistPosition: 2 }],
       nextCursor: null,
     });
@@ -113,14 +93,14 @@ describe('applications', () => {
   });
 
   it('accepts from the inbox with the prorated first charge', async () => {
-    const requests = stubRoute('patch', '/applications/:id', SAMPLE_APPLICATION);
+    const bodies = mockRoute('patch', '/applications/:id', SAMPLE_APPLICATION);
     await renderScreen('Applications', CLUB_PARAMS);
     await pressButton(/Sofia Melnyk/);
 
     await pressButton('Accept');
 
     await screen.findByText('Sofia Melnyk is enrolled');
-    expect(requests[0].body).toEqual({ status: 'accepted', firstChargeMinor: 60_000 });
+    expect(bodies[0]).toEqual({ status: 'accepted', firstChargeMinor: 60_000 });
   });
 
   it('accepts from today, with today’s charge, after the desired start has passed', async () => {
@@ -130,19 +110,19 @@ describe('applications', () => {
       totalSessionCount: 10,
     };
     const lateStart = { joinDate: '2027-04-26', firstChargeOffer };
-    stubRoute('get', '/applications/:id', { ...SAMPLE_APPLICATION, lateStart });
-    const requests = stubRoute('patch', '/applications/:id', SAMPLE_APPLICATION);
+    mockRoute('get', '/applications/:id', { ...SAMPLE_APPLICATION, lateStart });
+    const bodies = mockRoute('patch', '/applications/:id', SAMPLE_APPLICATION);
     await renderScreen('Application', APPLICATION_PARAMS);
-    fireEvent.press(await screen.findByRole('radio', { name: 'From today' }));
+    await pressControl('radio', 'From today');
 
     await pressButton('Accept');
 
     await screen.findByText('Sofia Melnyk is enrolled');
-    expect(requests[0].body).toMatchObject({ joinDate: '2027-04-26', firstChargeMinor: 24_000 });
+    expect(bodies[0]).toMatchObject({ joinDate: '2027-04-26', firstChargeMinor: 24_000 });
   });
 
   it('rejects with a suggested reason', async () => {
-    const requests = stubRoute('patch', '/applications/:id', SAMPLE_APPLICATION);
+    const bodies = mockRoute('patch', '/applications/:id', SAMPLE_APPLICATION);
     await renderScreen('Application', APPLICATION_PARAMS);
     await pressButton('Reject');
     await pressButton('There are no free spots');
@@ -150,7 +130,7 @@ describe('applications', () => {
     await pressButton('Reject application');
 
     await screen.findByText('Application rejected');
-    expect(requests[0].body).toEqual({
+    expect(bodies[0]).toEqual({
       status: 'rejected',
       rejectReason: 'There are no free spots',
     });
@@ -159,9 +139,9 @@ describe('applications', () => {
 
 describe('memberships', () => {
   it('lets a guardian sign unsigned rules from My classes', async () => {
-    stubRoute('get', '/me/memberships', { items: [{ ...SAMPLE_MEMBERSHIP, rulesSignedAt: null }] });
-    stubRoute('get', '/memberships/:id/rules', { ...SAMPLE_SIGNED_RULES, canSign: true });
-    const requests = stubRoute('post', '/memberships/:id/signature', SAMPLE_SIGNED_RULES);
+    mockRoute('get', '/me/memberships', { items: [{ ...SAMPLE_MEMBERSHIP, rulesSignedAt: null }] });
+    mockRoute('get', '/memberships/:id/rules', { ...SAMPLE_SIGNED_RULES, canSign: true });
+    const bodies = mockRoute('post', '/memberships/:id/signature', SAMPLE_SIGNED_RULES);
     await renderScreen('Home', { screen: 'MyClasses', params: { section: 'rules' } });
     await pressButton('Sign the rules');
     await signRules();
@@ -169,32 +149,32 @@ describe('memberships', () => {
     await pressButton('Sign the rules');
 
     await screen.findByText('Rules signed');
-    expect(requests[0].body).toEqual({ ...SIGNATURE, rulesVersion: 1 });
+    expect(bodies[0]).toEqual({ ...SIGNATURE, rulesVersion: 1 });
   });
 
   it('adds several students in a row, each under its own id', async () => {
-    const requests = stubRoute('post', '/students', SAMPLE_MEMBERSHIP);
+    const bodies = mockRoute('post', '/students', SAMPLE_MEMBERSHIP);
     await renderScreen('AddStudent', GROUP_PARAMS);
 
     for (const [index, name] of ['Ivan Boiko', 'Olha Moroz'].entries()) {
-      fireEvent.changeText(await screen.findByLabelText('Student’s name'), name);
+      await fillField('Student’s name', name);
       await pressButton('Add student');
       await screen.findByText(`Added so far: ${index + 1}`, { exact: false });
     }
 
-    expect(requests[1].body).toMatchObject({ name: 'Olha Moroz', groupId: SAMPLE_GROUP.id });
-    expect(requests[1].body.id).not.toBe(requests[0].body.id);
+    expect(bodies[1]).toMatchObject({ name: 'Olha Moroz', groupId: SAMPLE_GROUP.id });
+    expect(bodies[1].id).not.toBe(bodies[0].id);
   });
 
   it('resumes without a charge when the coach declines the offer', async () => {
-    const requests = stubRoute('patch', '/memberships/:id', SAMPLE_MEMBERSHIP);
+    const bodies = mockRoute('patch', '/memberships/:id', SAMPLE_MEMBERSHIP);
     await renderScreen('ResumeMembership', MEMBERSHIP_PARAMS);
-    fireEvent.press(await screen.findByRole('radio', { name: 'No charge' }));
+    await pressControl('radio', 'No charge');
 
     await pressButton('Resume classes');
 
     await screen.findByText('Classes resumed');
-    expect(requests[0].body).toEqual({ status: 'active', groupId: SAMPLE_GROUP.id });
+    expect(bodies[0]).toEqual({ status: 'active', groupId: SAMPLE_GROUP.id });
   });
 
   it('resumes in another group with that group’s prorated charge', async () => {
@@ -204,34 +184,34 @@ describe('memberships', () => {
       remainingSessionCount: 2,
       totalSessionCount: 8,
     };
-    stubRoute('get', '/clubs/:id', { ...SAMPLE_CLUB, groups: [SAMPLE_GROUP, otherGroup] });
-    stubRoute('get', '/groups/:id/first-charge', { firstChargeOffer });
-    const requests = stubRoute('patch', '/memberships/:id', SAMPLE_MEMBERSHIP);
+    mockRoute('get', '/clubs/:id', { ...SAMPLE_CLUB, groups: [SAMPLE_GROUP, otherGroup] });
+    mockRoute('get', '/groups/:id/first-charge', { firstChargeOffer });
+    const bodies = mockRoute('patch', '/memberships/:id', SAMPLE_MEMBERSHIP);
     await renderScreen('ResumeMembership', MEMBERSHIP_PARAMS);
-    fireEvent.press(await screen.findByText(SAMPLE_GROUP.name));
-    fireEvent.press(await screen.findByText('Sharks'));
+    await pressText(SAMPLE_GROUP.name);
+    await pressText('Sharks');
     await screen.findByText(/2 of 8/);
 
     await pressButton('Resume classes');
 
     await screen.findByText('Classes resumed');
-    expect(requests[0].body).toMatchObject({ groupId: 'other-group-id', firstChargeMinor: 30_000 });
+    expect(bodies[0]).toMatchObject({ groupId: 'other-group-id', firstChargeMinor: 30_000 });
   });
 
   it('transfers with the prorated charge that the server offers for the membership', async () => {
     const otherGroup = { ...SAMPLE_GROUP, id: 'other-group-id', name: 'Sharks' };
-    stubRoute('get', '/clubs/:id', { ...SAMPLE_CLUB, groups: [SAMPLE_GROUP, otherGroup] });
-    stubRoute('get', '/memberships/:id', { ...SAMPLE_MEMBERSHIP, status: 'active' });
-    const requests = stubRoute('patch', '/memberships/:id', SAMPLE_MEMBERSHIP);
+    mockRoute('get', '/clubs/:id', { ...SAMPLE_CLUB, groups: [SAMPLE_GROUP, otherGroup] });
+    mockRoute('get', '/memberships/:id', { ...SAMPLE_MEMBERSHIP, status: 'active' });
+    const bodies = mockRoute('patch', '/memberships/:id', SAMPLE_MEMBERSHIP);
     await renderScreen('TransferMembership', MEMBERSHIP_PARAMS);
     await pressButton(/^New group/);
-    fireEvent.press(await screen.findByText('Sharks'));
+    await pressText('Sharks');
     await screen.findByDisplayValue('600');
 
     await pressButton('Transfer');
 
     await screen.findByText('Student transferred');
-    expect(requests[0].body).toEqual({ groupId: 'other-group-id', firstChargeMinor: 60_000 });
+    expect(bodies[0]).toEqual({ groupId: 'other-group-id', firstChargeMinor: 60_000 });
   });
 
   it.each([
@@ -259,19 +239,16 @@ describe('invitations', () => {
   });
 
   it('claims a student for an existing child with the code of a pasted message', async () => {
-    const requests = stubRoute('post', '/invitations/accept');
+    const bodies = mockRoute('post', '/invitations/accept');
     await renderScreen('Invitation', {});
-    fireEvent.changeText(
-      await screen.findByLabelText('Invitation code'),
-      'Open gurtok://invitations/K7MQ-2XWD-9FHT today',
-    );
+    await fillField('Invitation code', 'Open gurtok://invitations/K7MQ-2XWD-9FHT today');
     await pressButton('Continue');
     await signForSofia();
 
     await pressButton('Accept invitation');
 
     await screen.findByText('Invitation accepted');
-    expect(requests[0].body).toEqual({
+    expect(bodies[0]).toEqual({
       code: 'K7MQ-2XWD-9FHT',
       claim: { ...SIGNATURE, rulesVersion: 1, participantId: SAMPLE_CHILD.id },
     });
@@ -305,12 +282,12 @@ describe('invitations', () => {
   });
 
   it('opens the Manage tab after a coach invitation is accepted', async () => {
-    stubRoute('get', '/invitations/preview', {
+    mockRoute('get', '/invitations/preview', {
       ...SAMPLE_INVITATION_PREVIEW,
       kind: 'coach',
       participant: null,
     });
-    stubRoute('post', '/auth/refresh', createTokens({ roles: ['parent', 'coach'], version: 2 }));
+    mockRoute('post', '/auth/refresh', createTokens({ roles: ['parent', 'coach'], version: 2 }));
     await renderScreen('Invitation', { code: 'K7MQ-2XWD-9FHT' });
 
     await pressButton('Accept invitation');
@@ -320,14 +297,15 @@ describe('invitations', () => {
   });
 
   it('transfers the club after a confirmation', async () => {
-    const requests = stubRoute('put', '/clubs/:id/owner');
+    const bodies = mockRoute('put', '/clubs/:id/owner');
     await renderScreen('Coaches', CLUB_PARAMS);
     await pressButton('Actions: Andrii Bondar');
     await pressButton('Transfer the club');
 
-    await confirmDialog('Transfer the club?', 'Transfer the club');
+    await screen.findByText('Transfer the club?');
+    await pressButton('Transfer the club');
 
     await screen.findByText('Club transferred');
-    expect(requests[0].body).toEqual({ userId: '00000000-0000-4000-8000-00000000e400' });
+    expect(bodies[0]).toEqual({ userId: '00000000-0000-4000-8000-00000000e400' });
   });
 });

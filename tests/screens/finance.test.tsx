@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 
@@ -10,7 +10,8 @@ import {
 } from '@/dev/mockApi/finance';
 import { createHandler } from '@/dev/mockApi/handlers';
 
-import { mockApi } from '../support/mockApi';
+import { fillField, pressButton, pressControl, pressText } from '../support/interactions';
+import { mockApi, mockRoute } from '../support/mockApi';
 import { renderScreen } from '../support/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -37,25 +38,6 @@ const GROUP = {
   passTypes: [PASS_TYPE],
 };
 
-function mockResponse(path, body) {
-  mockApi.use(createHandler('get', path, () => body));
-}
-
-/** Returns a mock that receives the body of each request. */
-function mockWrite(method, path, result = {}) {
-  const onRequest = jest.fn((_body) => result);
-  mockApi.use(createHandler(method, path, ({ body }) => onRequest(body)));
-  return onRequest;
-}
-
-async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 function renderPaymentsTab() {
   return renderScreen('Home', { screen: 'Payments' });
 }
@@ -63,7 +45,7 @@ function renderPaymentsTab() {
 describe('the Payments tab', () => {
   it('lists a part-paid overdue charge under debts with its pending notice', async () => {
     const charges = [{ ...SAMPLE_DEBT, isAwaitingConfirmation: true }];
-    mockResponse('/me/finance', { totals: [], memberships: [{ ...SAMPLE_FINANCE, charges }] });
+    mockRoute('get', '/me/finance', { totals: [], memberships: [{ ...SAMPLE_FINANCE, charges }] });
 
     await renderPaymentsTab();
 
@@ -79,7 +61,7 @@ describe('the Payments tab', () => {
   ])('copies the %s in the form that a bank accepts', async (label, expectedText) => {
     await renderPaymentsTab();
 
-    await pressControl(`Copy: ${label}`);
+    await pressButton(`Copy: ${label}`);
 
     expect(await screen.findByText('Copied')).toBeOnTheScreen();
     expect(setStringAsync).toHaveBeenLastCalledWith(expectedText);
@@ -94,15 +76,15 @@ describe('the Payments tab', () => {
       debtMinor: 0,
       charges: [],
     };
-    mockResponse('/me/finance', {
+    mockRoute('get', '/me/finance', {
       totals: [{ currency: 'UAH', unpaidMinor: 100_000, debtMinor: 30_000 }],
       memberships: [prepaidFinance, SAMPLE_FINANCE],
     });
     await renderPaymentsTab();
     await screen.findByText('Tournament fee');
 
-    await pressControl(/To pay in all/);
-    fireEvent.press(await screen.findByText('Sofia Melnyk · Gambit Chess Club'));
+    await pressButton(/To pay in all/);
+    await pressText('Sofia Melnyk · Gambit Chess Club');
 
     expect(
       await screen.findByText('150 ₴ paid in advance will go to the next charge'),
@@ -123,21 +105,21 @@ describe('the finance of a membership', () => {
   it('lists payments in the history with who entered them', async () => {
     await renderScreen('FinanceHistory', MEMBERSHIP_PARAMS);
 
-    await pressControl('Payments', 'tab');
+    await pressControl('tab', 'Payments');
 
     expect(await screen.findByText('Cash · Entered by Olena Koval')).toBeOnTheScreen();
   });
 
   it('voids a payment after a confirmation', async () => {
-    mockResponse('/charges/:id', { ...SAMPLE_CHARGE_DETAILS, isCoach: true });
-    const onVoid = mockWrite('post', '/payments/payment-1/void');
+    mockRoute('get', '/charges/:id', { ...SAMPLE_CHARGE_DETAILS, isCoach: true });
+    const bodies = mockRoute('post', '/payments/payment-1/void');
     await renderScreen('Charge', { chargeId: 'charge-1' });
 
-    await pressControl(/Void the payment of 200/);
-    await pressControl('Void payment');
+    await pressButton(/Void the payment of 200/);
+    await pressButton('Void payment');
 
     expect(await screen.findByText('Payment voided')).toBeOnTheScreen();
-    expect(onVoid).toHaveBeenCalledTimes(1);
+    expect(bodies).toHaveLength(1);
   });
 
   it('lists the classes that used a pass', async () => {
@@ -157,87 +139,90 @@ describe('the finance forms', () => {
     await renderScreen('AddCharge', MEMBERSHIP_PARAMS);
 
     await fillField('Amount', amountText);
-    await pressControl('Add charge');
+    await pressButton('Add charge');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
   it('send the same payment id again after a failure', async () => {
-    const onPayment = mockWrite('post', '/payments', {
-      amountMinor: 30_000,
-    }).mockImplementationOnce(() => {
-      throw Response.json({ code: 'internal_error', message: 'Try again' }, { status: 500 });
-    });
+    const handlePayment = jest
+      .fn(() => ({ amountMinor: 30_000 }))
+      .mockImplementationOnce(() => {
+        throw Response.json({ code: 'internal_error', message: 'Try again' }, { status: 500 });
+      });
+    mockApi.use(createHandler('post', '/payments', ({ body }) => handlePayment(body)));
     await renderScreen('RecordPayment', { ...MEMBERSHIP_PARAMS, amountMinor: 30_000 });
-    await pressControl('Save payment');
+    await pressButton('Save payment');
     await screen.findByText('Try again');
 
-    await pressControl('Save payment');
+    await pressButton('Save payment');
 
     await screen.findByText('Payment recorded');
-    const [[firstBody], [secondBody]] = onPayment.mock.calls;
+    const [[firstBody], [secondBody]] = handlePayment.mock.calls;
     expect(firstBody).toMatchObject({ id: expect.any(String), amountMinor: 30_000 });
     expect(secondBody).toEqual(firstBody);
   });
 
   it('report the saved amount when a retry returns the first attempt', async () => {
-    mockWrite('post', '/payments', { amountMinor: 20_000 });
+    mockRoute('post', '/payments', { amountMinor: 20_000 });
     await renderScreen('RecordPayment', { ...MEMBERSHIP_PARAMS, amountMinor: 30_000 });
 
-    await pressControl('Save payment');
+    await pressButton('Save payment');
 
     expect(await screen.findByText(/first attempt was saved with 200/)).toBeOnTheScreen();
   });
 
   it('switch a member of a per-visit group from passes to the group price', async () => {
     const group = { ...SAMPLE_FINANCE.group, priceUnit: 'visit' };
-    mockResponse('/memberships/:id/finance', { ...SAMPLE_FINANCE, group, billingMode: 'pass' });
-    const onUpdate = mockWrite('patch', '/memberships/membership-1/billing');
+    mockRoute('get', '/memberships/:id/finance', { ...SAMPLE_FINANCE, group, billingMode: 'pass' });
+    const bodies = mockRoute('patch', '/memberships/membership-1/billing');
     await renderScreen('Billing', MEMBERSHIP_PARAMS);
 
-    fireEvent.press(await screen.findByText('Per visit'));
-    await pressControl('Save');
+    await pressText('Per visit');
+    await pressButton('Save');
 
     await screen.findByText('Saved');
-    expect(onUpdate).toHaveBeenCalledWith(expect.objectContaining({ billingMode: 'groupPrice' }));
+    expect(bodies).toEqual([expect.objectContaining({ billingMode: 'groupPrice' })]);
   });
 
   it('require an answer about the monthly fee before selling a pass', async () => {
-    mockResponse('/clubs/:id/groups', { items: [GROUP] });
+    mockRoute('get', '/clubs/:id/groups', { items: [GROUP] });
     await renderScreen('SellPass', MEMBERSHIP_PARAMS);
     await screen.findByText(/Covers 1 class already attended/);
 
-    await pressControl('Sell a pass');
+    await pressButton('Sell a pass');
 
     expect(await screen.findByText('Choose an option')).toBeOnTheScreen();
   });
 
   it('send a personal price in minor units', async () => {
-    const onUpdate = mockWrite('patch', '/memberships/membership-1/billing');
+    const bodies = mockRoute('patch', '/memberships/membership-1/billing');
     await renderScreen('Billing', MEMBERSHIP_PARAMS);
 
     await fillField('Personal price', '1 000,50');
-    await pressControl('Save');
+    await pressButton('Save');
 
     await screen.findByText('Saved');
-    expect(onUpdate).toHaveBeenCalledWith({
-      personalPriceMinor: 100_050,
-      billingMode: 'groupPrice',
-    });
+    expect(bodies).toEqual([
+      {
+        personalPriceMinor: 100_050,
+        billingMode: 'groupPrice',
+      },
+    ]);
   });
 
   it('charge a group after a confirmation that counts its students', async () => {
-    mockResponse('/clubs/:id/groups', { items: [GROUP] });
-    mockWrite('post', '/groups/group-1/charges', { chargeCount: 12 });
+    mockRoute('get', '/clubs/:id/groups', { items: [GROUP] });
+    mockRoute('post', '/groups/group-1/charges', { chargeCount: 12 });
     await renderScreen('GroupCharge', CLUB_PARAMS);
-    await pressControl(/^Group/);
-    fireEvent.press(await screen.findByText('Beginners'));
+    await pressButton(/^Group/);
+    await pressText('Beginners');
     await fillField('What for', 'Costume');
     await fillField('Amount', '850');
 
-    await pressControl('Add charge');
+    await pressButton('Add charge');
     await screen.findByText('Charge 12 students?');
-    await pressControl('Confirm');
+    await pressButton('Confirm');
 
     expect(await screen.findByText('12 students charged')).toBeOnTheScreen();
   });
@@ -253,7 +238,7 @@ describe('the finance of a club', () => {
   it('dials a debtor’s phone', async () => {
     await renderScreen('Debts', CLUB_PARAMS);
 
-    await pressControl('Call: Marko Melnyk');
+    await pressButton('Call: Marko Melnyk');
 
     await waitFor(() => expect(openURL).toHaveBeenCalledWith('tel:+380671234567'));
   });

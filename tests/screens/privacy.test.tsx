@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { captureException } from '@sentry/react-native';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 import { File, Paths } from 'expo-file-system';
 
@@ -11,24 +11,18 @@ import { dequeueMarks } from '@/context/attendanceQueue';
 import { chooseCity } from '@/context/location';
 import { SAMPLE_USER } from '@/dev/mockApi/accounts';
 import { SAMPLE_CLUB } from '@/dev/mockApi/clubs';
-import { createErrorHandler, createHandler } from '@/dev/mockApi/handlers';
+import { createErrorHandler } from '@/dev/mockApi/handlers';
 
-import { mockApi, USER_ID } from '../support/mockApi';
+import { pressText } from '../support/interactions';
+import { mockApi, mockRoute, USER_ID } from '../support/mockApi';
 import { renderScreen } from '../support/renderApp';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 
 const clubId = SAMPLE_CLUB.id;
 
-async function pressTexts(...texts) {
-  for (const text of texts) {
-    const element = await screen.findByText(text);
-    await act(async () => fireEvent.press(element));
-  }
-}
-
 function mockPreview(preview) {
-  mockApi.use(createHandler('get', '/me/deletion-preview', () => preview));
+  mockRoute('get', '/me/deletion-preview', preview);
 }
 
 function storeRejectedMark(userId, participantName) {
@@ -48,7 +42,7 @@ describe('Privacy', () => {
     const shareFile = jest.spyOn(nativeFiles, 'shareFile').mockResolvedValue();
     await renderScreen('Privacy');
 
-    await pressTexts('Download my data');
+    await pressText('Download my data');
 
     await waitFor(() => expect(shareFile).toHaveBeenCalled());
     const [{ name, content }] = shareFile.mock.calls[0];
@@ -61,7 +55,7 @@ describe('Privacy', () => {
     mockApi.use(createErrorHandler('get', '/me/export', 429, error));
     await renderScreen('Privacy');
 
-    await pressTexts('Download my data');
+    await pressText('Download my data');
 
     expect(await screen.findByText('Too many requests')).toBeOnTheScreen();
   });
@@ -76,7 +70,8 @@ describe('Delete account', () => {
       chooseCity({ name: 'Львів', nameEn: 'Lviv', lat: 49.84, lng: 24.03 });
     });
 
-    await pressTexts('Delete my account', 'Delete permanently');
+    await pressText('Delete my account');
+    await pressText('Delete permanently');
 
     expect(await screen.findByText('Create account')).toBeOnTheScreen();
     await waitFor(async () => expect(await readDeviceStorage()).not.toContain(USER_ID));
@@ -89,7 +84,8 @@ describe('Delete account', () => {
     jest.mocked(Paths.cache.list).mockReturnValueOnce([file]);
     await renderScreen('DeleteAccount');
 
-    await pressTexts('Delete my account', 'Delete permanently');
+    await pressText('Delete my account');
+    await pressText('Delete permanently');
 
     await screen.findByText('Create account');
     await waitFor(() => expect(file.delete).toHaveBeenCalled());
@@ -100,7 +96,8 @@ describe('Delete account', () => {
     mockApi.use(createErrorHandler('delete', '/me', 422, error));
     await renderScreen('DeleteAccount');
 
-    await pressTexts('Delete my account', 'Delete permanently');
+    await pressText('Delete my account');
+    await pressText('Delete permanently');
 
     expect(await screen.findByText('Transfer your clubs first')).toBeOnTheScreen();
     expect(tokenStore.getState().claims.sub).toBe(USER_ID);
@@ -115,7 +112,7 @@ describe('Delete account', () => {
     await screen.findByText('You own 1 club');
     expect(screen.queryByText('Delete my account')).toBeNull();
 
-    await pressTexts('Transfer club');
+    await pressText('Transfer club');
 
     await screen.findByText('Owner');
     expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Coaches', params: { clubId } });
@@ -127,7 +124,8 @@ describe('Delete club', () => {
     await renderScreen('Club', { clubId });
     await act(async () => navigationRef.navigate('DeleteClub', { clubId }));
 
-    await pressTexts('Delete this club', 'Delete permanently');
+    await pressText('Delete this club');
+    await pressText('Delete permanently');
 
     await screen.findByText('Club deleted');
     expect(navigationRef.getRootState().routes).toMatchObject([{ name: 'Home' }]);
@@ -140,7 +138,7 @@ describe('the error boundary', () => {
     mockPreview({});
     await renderScreen('DeleteAccount');
 
-    await pressTexts('Restart the app');
+    await pressText('Restart the app');
 
     expect(captureException).toHaveBeenCalledWith(expect.any(TypeError));
     expect(reloadAppAsync).toHaveBeenCalled();

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '@/app/navigation/navigationRef';
-import { createErrorHandler, createHandler } from '@/dev/mockApi/handlers';
+import { createErrorHandler } from '@/dev/mockApi/handlers';
 import { SAMPLE_LESSON, SAMPLE_PACKAGE_LIST } from '@/dev/mockApi/lessons';
 import {
   SAMPLE_FAMILY_ENTRY,
@@ -10,28 +10,12 @@ import {
   SAMPLE_SESSION,
 } from '@/dev/mockApi/schedule';
 
-import { mockApi } from '../support/mockApi';
+import { fillField, pressButton, pressText } from '../support/interactions';
+import { mockApi, mockRoute } from '../support/mockApi';
 import { renderApp, renderScreen } from '../support/renderApp';
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-function recordRequestBodies(method, path, result) {
-  const bodies = [];
-  mockApi.use(
-    createHandler(method, path, ({ body }) => {
-      bodies.push(body);
-      return result;
-    }),
-  );
-  return bodies;
-}
-
 function renderMyClasses(scheduleValues) {
-  mockApi.use(
-    createHandler('get', '/me/schedule', () => ({ ...SAMPLE_FAMILY_SCHEDULE, ...scheduleValues })),
-  );
+  mockRoute('get', '/me/schedule', { ...SAMPLE_FAMILY_SCHEDULE, ...scheduleValues });
   return renderScreen('Home', { screen: 'MyClasses', params: { date: SAMPLE_SESSION.date } });
 }
 
@@ -49,7 +33,7 @@ describe('Manage', () => {
   });
 
   it('offers an invitation code to a coach without a club', async () => {
-    mockApi.use(createHandler('get', '/me/dashboard', () => ({ clubs: [], overview: null })));
+    mockRoute('get', '/me/dashboard', { clubs: [], overview: null });
 
     await renderApp({ roles: ['coach'] });
 
@@ -60,7 +44,7 @@ describe('Manage', () => {
     await renderApp({ roles: ['coach'] });
 
     await pressButton(/Dnipro Swim School/);
-    fireEvent.press(await screen.findByText('Gambit Chess Club'));
+    await pressText('Gambit Chess Club');
 
     expect(await screen.findByText('Families cannot find this club yet.')).toBeOnTheScreen();
     expect(await AsyncStorage.getItem('selected-clubs')).toContain('club-2');
@@ -160,10 +144,10 @@ it.each([
   ['CancelSession', '/sessions/:id', SAMPLE_SESSION],
   ['CancelLesson', '/lessons/:id', SAMPLE_LESSON],
 ])('%s sends the reason', async (screenName, path, result) => {
-  const bodies = recordRequestBodies('patch', path, result);
+  const bodies = mockRoute('patch', path, result);
   await renderScreen(screenName, { sessionId: 'session-1', lessonId: 'lesson-1' });
 
-  fireEvent.changeText(await screen.findByLabelText('Reason'), 'Power cut');
+  await fillField('Reason', 'Power cut');
   await pressButton(/^Cancel/);
 
   await screen.findByText(/^(Class|Lesson) cancelled$/);
@@ -190,16 +174,16 @@ describe('individual lessons', () => {
     await renderScreen('SelectLessonStudent', { clubId: 'club-1' });
     await pressButton(/Daryna Melnyk/);
 
-    fireEvent.changeText(await screen.findByLabelText('Package price'), '1000');
+    await fillField('Package price', '1000');
 
     expect(await screen.findByText(/^999,99/)).toBeOnTheScreen();
   });
 
   it('schedules the remaining lessons weekly in one request', async () => {
-    const bodies = recordRequestBodies('post', '/lessons', SAMPLE_LESSON);
+    const bodies = mockRoute('post', '/lessons', SAMPLE_LESSON);
     await renderScreen('ScheduleLessons', { membershipId: 'membership-1', packageId: 'package-1' });
 
-    fireEvent.press(await screen.findByText('Repeat weekly'));
+    await pressText('Repeat weekly');
     await pressButton('Schedule 3 lessons');
 
     await screen.findByText('3 lessons scheduled');
@@ -215,12 +199,10 @@ describe('individual lessons', () => {
   });
 
   it('is read-only for a family', async () => {
-    mockApi.use(
-      createHandler('get', '/memberships/:id/packages', () => ({
-        ...SAMPLE_PACKAGE_LIST,
-        isCoach: false,
-      })),
-    );
+    mockRoute('get', '/memberships/:id/packages', {
+      ...SAMPLE_PACKAGE_LIST,
+      isCoach: false,
+    });
 
     await renderScreen('StudentLessons', { membershipId: 'membership-1' });
 

@@ -4,7 +4,7 @@ import { onlineManager, timeoutManager } from '@tanstack/react-query';
 import { axiosInstance } from '@/api/axiosInstance';
 import { mockApi } from '@/dev/mockApi';
 import { createTokens, SAMPLE_USER } from '@/dev/mockApi/accounts';
-import { MOCK_API_URL } from '@/dev/mockApi/handlers';
+import { createHandler, MOCK_API_URL } from '@/dev/mockApi/handlers';
 
 // Importing this module starts the mock API for the test file and resets it after each test.
 
@@ -30,5 +30,17 @@ afterEach(async () => {
 });
 
 afterAll(() => mockApi.close());
+
+/** Answers a route with `result`. Returns the array that collects the request bodies. */
+export function mockRoute(method, path, result = undefined) {
+  const bodies = [];
+  mockApi.use(
+    createHandler(method, path, ({ body }) => {
+      bodies.push(body);
+      return result;
+    }),
+  );
+  return bodies;
+}
 
 export { createTokens, mockApi };
