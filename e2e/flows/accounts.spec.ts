@@ -1,11 +1,7 @@
 import { en } from '../../locales/en';
 import { expect, test } from '../support/fixtures';
-import { fillPickerField } from '../support/forms';
+import { fillField, fillPickerField } from '../support/forms';
 import { createEmail, signUpWithPassword } from '../support/signUp';
-
-function fillField(page, name, text) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
 
 function pressButton(page, name) {
   return page.getByRole('button', { name, exact: true }).last().click();

@@ -1,5 +1,7 @@
 import {
+  createExtraSession,
   createPublishedClub,
+  createSlotsAfterToday,
   enrollChild,
   getKyivDate,
   getKyivInstant,
@@ -11,12 +13,10 @@ import { openScreen } from '../support/navigation';
 async function createTodayClass(createAccount) {
   const coach = await createAccount({ roles: ['coach'], displayName: 'Olena Koval' });
   const parent = await createAccount();
-  const weekday = new Date(getKyivDate(3)).getUTCDay() || 7;
-  const slots = [{ weekday, startTime: '17:00', durationMin: 60 }];
+  const slots = createSlotsAfterToday();
   const { club, group } = await createPublishedClub(coach, { groupValues: { slots } });
   await enrollChild({ coach, parent, group });
-  const startsAt = getKyivInstant(getKyivDate(), '23:30');
-  await coach.api.post('/sessions', { groupId: group.id, startsAt, durationMin: 60 });
+  await createExtraSession(coach, group, { time: '23:30' });
   return { coach, parent, club, group };
 }
 
@@ -101,8 +101,7 @@ test("a Manage tab cached two days ago leads to today's sheet offline", async ({
 }) => {
   const { coach, group } = await createTodayClass(createAccount);
   for (const dayOffset of [1, 2]) {
-    const startsAt = getKyivInstant(getKyivDate(dayOffset), '10:00');
-    await coach.api.post('/sessions', { groupId: group.id, startsAt, durationMin: 60 });
+    await createExtraSession(coach, group, { dayOffset, time: '10:00' });
   }
   const page = await openApp(coach);
   await openManageTab(page);

@@ -1,22 +1,11 @@
-import path from 'node:path';
-
+import { mockPhotoPicker } from '../support/device';
+import { getButton } from '../support/elements';
 import { expect, test } from '../support/fixtures';
-
-const PHOTO_PATH = path.resolve(__dirname, '../../assets/icon.png');
-
-function getButton(page, name) {
-  return page.getByRole('button', { name });
-}
-
-async function fillFields(page, textsByLabel: Record<string, string>) {
-  for (const [name, text] of Object.entries(textsByLabel)) {
-    await page.getByRole('textbox', { name, exact: true }).fill(text);
-  }
-}
+import { fillFields } from '../support/forms';
 
 test('a coach creates and publishes a club with a photo', async ({ createAccount, openApp }) => {
   const page = await openApp(await createAccount({ roles: ['coach'] }));
-  page.on('filechooser', (fileChooser) => fileChooser.setFiles(PHOTO_PATH));
+  mockPhotoPicker(page);
 
   await page.getByRole('tab', { name: 'Manage' }).click();
   await getButton(page, 'Create club').click();

@@ -1,12 +1,9 @@
+import { grantLocation } from '../support/device';
 import { createChild, createGroup, createPublishedClub, getKyivDate } from '../support/factories';
 import { expect, test } from '../support/fixtures';
 import { openScreen } from '../support/navigation';
 
 // Each test has a city of its own, because the database also holds the clubs of other tests.
-
-function grantLocation(latitude, longitude) {
-  return { permissions: ['geolocation'], geolocation: { latitude, longitude } };
-}
 
 test('acceptance 2: a published club is a pin on the map of another user', async ({
   createAccount,

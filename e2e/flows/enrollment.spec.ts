@@ -1,3 +1,4 @@
+import { grantLocation } from '../support/device';
 import {
   createChild,
   createPublishedClub,
@@ -65,10 +66,7 @@ test('a parent finds a club and applies, the coach accepts, and the classes appe
     clubValues: { name: 'Orca Water Polo' },
     groupValues: { name: 'Goalkeepers', slots },
   });
-  const parentPage = await openApp(await createAccount(), {
-    permissions: ['geolocation'],
-    geolocation: { latitude: 50.45, longitude: 30.523 },
-  });
+  const parentPage = await openApp(await createAccount(), grantLocation(50.45, 30.523));
 
   await parentPage.getByPlaceholder('Club or activity').fill('Orca');
   await parentPage.getByRole('button', { name: /Orca Water Polo/ }).click();

@@ -1,8 +1,9 @@
+import { saveAllPresent } from '../support/attendance';
 import {
+  createExtraSession,
   createPublishedClub,
   enrollChild,
   getKyivDate,
-  getKyivInstant,
 } from '../support/factories';
 import { expect, test } from '../support/fixtures';
 import { openScreen } from '../support/navigation';
@@ -45,11 +46,7 @@ test('acceptance 6: a present mark leaves 3 visits on a 4-visit pass', async ({
     validDays: 30,
     priceMinor: 70_000,
   });
-  const session = await coach.api.post('/sessions', {
-    groupId: group.id,
-    startsAt: getKyivInstant(getKyivDate(), '09:00'),
-    durationMin: 60,
-  });
+  const session = await createExtraSession(coach, group, { time: '09:00' });
   const coachPage = await openApp(coach);
   await openScreen(coachPage, 'SellPass', { membershipId });
   await coachPage.getByRole('button', { name: 'Sell a pass' }).click();
@@ -59,10 +56,7 @@ test('acceptance 6: a present mark leaves 3 visits on a 4-visit pass', async ({
   await expect(studentPage.getByRole('button', { name: '4 visits left' })).toBeVisible();
 
   await openScreen(coachPage, 'AttendanceSheet', { sessionId: session.id });
-  await coachPage.getByRole('button', { name: 'Mark all present' }).click();
-  const upload = coachPage.waitForResponse((response) => response.request().method() === 'PUT');
-  await coachPage.getByRole('button', { name: 'Save attendance' }).click();
-  await upload;
+  await saveAllPresent(coachPage);
   await studentPage.reload();
   await openPaymentsTab(studentPage);
 

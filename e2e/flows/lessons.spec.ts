@@ -6,7 +6,7 @@ import { fillPickerField } from '../support/forms';
 
 const INDIVIDUAL_OFFER = { groupType: 'individual', capacity: null, priceUnit: 'visit', slots: [] };
 
-async function arrangeStudent(createAccount, joinDate) {
+async function enrollStudent(createAccount, joinDate) {
   const coach = await createAccount({ roles: ['coach'] });
   const parent = await createAccount();
   const { group } = await createPublishedClub(coach, { groupValues: INDIVIDUAL_OFFER });
@@ -22,7 +22,7 @@ test('acceptance 8: two lessons of a per-lesson package of 4 at 800 create two c
   createAccount,
   openApp,
 }) => {
-  const { coach, parent, membershipId } = await arrangeStudent(createAccount, getKyivDate());
+  const { coach, parent, membershipId } = await enrollStudent(createAccount, getKyivDate());
   const page = await openApp(coach);
   await openStudent(page);
   await page.getByRole('button', { name: 'New package' }).click();
@@ -48,7 +48,7 @@ test('acceptance 9: a lesson before the join date is saved and shown as "schedul
   createAccount,
   openApp,
 }) => {
-  const { coach, membershipId } = await arrangeStudent(createAccount, getKyivDate(31));
+  const { coach, membershipId } = await enrollStudent(createAccount, getKyivDate(31));
   await coach.api.post('/packages', {
     membershipId,
     lessonCount: 4,

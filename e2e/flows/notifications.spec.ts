@@ -1,8 +1,8 @@
 import {
+  createExtraSession,
   createPublishedClub,
   enrollChild,
   getKyivDate,
-  getKyivInstant,
 } from '../support/factories';
 import { expect, test } from '../support/fixtures';
 import { openScreen } from '../support/navigation';
@@ -12,11 +12,7 @@ async function createMemberWithSession(createAccount) {
   const parent = await createAccount();
   // A monthly price would add a second "New charge" entry, depending on the date and the hour.
   const { group } = await createPublishedClub(coach, { groupValues: { priceUnit: 'visit' } });
-  const session = await coach.api.post('/sessions', {
-    groupId: group.id,
-    startsAt: getKyivInstant(getKyivDate(2), '10:00'),
-    durationMin: 60,
-  });
+  const session = await createExtraSession(coach, group, { dayOffset: 2, time: '10:00' });
   return { coach, parent, session, ...(await enrollChild({ coach, parent, group })) };
 }
 

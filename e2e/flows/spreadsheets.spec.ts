@@ -1,9 +1,10 @@
+import { saveAllPresent } from '../support/attendance';
 import {
+  createExtraSession,
   createGroup,
   createPublishedClub,
+  createSlotsAfterToday,
   enrollChild,
-  getKyivDate,
-  getKyivInstant,
 } from '../support/factories';
 import { expect, test } from '../support/fixtures';
 import { openScreen } from '../support/navigation';
@@ -32,15 +33,13 @@ const ROSTER_LINES = [
 
 /** Creates a club with 8 empty groups, whose only class of today is an extra one of the first. */
 async function createStudio(coach) {
-  const weekday = new Date(getKyivDate(3)).getUTCDay() || 7;
-  const slots = [{ weekday, startTime: '17:00', durationMin: 60 }];
+  const slots = createSlotsAfterToday();
   const [firstName, ...otherNames] = GROUP_NAMES;
   const { club, group } = await createPublishedClub(coach, {
     groupValues: { name: firstName, slots },
   });
   for (const name of otherNames) await createGroup(coach, club, { name, slots });
-  const startsAt = getKyivInstant(getKyivDate(), '23:30');
-  await coach.api.post('/sessions', { groupId: group.id, startsAt, durationMin: 60 });
+  await createExtraSession(coach, group, { time: '23:30' });
   return club;
 }
 
@@ -66,12 +65,7 @@ test('a coach imports 120 students and marks a class, and a parent claims one wi
 
   await coachPage.getByRole('button', { name: 'Back' }).click();
   await coachPage.getByRole('button', { name: /Mark attendance/ }).click();
-  await coachPage.getByRole('button', { name: 'Mark all present' }).click();
-  const marksResponse = coachPage.waitForResponse(
-    (response) => response.request().method() === 'PUT',
-  );
-  await coachPage.getByRole('button', { name: 'Save attendance' }).click();
-  await marksResponse;
+  await saveAllPresent(coachPage);
 
   const { items } = await coach.api.get(`/clubs/${club.id}/roster`);
   const { membershipId } = items.find(({ participantName }) => participantName === 'Мельник Софія');

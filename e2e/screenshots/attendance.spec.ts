@@ -1,8 +1,8 @@
 import {
+  createExtraSession,
   createPublishedClub,
   enrollChild,
   getKyivDate,
-  getKyivInstant,
 } from '../support/factories';
 import { openScreen } from '../support/navigation';
 import { defineScenes } from '../support/scenes';
@@ -44,12 +44,7 @@ function openFamilySection(page, section) {
 
 async function createEmptySession(coach) {
   const { group } = await createPublishedClub(coach);
-  const startsAt = getKyivInstant(getKyivDate(), '09:00');
-  const session = await coach.api.post('/sessions', {
-    groupId: group.id,
-    startsAt,
-    durationMin: 60,
-  });
+  const session = await createExtraSession(coach, group, { time: '09:00' });
   return { group, session };
 }
 

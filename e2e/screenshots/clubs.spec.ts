@@ -1,18 +1,10 @@
-import path from 'node:path';
-
-import { createPublishedClub } from '../support/factories';
-import { expect } from '../support/fixtures';
+import { mockPhotoPicker } from '../support/device';
+import { waitForText } from '../support/elements';
+import { createPublishedClub, getOwnClubId } from '../support/factories';
 import { openScreen } from '../support/navigation';
 import { defineScenes } from '../support/scenes';
 
 const NEW_COACH = { roles: ['coach'], displayName: 'Оксана Гнатюк' };
-const PHOTO_PATH = path.resolve(__dirname, '../../assets/icon.png');
-
-async function waitForText(page, text) {
-  await expect(
-    page.getByText(text, { exact: true }).filter({ visible: true }).first(),
-  ).toBeVisible();
-}
 
 async function openClubPage({ page, account, t }, searchText, tabName) {
   const { items } = await account.api.get(`/clubs?q=${encodeURIComponent(searchText)}`);
@@ -27,10 +19,9 @@ async function openOwnClubScreen(
   textKey,
   getParams = (_club) => ({}),
 ) {
-  const { items } = await account.api.get('/me/clubs');
-  const club = await account.api.get(`/clubs/${items[0].id}`);
+  const club = await account.api.get(`/clubs/${await getOwnClubId(account)}`);
   await openScreen(page, screenName, { clubId: club.id, ...getParams(club) });
-  await waitForText(page, t(textKey));
+  await waitForText(page, t(textKey), { exact: true });
 }
 
 async function openDraftClubScreen(scene, screenName, textKey, params = {}) {
@@ -49,7 +40,7 @@ function openEditor(scene) {
 async function openPhotoSourceSheet(scene) {
   await openEditor(scene);
   await scene.page.getByRole('button', { name: scene.t('photos.add') }).click();
-  await waitForText(scene.page, scene.t('photos.takePhoto'));
+  await waitForText(scene.page, scene.t('photos.takePhoto'), { exact: true });
 }
 
 function getPassTypeParams(club) {
@@ -107,7 +98,7 @@ defineScenes('clubs', [
     newAccount: NEW_COACH,
     async openScene({ page, t }) {
       await openScreen(page, 'MyClubs');
-      await waitForText(page, t('clubs.myClubs.emptyTitle'));
+      await waitForText(page, t('clubs.myClubs.emptyTitle'), { exact: true });
     },
   },
   {
@@ -115,7 +106,7 @@ defineScenes('clubs', [
     newAccount: NEW_COACH,
     async openScene({ page, t }) {
       await openScreen(page, 'ClubEditor', {});
-      await waitForText(page, t('clubs.fields.name'));
+      await waitForText(page, t('clubs.fields.name'), { exact: true });
     },
   },
   {
@@ -139,7 +130,7 @@ defineScenes('clubs', [
     async openScene(scene) {
       await openPhotoSourceSheet(scene);
       await scene.page.getByRole('button', { name: scene.t('photos.takePhoto') }).click();
-      await waitForText(scene.page, scene.t('photos.permission.camera.title'));
+      await waitForText(scene.page, scene.t('photos.permission.camera.title'), { exact: true });
     },
   },
   {
@@ -150,7 +141,7 @@ defineScenes('clubs', [
       await scene.page
         .getByRole('button', { name: scene.t('photos.position', { position: 2, total: '' }) })
         .click();
-      await waitForText(scene.page, scene.t('photos.makeCover'));
+      await waitForText(scene.page, scene.t('photos.makeCover'), { exact: true });
     },
   },
   {
@@ -159,7 +150,7 @@ defineScenes('clubs', [
     async openScene(scene) {
       const { page, t } = scene;
       await page.route('**/clubs/*/photos', (route) => route.fulfill({ status: 500 }));
-      page.on('filechooser', (fileChooser) => fileChooser.setFiles(PHOTO_PATH));
+      mockPhotoPicker(page);
       await openPhotoSourceSheet(scene);
       await page.getByRole('button', { name: t('photos.chooseFromLibrary') }).click();
       await page.getByText(t('photos.uploadFailed')).scrollIntoViewIfNeeded();

@@ -2,6 +2,7 @@ import {
   createChild,
   createPublishedClub,
   getKyivDate,
+  getOwnClubId,
   submitApplication,
 } from '../support/factories';
 import { expect } from '../support/fixtures';
@@ -14,11 +15,6 @@ const CLUB_LOCATION = { lat: 46.48, lng: 30.72, address: 'Дерибасівсь
 
 async function listItems(account, path) {
   return (await account.api.get(path)).items;
-}
-
-async function getOwnClubId(coach) {
-  const [club] = await listItems(coach, '/me/clubs');
-  return club.id;
 }
 
 async function openApplyScreen({ page, createAccount }) {

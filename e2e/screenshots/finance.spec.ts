@@ -1,4 +1,4 @@
-import { createPublishedClub } from '../support/factories';
+import { createUnpublishedClub } from '../support/factories';
 import { expect } from '../support/fixtures';
 import { openScreen } from '../support/navigation';
 import { defineScenes } from '../support/scenes';
@@ -40,8 +40,7 @@ async function getDebtorParams(account) {
 }
 
 async function createEmptyClub(account) {
-  const { club, group } = await createPublishedClub(account);
-  await account.api.patch(`/clubs/${club.id}`, { published: false });
+  const { club, group } = await createUnpublishedClub(account);
   return { clubId: club.id, groupId: group.id };
 }
 

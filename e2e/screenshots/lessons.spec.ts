@@ -1,8 +1,9 @@
+import { waitForText } from '../support/elements';
 import { getKyivDate } from '../support/factories';
 import { fillPickerField } from '../support/forms';
 import { openScreen } from '../support/navigation';
 import { defineScenes } from '../support/scenes';
-import { createScreenScene, waitForText } from '../support/screenScenes';
+import { createScreenScene } from '../support/screenScenes';
 
 /** Returns the ids around the tutor's first lesson of today. */
 async function getParams(account) {

@@ -1,5 +1,5 @@
 import { signInToSeedAccount } from '../support/accounts';
-import { createChild } from '../support/factories';
+import { createChild, getOwnClubId } from '../support/factories';
 import { expect } from '../support/fixtures';
 import { openScreen } from '../support/navigation';
 import { defineScenes } from '../support/scenes';
@@ -7,7 +7,7 @@ import { defineScenes } from '../support/scenes';
 /** Returns the sample studio with one student without an account and one paused student. */
 async function getSampleStudio(apiServer) {
   const owner = await signInToSeedAccount(apiServer, 'owner');
-  const [{ id: clubId }] = (await owner.api.get('/me/clubs')).items;
+  const clubId = await getOwnClubId(owner);
   const { items } = await owner.api.get(`/clubs/${clubId}/roster`);
   return {
     owner,
@@ -18,7 +18,7 @@ async function getSampleStudio(apiServer) {
 }
 
 /** A scene of the owner's that is ready once the text of `readyKey` is visible. */
-function defineOwnerScene(name, screenName, getParams, readyKey, runAction = undefined) {
+function createOwnerScene(name, screenName, getParams, readyKey, runAction = undefined) {
   return {
     name,
     seedAccount: 'owner',
@@ -30,7 +30,7 @@ function defineOwnerScene(name, screenName, getParams, readyKey, runAction = und
   };
 }
 
-function defineInvitationScene(kind, getTargetId) {
+function createInvitationScene(kind, getTargetId) {
   return {
     name: `invitation-${kind}`,
     seedAccount: 'parent',
@@ -50,15 +50,15 @@ const getUnclaimedParams = ({ unclaimedId }) => ({ membershipId: unclaimedId });
 const getPausedParams = ({ pausedId }) => ({ membershipId: pausedId });
 
 defineScenes('members', [
-  defineOwnerScene('add-student', 'AddStudent', getClubParams, 'members.student.name'),
-  defineOwnerScene('edit-student', 'StudentEditor', getUnclaimedParams, 'members.student.name'),
-  defineOwnerScene('actions', 'Student', getUnclaimedParams, 'members.actions.end'),
-  defineOwnerScene('invite-family', 'Student', getUnclaimedParams, 'invitations.create'),
-  defineOwnerScene('second-group', 'AddMembership', getPausedParams, 'members.student.joinDate'),
-  defineOwnerScene('resume', 'ResumeMembership', getPausedParams, 'members.resume.paused'),
-  defineOwnerScene('transfer', 'TransferMembership', getPausedParams, 'members.transfer.message'),
-  defineOwnerScene('coaches', 'Coaches', getClubParams, 'invitations.coach.description'),
-  defineOwnerScene('coach-actions', 'Coaches', getClubParams, 'members.coaches.remove', (page, t) =>
+  createOwnerScene('add-student', 'AddStudent', getClubParams, 'members.student.name'),
+  createOwnerScene('edit-student', 'StudentEditor', getUnclaimedParams, 'members.student.name'),
+  createOwnerScene('actions', 'Student', getUnclaimedParams, 'members.actions.end'),
+  createOwnerScene('invite-family', 'Student', getUnclaimedParams, 'invitations.create'),
+  createOwnerScene('second-group', 'AddMembership', getPausedParams, 'members.student.joinDate'),
+  createOwnerScene('resume', 'ResumeMembership', getPausedParams, 'members.resume.paused'),
+  createOwnerScene('transfer', 'TransferMembership', getPausedParams, 'members.transfer.message'),
+  createOwnerScene('coaches', 'Coaches', getClubParams, 'invitations.coach.description'),
+  createOwnerScene('coach-actions', 'Coaches', getClubParams, 'members.coaches.remove', (page, t) =>
     page.getByRole('button', { name: t('members.actionsFor', { name: 'Андрій' }) }).click(),
   ),
   {
@@ -75,8 +75,7 @@ defineScenes('members', [
     name: 'former-students-empty',
     seedAccount: 'tutor',
     async openScene({ page, account, t }) {
-      const [club] = (await account.api.get('/me/clubs')).items;
-      await openScreen(page, 'FormerStudents', { clubId: club.id });
+      await openScreen(page, 'FormerStudents', { clubId: await getOwnClubId(account) });
       await expect(page.getByText(t('members.former.emptyTitle'))).toBeVisible();
     },
   },
@@ -120,6 +119,6 @@ defineScenes('members', [
       await expect(page.getByText(t('invitations.guardian.offer'))).toBeVisible();
     },
   },
-  defineInvitationScene('student', ({ unclaimedId }) => unclaimedId),
-  defineInvitationScene('coach', ({ clubId }) => clubId),
+  createInvitationScene('student', ({ unclaimedId }) => unclaimedId),
+  createInvitationScene('coach', ({ clubId }) => clubId),
 ]);

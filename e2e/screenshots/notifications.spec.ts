@@ -1,14 +1,8 @@
+import { waitForText } from '../support/elements';
+import { getOwnClubId } from '../support/factories';
 import { expect } from '../support/fixtures';
 import { openScreen } from '../support/navigation';
 import { defineScenes } from '../support/scenes';
-
-async function waitForText(page, text) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-}
-
-async function getClubId(coach) {
-  return (await coach.api.get('/me/clubs')).items[0].id;
-}
 
 async function findEntry(account, type) {
   return (await account.api.get('/notifications')).items.find((entry) => entry.type === type);
@@ -27,7 +21,7 @@ async function openSettings({ page, t }) {
 }
 
 async function openAnnouncementForm({ page, account, t }) {
-  await openScreen(page, 'NewAnnouncement', { clubId: await getClubId(account) });
+  await openScreen(page, 'NewAnnouncement', { clubId: await getOwnClubId(account) });
   await page
     .getByLabel(t('notifications.announcements.text'), { exact: true })
     .fill('У суботу відкрите заняття для батьків. Візьміть змінне взуття.');
@@ -64,7 +58,7 @@ defineScenes('notifications', [
     name: 'announcements',
     seedAccount: 'owner',
     async openScene({ page, account, t }) {
-      await openScreen(page, 'Announcements', { clubId: await getClubId(account) });
+      await openScreen(page, 'Announcements', { clubId: await getOwnClubId(account) });
       await waitForText(page, t('notifications.announcements.create'));
     },
   },

@@ -1,7 +1,8 @@
+import { waitForText } from '../support/elements';
 import { createChild, getKyivDate } from '../support/factories';
 import { openScreen } from '../support/navigation';
 import { defineScenes } from '../support/scenes';
-import { createScreenScene, waitForText } from '../support/screenScenes';
+import { createScreenScene } from '../support/screenScenes';
 
 const NEXT_WEEK_QUERY = `startDate=${getKyivDate(1)}&endDate=${getKyivDate(7)}`;
 

@@ -50,6 +50,27 @@ export async function createPublishedClub(coach, { clubValues = {}, groupValues 
   return { club, group };
 }
 
+/** For scenes that share a database with Discover's, where the club must not be listed. */
+export async function createUnpublishedClub(coach, options = {}) {
+  const { club, group } = await createPublishedClub(coach, options);
+  return { club: await coach.api.patch(`/clubs/${club.id}`, { published: false }), group };
+}
+
+export async function getOwnClubId(coach) {
+  return (await coach.api.get('/me/clubs')).items[0].id;
+}
+
+/** Returns a weekly schedule whose next class is in three days. */
+export function createSlotsAfterToday() {
+  const weekday = moment(getKyivDate(3)).isoWeekday();
+  return [{ weekday, startTime: '17:00', durationMin: 60 }];
+}
+
+export function createExtraSession(coach, group, { dayOffset = 0, time }) {
+  const startsAt = getKyivInstant(getKyivDate(dayOffset), time);
+  return coach.api.post('/sessions', { groupId: group.id, startsAt, durationMin: 60 });
+}
+
 export function createChild(parent, values = {}) {
   return parent.api.post('/participants', {
     name: 'Sofia Melnyk',

@@ -7,3 +7,11 @@ export async function fillPickerField(page, fieldLabel, value) {
   await page.getByRole('button', { name: /^(Done|Готово)$/ }).click();
   await expect(page.getByTestId('date-picker')).toBeHidden();
 }
+
+export function fillField(page, name, text) {
+  return page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+export async function fillFields(page, textsByName) {
+  for (const [name, text] of Object.entries(textsByName)) await fillField(page, name, text);
+}

@@ -1,9 +1,6 @@
+import { waitForText } from './elements';
 import { expect } from './fixtures';
 import { openScreen } from './navigation';
-
-export function waitForText(page, text) {
-  return page.getByText(text).filter({ visible: true }).first().waitFor();
-}
 
 /** A scene that opens a screen with `getParams(account)` and waits for the text of `textKey`. */
 export function createScreenScene(name, seedAccount, screenName, getParams, textKey) {
