@@ -15,7 +15,7 @@ test('an owner deletes her club and then her account', async ({ createAccount, o
   await expect(getButton(page, 'Delete my account')).toBeHidden();
 
   await getButton(page, 'Delete club').click();
-  await expect(getButton(page, "Export the club's data")).toBeVisible();
+  await expect(getButton(page, 'Export the club’s data')).toBeVisible();
   await getButton(page, 'Delete this club').click();
   await getButton(page, 'Delete permanently').click();
 

@@ -55,10 +55,10 @@ test('a coach imports 120 students and marks a class, and a parent claims one wi
   await pickCsvFile(coachPage, 'Choose a file', ROSTER_LINES);
   await expect(coachPage.getByRole('button', { name: /ПІБ.*Full name/ })).toBeVisible();
   await coachPage.getByRole('button', { name: 'Continue' }).click();
-  await expect(coachPage.getByText('15 of 20 places')).toHaveCount(8);
+  await expect(coachPage.getByText('15 of 20 spots')).toHaveCount(8);
   await coachPage.getByRole('button', { name: 'Import 120 students' }).click();
   await expect(coachPage.getByText('120 students imported')).toBeVisible();
-  await coachPage.getByRole('button', { name: 'Open the students' }).click();
+  await coachPage.getByRole('button', { name: 'View students' }).click();
   await expect(coachPage.getByRole('button', { name: /Мельник Софія/ })).toContainText(
     /1\s200[.,]50/,
   );

@@ -83,7 +83,7 @@ describe('the Payments tab', () => {
     await renderPaymentsTab();
     await screen.findByText('Tournament fee');
 
-    await pressButton(/To pay in all/);
+    await pressButton(/Total to pay/);
     await pressText('Sofia Melnyk · Gambit Chess Club');
 
     expect(

@@ -95,7 +95,7 @@ describe('club schedule', () => {
     await renderScreen('Session', { sessionId: 'session-1' });
 
     await pressButton(/Move or cancel/);
-    await pressButton(/Change the series/);
+    await pressButton(/Change the weekly schedule/);
 
     await waitFor(() =>
       expect(navigationRef.getCurrentRoute()).toMatchObject({

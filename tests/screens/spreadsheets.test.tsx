@@ -1,17 +1,19 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
 import { SAMPLE_CLUB } from '@/dev/mockApi/clubs';
-import { createErrorHandler, createHandler } from '@/dev/mockApi/handlers';
+import { createErrorHandler } from '@/dev/mockApi/handlers';
 import {
   SAMPLE_EXPORT_BYTES,
   SAMPLE_IMPORT_PREVIEW,
   SAMPLE_IMPORT_TARGET,
 } from '@/dev/mockApi/spreadsheets';
 
-import { mockApi } from '../support/mockApi';
+import { fillField, pressButton, pressControl } from '../support/interactions';
+import { mockApi, mockRoute } from '../support/mockApi';
 import { renderScreen } from '../support/renderApp';
 
 const CLUB_PARAMS = { clubId: SAMPLE_CLUB.id };
@@ -27,15 +29,8 @@ function listSentOptions() {
     .map(([, json]) => JSON.parse(json));
 }
 
-function stubPreview(changes) {
-  mockApi.use(
-    createHandler('post', PREVIEW_PATH, () => ({ ...SAMPLE_IMPORT_PREVIEW, ...changes })),
-  );
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name, disabled: false, busy: false });
-  await act(async () => fireEvent.press(button));
+function mockPreview(changes) {
+  mockRoute('post', PREVIEW_PATH, { ...SAMPLE_IMPORT_PREVIEW, ...changes });
 }
 
 async function pickFile() {
@@ -44,7 +39,7 @@ async function pickFile() {
 }
 
 async function openPreview(changes = {}) {
-  stubPreview(changes);
+  mockPreview(changes);
   await pickFile();
   await pressButton('Continue');
 }
@@ -87,7 +82,7 @@ describe('import', () => {
     await pickFile();
     await pressButton(/Сума/);
 
-    fireEvent.press(await screen.findByRole('radio', { name: 'Debt' }));
+    await pressControl('radio', 'Debt');
 
     await waitFor(() =>
       expect(listSentOptions()).toContainEqual({
@@ -100,7 +95,7 @@ describe('import', () => {
     await openPreview({ groups: [UNKNOWN_GROUP] });
     await pressButton(/Whales/);
 
-    fireEvent.press(await screen.findByRole('radio', { name: /Dolphins/ }));
+    await pressControl('radio', /Dolphins/);
 
     await waitFor(() =>
       expect(listSentOptions()).toContainEqual({
@@ -109,13 +104,31 @@ describe('import', () => {
     );
   });
 
-  it('opens the group editor with the name of an unknown group', async () => {
+  it('refreshes the preview after an unknown group is created', async () => {
     await openPreview({ groups: [UNKNOWN_GROUP] });
     await pressButton(/Whales/);
-
     await pressButton('Create a new group');
+    await screen.findByDisplayValue('Whales');
+    await fillField('Age from', '6');
+    await fillField('Age to', '9');
+    await fillField('Price', '900');
+    const target = { ...SAMPLE_IMPORT_TARGET, name: 'Whales', memberCount: 14, capacity: 14 };
+    mockPreview({ groups: [{ ...UNKNOWN_GROUP, target }] });
 
-    expect(await screen.findByDisplayValue('Whales')).toBeOnTheScreen();
+    await pressButton('Save');
+
+    expect(await screen.findByText('14 of 14 spots')).toBeOnTheScreen();
+  });
+
+  it('continues with the next sheet after an import', async () => {
+    const sheetNames = ['Dolphins', 'Whales'];
+    await openPreview({ layout: { ...SAMPLE_IMPORT_PREVIEW.layout, sheetNames } });
+    await pressButton('Import 1 student');
+
+    await pressButton(/Import the next sheet/);
+
+    await screen.findByRole('button', { name: 'Continue', disabled: false, busy: false });
+    expect(listSentOptions().at(-1)).toEqual({ sheetIndex: 1 });
   });
 
   it('disables the import while a group is over capacity', async () => {
@@ -142,6 +155,29 @@ describe('import', () => {
     await pressButton('Back');
 
     expect(await screen.findByText('Step 2 of 3 · Columns')).toBeOnTheScreen();
+  });
+});
+
+describe('family invitations', () => {
+  const shareSpy = jest.spyOn(Share, 'share');
+  beforeEach(() => shareSpy.mockReset().mockResolvedValue({ action: 'sharedAction' }));
+
+  it('shares a new code for the pressed student', async () => {
+    await renderScreen('InviteFamilies', CLUB_PARAMS);
+
+    await pressButton('Invite the family: Lina Boiko');
+
+    await waitFor(() => expect(shareSpy).toHaveBeenCalled());
+    expect(shareSpy.mock.lastCall[0].message).toContain('Lina Boiko');
+  });
+
+  it('asks before it replaces a sent code', async () => {
+    await renderScreen('InviteFamilies', CLUB_PARAMS);
+
+    await pressButton('Invite the family: Taras Hnatiuk');
+
+    expect(await screen.findByText('Send a new code?')).toBeOnTheScreen();
+    expect(shareSpy).not.toHaveBeenCalled();
   });
 });
 

@@ -14,7 +14,7 @@ const uk: typeof en = {
     bounding_box_invalid: 'Некоректна ділянка мапи',
     origin_incomplete: 'Для розташування потрібні і широта, і довгота',
     price_range_reversed: 'Найвища ціна не може бути меншою за найнижчу',
-    price_unit_required: 'Оберіть, ціна за місяць чи за заняття',
+    price_unit_required: 'Виберіть, ціна за місяць чи за заняття',
   },
 };
 

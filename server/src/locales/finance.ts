@@ -11,7 +11,6 @@ const en = {
   defaultPassName: 'Pass',
   membershipPurpose: 'Payment for classes, {{participantName}}',
   errors: {
-    record_id_in_use: 'This could not be saved. Open the form again',
     charge_of_other_member: 'This charge belongs to another student',
     charge_group_empty: 'This group has no active students',
     payment_date_in_future: 'The payment date cannot be in the future',
@@ -34,7 +33,6 @@ const uk: typeof en = {
   defaultPassName: 'Абонемент',
   membershipPurpose: 'Оплата за заняття, {{participantName}}',
   errors: {
-    record_id_in_use: 'Не вдалося зберегти. Відкрийте форму ще раз',
     charge_of_other_member: 'Це нарахування іншого учня',
     charge_group_empty: 'У цій групі немає активних учнів',
     payment_date_in_future: 'Дата оплати не може бути в майбутньому',

@@ -65,8 +65,9 @@ const en = {
   },
   originalTime: 'Originally {{startsAt}}.',
   laterLessons: 'Later lessons also cancelled: {{count}}.',
+  chargeTotal: 'New charges in all: {{count}}, for {{total}}.',
   emailFooter:
-    'Times are local to the club. You can turn these e-mails off in Gurtok: Profile → Notifications.',
+    'Times are local to the club. You can turn these e-mails off in Gurtok: Profile → Notification settings.',
   errors: {
     debt_reminder_already_sent: 'This family has already been reminded today',
     debt_reminder_no_debt: 'This student has no debt',
@@ -103,9 +104,9 @@ const uk: typeof en = {
     session_added: 'Додаткове заняття',
     session_range_cancelled: 'Перерва в заняттях',
     group_schedule_changed: 'Новий розклад',
-    lesson_cancelled: 'Урок скасовано',
-    lesson_moved: 'Урок перенесено',
-    lesson_restored: 'Урок відновлено',
+    lesson_cancelled: 'Індивідуальне заняття скасовано',
+    lesson_moved: 'Індивідуальне заняття перенесено',
+    lesson_restored: 'Індивідуальне заняття відновлено',
     charge_created: 'Нове нарахування',
     charge_due_tomorrow: 'Завтра термін оплати',
     charge_overdue: 'Оплату прострочено',
@@ -145,7 +146,7 @@ const uk: typeof en = {
     payment_reported: 'Родина повідомляє про оплату {{amount}} від {{dates}}.',
     payment_declined:
       'Не вдалося підтвердити {{amount}}. Перевірте платіж або зв’яжіться з гуртком.',
-    pass_visits_low: 'Залишилося відвідувань: {{count}}.',
+    pass_visits_low: 'Залишилося занять: {{count}}.',
     pass_expiring: 'Діє до {{dates}}.',
     progress_note_added: '',
     announcement_posted: '',
@@ -153,9 +154,9 @@ const uk: typeof en = {
     absence_withdrawn: 'Усе ж буде на заняттях: {{dates}}.',
   },
   originalTime: 'Було: {{startsAt}}.',
-  laterLessons: 'Також скасовано наступних уроків: {{count}}.',
+  laterLessons: 'Також скасовано наступних занять: {{count}}.',
   emailFooter:
-    'Час указано за місцем гуртка. Вимкнути ці листи можна в Gurtok: Профіль → Сповіщення.',
+    'Час указано за місцем гуртка. Вимкнути ці листи можна в Gurtok: Профіль → Налаштування сповіщень.',
   errors: {
     debt_reminder_already_sent: 'Цій родині сьогодні вже нагадували',
     debt_reminder_no_debt: 'У цього учня немає боргу',
@@ -164,16 +165,16 @@ const uk: typeof en = {
     debt_reminder_disabled: 'Ця родина вимкнула сповіщення про оплати. Краще зателефонуйте',
     absence_period_required: 'Виберіть заняття або дати',
     absence_in_past: 'Виберіть сьогоднішню або пізнішу дату',
-    absence_session_unavailable: 'Про пропуск цього заняття вже не можна повідомити',
+    absence_session_unavailable: 'Про пропуск цього заняття вже не можна попередити',
     absence_membership_left: 'Цей учень залишив гурток',
-    absence_already_reported: 'Про цей пропуск уже повідомлено',
+    absence_already_reported: 'Про цей пропуск уже попередили',
     payment_notice_pending: 'Оплата цього нарахування вже очікує підтвердження',
     payment_notice_charge_closed: 'Це нарахування вже сплачено або скасовано',
     payment_notice_amount_exceeded: 'Це більше, ніж залишилося сплатити',
     payment_notice_future_date: 'Дата оплати не може бути в майбутньому',
     payment_notice_decided: 'Цю оплату вже підтверджено або відхилено',
     payment_notice_excess:
-      'Нарахування тим часом сплатили або скасували. Перевірте, чи цю оплату ще не записано',
+      'Нарахування тим часом сплатили або скасували. Перевірте, чи цю оплату ще не внесено',
   },
 };
 
