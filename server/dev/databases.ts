@@ -11,13 +11,13 @@ function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
   const url = new URL(databaseUrl);
   url.pathname = databaseName;
   return url.href;
 }
 
-async function runMaintenanceQuery(
+export async function runMaintenanceQuery(
   databaseUrl: string,
   text: string,
   values?: string[],
