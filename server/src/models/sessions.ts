@@ -46,7 +46,7 @@ export const sessions = pgTable(
   (table) => [
     uniqueIndex('sessions_slot_date_key').on(table.slotId, table.slotDate),
     index('sessions_club_date_idx').on(table.clubId, table.date),
-    index('sessions_group_date_idx').on(table.groupId, table.date),
+    index('sessions_group_date_idx').on(table.groupId, table.date, table.startsAt),
     index('sessions_holiday_idx')
       .on(table.holidayId)
       .where(sql`${table.holidayId} is not null`),

@@ -1,3 +1,4 @@
+import { limitAsync } from 'es-toolkit';
 import sharp from 'sharp';
 
 import { RuleError } from '../../utils/errors.js';
@@ -8,6 +9,9 @@ export type EncodedPhoto = Record<PhotoSize, Buffer>;
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_MEGAPIXELS = 60;
 const MAX_SIDE_PIXELS: Record<PhotoSize, number> = { full: 1600, thumbnail: 480 };
+
+// No image is processed twice, so the operation cache would only hold memory.
+sharp.cache(false);
 
 /** Disables the process's other decoders, which `metadata` would run on an SVG or TIFF upload. */
 export function restrictImageDecoders(): void {
@@ -35,6 +39,12 @@ function encodeSize(content: Buffer, size: PhotoSize): Promise<Buffer> {
     .catch(rejectInvalidImage);
 }
 
+/** Handles one photo at a time, which bounds the memory of decoded pixels. */
+const encodeSizes = limitAsync(async (content: Buffer): Promise<EncodedPhoto> => {
+  const full = await encodeSize(content, 'full');
+  return { full, thumbnail: await encodeSize(full, 'thumbnail') };
+}, 1);
+
 /** Decodes an uploaded image and re-encodes it upright as WebP in every size. */
 export async function encodePhoto(content: Buffer): Promise<EncodedPhoto> {
   if (content.length === 0) rejectInvalidImage();
@@ -49,6 +59,5 @@ export async function encodePhoto(content: Buffer): Promise<EncodedPhoto> {
       { values: { limit: MAX_MEGAPIXELS } },
     );
   }
-  const full = await encodeSize(content, 'full');
-  return { full, thumbnail: await encodeSize(full, 'thumbnail') };
+  return encodeSizes(content);
 }
