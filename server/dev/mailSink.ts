@@ -6,7 +6,7 @@ import { SMTPServer } from 'smtp-server';
 
 import type { MailMessage } from '../src/config/mailer.js';
 
-export interface MailSink {
+interface MailSink {
   smtpUrl: string;
   close(): Promise<void>;
 }

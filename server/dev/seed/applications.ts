@@ -1,16 +1,17 @@
 import { createSamplePhone, insertSeedUser } from './accounts.js';
+import { setSeedClock } from './clock.js';
 import { insertFamily, insertSignature } from './families.js';
-import { getSeedGroup } from './members.js';
+import { getSeedGroup } from './lookups.js';
 import { createAdultName, createChildName } from './names.js';
 import type { SeedContext, SeedData } from './types.js';
 import { applications } from '../../src/models/applications.js';
 import type { GroupRow } from '../../src/models/groups.js';
 import { type ParticipantRow, participants } from '../../src/models/participants.js';
-import { addGuardian } from '../../src/services/guardians.js';
 import { getMembershipGroupId } from '../../src/services/memberships/admission.js';
 import { insertMemberships } from '../../src/services/memberships/membershipCreation.js';
 import { setMembershipState } from '../../src/services/memberships/membershipPeriods.js';
-import { addDays, addMonths, convertToInstant, DEFAULT_TIME_ZONE } from '../../src/utils/dates.js';
+import { addGuardian } from '../../src/services/participants/guardians.js';
+import { addDays, addMonths } from '../../src/utils/dates.js';
 import { getSingleRow } from '../../src/utils/queries.js';
 
 const FIRST_FAMILY_INDEXES = { applicants: 150, unclaimedStudents: 160, inactiveMembers: 170 };
@@ -22,10 +23,6 @@ interface ApplicationDefinition {
   daysAgo: number;
   note?: string;
   rejectReason?: string;
-}
-
-function setClockToEvening(context: SeedContext, date: string): void {
-  context.clock.setNow(convertToInstant(date, '20:00', DEFAULT_TIME_ZONE));
 }
 
 /** Oldest first. The hip-hop group is full, so its applications form a waitlist. */
@@ -58,7 +55,7 @@ function defineApplications({ clubs, sofia, adultStudent }: SeedData): Applicati
 async function insertApplications(context: SeedContext, seed: SeedData): Promise<void> {
   for (const [index, definition] of defineApplications(seed).entries()) {
     const { group, applicant, daysAgo, note, rejectReason } = definition;
-    setClockToEvening(context, addDays(context.today, -daysAgo));
+    setSeedClock(context, addDays(context.today, -daysAgo), '20:00');
     const participant =
       typeof applicant === 'number'
         ? await insertFamily(context, FIRST_FAMILY_INDEXES.applicants + index, applicant)
@@ -79,7 +76,7 @@ async function insertApplications(context: SeedContext, seed: SeedData): Promise
 
 async function insertUnclaimedStudents(context: SeedContext, { clubs }: SeedData): Promise<void> {
   const joinDate = addMonths(context.historyStartDate, 3);
-  setClockToEvening(context, addDays(joinDate, -1));
+  setSeedClock(context, addDays(joinDate, -1), '20:00');
   const studentGroups = [
     getSeedGroup(clubs.danceStudio, 'Юніори'),
     getSeedGroup(clubs.danceStudio, 'Перші кроки'),
@@ -116,14 +113,14 @@ async function insertInactiveMembers(context: SeedContext, { clubs }: SeedData):
   const joinDate = context.historyStartDate;
   for (const [index, { groupName, status, daysAgo }] of INACTIVE_MEMBERS.entries()) {
     const { id: groupId, clubId, ageMin } = getSeedGroup(clubs.danceStudio, groupName);
-    setClockToEvening(context, addDays(joinDate, -2));
+    setSeedClock(context, addDays(joinDate, -2), '20:00');
     const familyIndex = FIRST_FAMILY_INDEXES.inactiveMembers + index;
     const participant = await insertFamily(context, familyIndex, ageMin + 1);
     const signatureId = await insertSignature(context, clubId, participant);
     const membershipRows = await insertMemberships(context, [
       { clubId, groupId, participantId: participant.id, joinDate, signatureId },
     ]);
-    setClockToEvening(context, addDays(context.today, -daysAgo));
+    setSeedClock(context, addDays(context.today, -daysAgo), '20:00');
     await setMembershipState(context, getSingleRow(membershipRows), { status, groupId });
   }
 }

@@ -1,6 +1,8 @@
 import { and, eq, lt, ne } from 'drizzle-orm';
 
 import { createActorContext } from './actors.js';
+import { setSeedClock } from './clock.js';
+import { getSeedMembership } from './lookups.js';
 import type { SeedContext, SeedData } from './types.js';
 import { clubs } from '../../src/models/clubs.js';
 import { sessions } from '../../src/models/sessions.js';
@@ -8,25 +10,16 @@ import type { MarkInput } from '../../src/schemas/attendance.js';
 import { recordAttendance } from '../../src/services/attendance/recordAttendance.js';
 import { sheetMembers } from '../../src/services/attendance/sheetMembers.js';
 import { createProgressNote } from '../../src/services/progressNotes/progressNoteEditing.js';
-import {
-  addDays,
-  convertToInstant,
-  countDaysBetween,
-  DEFAULT_TIME_ZONE,
-} from '../../src/utils/dates.js';
+import { addDays, countDaysBetween } from '../../src/utils/dates.js';
 
 const ABSENCE_RUN_DAYS = 14;
 
-/** Every thirteenth student has missed the last two weeks; the others miss a class now and then. */
+/** One student in 13 is absent for the last `ABSENCE_RUN_DAYS`; the others miss 2 sessions in 13. */
 function chooseMark(studentIndex: number, daysAgo: number): MarkInput['mark'] {
   if (studentIndex % 13 === 9 && daysAgo <= ABSENCE_RUN_DAYS) return 'absent';
   const remainder = (studentIndex * 5 + daysAgo) % 13;
   if (remainder === 4) return 'absent';
   return remainder === 9 ? 'excused' : 'present';
-}
-
-function setClockToEvening(context: SeedContext, date: string): void {
-  context.clock.setNow(convertToInstant(date, '21:00', DEFAULT_TIME_ZONE));
 }
 
 /** Marks every past session except the dance studio's latest. */
@@ -62,7 +55,7 @@ async function seedMarks(context: SeedContext, seed: SeedData): Promise<void> {
   }
 
   for (const { ownerUserId, date, marks } of batches.values()) {
-    setClockToEvening(context, date);
+    setSeedClock(context, date, '21:00');
     await recordAttendance(createActorContext(context, ownerUserId), marks);
   }
 }
@@ -102,11 +95,8 @@ async function seedProgressNotes(context: SeedContext, seed: SeedData): Promise<
   ] as const;
 
   for (const [daysAgo, club, participant, text] of notes) {
-    const membership = seed.memberships.find(
-      ({ clubId, participantId }) => clubId === club.id && participantId === participant.id,
-    );
-    if (!membership) throw new Error(`participantId=${participant.id} is not in clubId=${club.id}`);
-    setClockToEvening(context, addDays(context.today, -daysAgo));
+    const membership = getSeedMembership(seed, club, participant);
+    setSeedClock(context, addDays(context.today, -daysAgo), '21:00');
     await createProgressNote(createActorContext(context, club.ownerUserId), {
       membershipId: membership.id,
       text,

@@ -4,7 +4,8 @@ import { and, desc, eq, lte } from 'drizzle-orm';
 import { groupBy, union } from 'es-toolkit';
 
 import { createActorContext } from './actors.js';
-import { getSeedGroup } from './members.js';
+import { setSeedClock } from './clock.js';
+import { getSeedGroup, getSeedMembership } from './lookups.js';
 import { sellSeedPass } from './passes.js';
 import type { SeedClub, SeedContext, SeedData } from './types.js';
 import {
@@ -15,7 +16,6 @@ import {
   payments,
 } from '../../src/models/finance.js';
 import type { MembershipRow } from '../../src/models/memberships.js';
-import type { ParticipantRow } from '../../src/models/participants.js';
 import { updatePaidAmounts } from '../../src/services/finance/allocation.js';
 import { createCharge, createGroupCharge } from '../../src/services/finance/charges.js';
 import { createMonthlyCharges } from '../../src/services/finance/monthlyCharges.js';
@@ -27,22 +27,9 @@ import {
   DEFAULT_TIME_ZONE,
   getDateInZone,
 } from '../../src/utils/dates.js';
-import { getSingleRow } from '../../src/utils/queries.js';
 
 const USED_VISIT_COUNT = 3;
 const EARLY_PAYMENT_DAYS = 6;
-
-function setClockToDate(context: SeedContext, date: string): void {
-  context.clock.setNow(convertToInstant(date, '00:00', DEFAULT_TIME_ZONE));
-}
-
-function getMembership(seed: SeedData, club: SeedClub, participant: ParticipantRow): MembershipRow {
-  return getSingleRow(
-    seed.memberships.filter(
-      ({ clubId, participantId }) => clubId === club.id && participantId === participant.id,
-    ),
-  );
-}
 
 /** Sells a pass that starts early enough to cover the member's last three visits. */
 async function sellPartlyUsedPass(
@@ -127,8 +114,8 @@ async function seedPartPaidDebt(context: SeedContext, seed: SeedData): Promise<v
   const { today } = context;
   const { chessClub } = seed.clubs;
   const coachContext = createActorContext(context, chessClub.ownerUserId);
-  const membership = getMembership(seed, chessClub, seed.marko);
-  setClockToDate(context, addDays(today, -12));
+  const membership = getSeedMembership(seed, chessClub, seed.marko);
+  setSeedClock(context, addDays(today, -12), '00:00');
   const charge = await createCharge(coachContext, {
     membershipId: membership.id,
     description: 'Внесок за турнір',
@@ -136,7 +123,7 @@ async function seedPartPaidDebt(context: SeedContext, seed: SeedData): Promise<v
     dueDate: addDays(today, -4),
   });
   const paymentDate = addDays(today, -6);
-  setClockToDate(context, paymentDate);
+  setSeedClock(context, paymentDate, '00:00');
   await recordPayment(coachContext, {
     membershipId: membership.id,
     chargeId: charge.id,
@@ -150,23 +137,23 @@ export async function seedFinance(context: SeedContext, seed: SeedData): Promise
   const { today, historyStartDate } = context;
   const { danceStudio, chessClub } = seed.clubs;
   for (let month = historyStartDate; month <= today; month = addMonths(month, 1)) {
-    setClockToDate(context, month);
+    setSeedClock(context, month, '00:00');
     await createMonthlyCharges(context);
   }
   await sellPartlyUsedPass(
     context,
     danceStudio,
-    getMembership(seed, danceStudio, seed.adultStudent),
+    getSeedMembership(seed, danceStudio, seed.adultStudent),
     { visits: 8 },
   );
-  await sellPartlyUsedPass(context, chessClub, getMembership(seed, chessClub, seed.marko), {
+  await sellPartlyUsedPass(context, chessClub, getSeedMembership(seed, chessClub, seed.marko), {
     visits: 4,
     dueDate: addDays(today, EARLY_PAYMENT_DAYS + 1),
   });
   await seedPayments(context, seed);
   await seedPartPaidDebt(context, seed);
 
-  setClockToDate(context, addDays(today, -1));
+  setSeedClock(context, addDays(today, -1), '00:00');
   await createGroupCharge(
     createActorContext(context, seed.accounts.coach.id),
     getSeedGroup(danceStudio, 'Юніори').id,

@@ -1,6 +1,7 @@
 import { eq, lt } from 'drizzle-orm';
 
 import { createActorContext } from './actors.js';
+import { setSeedClock } from './clock.js';
 import type { SeedClub, SeedContext, SeedData } from './types.js';
 import { individualLessons } from '../../src/models/lessons.js';
 import type { MembershipRow } from '../../src/models/memberships.js';
@@ -62,7 +63,7 @@ async function insertPackage(
 ): Promise<void> {
   const actor = createActorContext(context, club.ownerUserId);
   const firstDate = addDays(context.today, series?.firstDayOffset ?? 0);
-  context.clock.setNow(convertToInstant(addDays(firstDate, -1), '12:00', club.timeZone));
+  setSeedClock(context, addDays(firstDate, -1), '12:00');
   const { id: packageId } = await createPackage(actor, { ...terms, membershipId: membership.id });
   if (!series) return;
   const startsAt = convertToInstant(firstDate, series.time, club.timeZone);

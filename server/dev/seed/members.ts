@@ -1,18 +1,17 @@
+import { setSeedClock } from './clock.js';
 import { insertFamily, insertParticipant, insertSignature } from './families.js';
-import type { SeedAccounts, SeedClub, SeedClubs, SeedContext, SeedMembers } from './types.js';
+import { getSeedGroup } from './lookups.js';
+import type { SeedAccounts, SeedClubs, SeedContext, SeedMembers } from './types.js';
 import type { GroupRow } from '../../src/models/groups.js';
 import type { MembershipRow } from '../../src/models/memberships.js';
 import type { ParticipantRow } from '../../src/models/participants.js';
+import { getMembershipGroupId } from '../../src/services/memberships/admission.js';
 import { insertMemberships } from '../../src/services/memberships/membershipCreation.js';
-import { addDays, addMonths, convertToInstant, DEFAULT_TIME_ZONE } from '../../src/utils/dates.js';
+import { addDays, addMonths } from '../../src/utils/dates.js';
 import { getSingleRow } from '../../src/utils/queries.js';
 
 const INDIVIDUAL_OFFER_NAME = 'Індивідуальні заняття';
 const FOUNDING_MEMBER_COUNT = 10;
-
-export function getSeedGroup(club: SeedClub, groupName: string): GroupRow {
-  return getSingleRow(club.groups.filter((group) => group.name === groupName));
-}
 
 async function enrollParticipant(
   context: SeedContext,
@@ -20,10 +19,10 @@ async function enrollParticipant(
   group: GroupRow,
   joinDate = context.historyStartDate,
 ): Promise<MembershipRow> {
-  context.clock.setNow(convertToInstant(addDays(joinDate, -2), '19:00', DEFAULT_TIME_ZONE));
+  setSeedClock(context, addDays(joinDate, -2), '19:00');
   const newMembership = {
     clubId: group.clubId,
-    groupId: group.groupType === 'group' ? group.id : null,
+    groupId: getMembershipGroupId(group),
     participantId: participant.id,
     joinDate,
     signatureId: await insertSignature(context, group.clubId, participant),

@@ -2,7 +2,7 @@ import { and, desc, eq, gt, inArray, isNull, lte, notInArray } from 'drizzle-orm
 import { sortBy } from 'es-toolkit';
 
 import { createActorContext } from './actors.js';
-import { getSeedGroup } from './members.js';
+import { getSeedGroup, getSeedMembership } from './lookups.js';
 import type { SeedContext, SeedData } from './types.js';
 import { applications } from '../../src/models/applications.js';
 import { charges } from '../../src/models/finance.js';
@@ -91,12 +91,7 @@ async function publishPendingApplications(context: SeedContext): Promise<void> {
 }
 
 async function reportTutorAbsence(context: SeedContext, seed: SeedData): Promise<void> {
-  const membership = getSingleRow(
-    seed.memberships.filter(
-      ({ clubId, participantId }) =>
-        clubId === seed.clubs.tutorClub.id && participantId === seed.sofia.id,
-    ),
-  );
+  const membership = getSeedMembership(seed, seed.clubs.tutorClub, seed.sofia);
   context.clock.setNow(getPastInstant(context, 1, '12:45'));
   await createAbsenceNotice(createActorContext(context, seed.accounts.parent.id), {
     membershipId: membership.id,
@@ -184,14 +179,12 @@ async function fillInboxes(context: SeedContext, userIds: string[]): Promise<voi
   await database.delete(notifications).where(notInArray(id, deliveredIds));
 
   const readUntil = getPastInstant(context, UNREAD_DAY_COUNT, '00:00');
-  await database
-    .insert(inboxEntries)
-    .values(
-      sortBy(entries, ['createdAt']).map((entry) => ({
-        ...entry,
-        isRead: entry.createdAt < readUntil,
-      })),
-    );
+  await database.insert(inboxEntries).values(
+    sortBy(entries, ['createdAt']).map((entry) => ({
+      ...entry,
+      isRead: entry.createdAt < readUntil,
+    })),
+  );
 }
 
 export async function seedNotifications(context: SeedContext, seed: SeedData): Promise<void> {

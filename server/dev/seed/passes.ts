@@ -1,8 +1,9 @@
 import { createActorContext } from './actors.js';
+import { setSeedClock } from './clock.js';
 import type { SeedClub, SeedContext, SeedData } from './types.js';
 import type { MembershipRow } from '../../src/models/memberships.js';
 import { sellPass } from '../../src/services/finance/passSales.js';
-import { addDays, convertToInstant, DEFAULT_TIME_ZONE } from '../../src/utils/dates.js';
+import { addDays } from '../../src/utils/dates.js';
 import { getSingleRow } from '../../src/utils/queries.js';
 
 /** Sells, on `validFrom`, the pass of the member's group that has this number of `visits`. */
@@ -15,7 +16,7 @@ export async function sellSeedPass(
   const passType = getSingleRow(
     club.passTypes.filter((type) => type.groupId === membership.groupId && type.visits === visits),
   );
-  context.clock.setNow(convertToInstant(dates.validFrom, '10:00', DEFAULT_TIME_ZONE));
+  setSeedClock(context, dates.validFrom, '10:00');
   await sellPass(createActorContext(context, club.ownerUserId), {
     membershipId: membership.id,
     passTypeId: passType.id,

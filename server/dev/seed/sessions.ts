@@ -1,6 +1,6 @@
 import { and, eq, gt } from 'drizzle-orm';
 
-import { getSeedGroup } from './members.js';
+import { getSeedGroup } from './lookups.js';
 import type { SeedClub, SeedContext, SeedData } from './types.js';
 import type { GroupRow } from '../../src/models/groups.js';
 import { holidays } from '../../src/models/holidays.js';
@@ -37,15 +37,13 @@ async function getNextSession(context: SeedContext, group: GroupRow): Promise<Se
 
 export async function seedSessions(context: SeedContext, { clubs }: SeedData): Promise<void> {
   const { danceStudio, swimSchool, chessClub } = clubs;
-  await context.database
-    .insert(holidays)
-    .values({
-      clubId: danceStudio.id,
-      startDate: addDays(context.today, 45),
-      endDate: addDays(context.today, 51),
-      reason: 'Ремонт зали',
-      createdAt: context.clock.getNow(),
-    });
+  await context.database.insert(holidays).values({
+    clubId: danceStudio.id,
+    startDate: addDays(context.today, 45),
+    endDate: addDays(context.today, 51),
+    reason: 'Ремонт зали',
+    createdAt: context.clock.getNow(),
+  });
   await generatePastSessions(context, [danceStudio, swimSchool, chessClub]);
   await extendSessionHorizons(context);
 

@@ -2,12 +2,15 @@ import { and, eq, getTableName, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { UserContext } from '../config/context.js';
+import { announcements } from '../models/announcements.js';
 import { applications } from '../models/applications.js';
 import { clubCoaches, clubs } from '../models/clubs.js';
 import { charges, payments } from '../models/finance.js';
 import { groups, passTypes } from '../models/groups.js';
+import { holidays } from '../models/holidays.js';
 import { individualLessons, individualPackages } from '../models/lessons.js';
 import { memberships } from '../models/memberships.js';
+import { paymentNotices } from '../models/notices.js';
 import { passes } from '../models/passes.js';
 import { progressNotes } from '../models/progressNotes.js';
 import { sessions } from '../models/sessions.js';
@@ -55,6 +58,9 @@ export const requirePaymentCoach = defineCoachPolicy(payments);
 export const requirePassCoach = defineCoachPolicy(passes);
 export const requirePackageCoach = defineCoachPolicy(individualPackages);
 export const requireLessonCoach = defineCoachPolicy(individualLessons);
+export const requireHolidayCoach = defineCoachPolicy(holidays);
+export const requireAnnouncementCoach = defineCoachPolicy(announcements);
+export const requirePaymentNoticeCoach = defineCoachPolicy(paymentNotices);
 
 export async function requireClubOwner(context: UserContext, clubId: string): Promise<void> {
   const role = await requireClubCoach(context, clubId);

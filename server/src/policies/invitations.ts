@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import { requireClubCoach, requireClubOwner, requireMembershipCoach } from './clubs.js';
-import { requirePrimaryGuardian } from './guardians.js';
+import { requirePrimaryGuardian } from './participants.js';
 import type { UserContext } from '../config/context.js';
 import { type InvitationRow, invitations } from '../models/invitations.js';
 import { NotFoundError } from '../utils/errors.js';

@@ -13,6 +13,11 @@ export interface MembershipAccess {
   isGuardian: boolean;
 }
 
+interface MembershipRowColumns {
+  id: PgColumn;
+  membershipId: AnyPgColumn<{ data: string; notNull: true }>;
+}
+
 const getAccessQuery = definePreparedQuery((database) => {
   const userId = sql.placeholder('userId');
   return database
@@ -58,7 +63,7 @@ export async function requireMembershipGuardian(
 /** `requireMembershipAccess` for a row that belongs to a membership, such as a charge or a pass. */
 export async function requireMembershipRowAccess(
   context: UserContext,
-  columns: { id: PgColumn; membershipId: AnyPgColumn<{ data: string; notNull: true }> },
+  columns: MembershipRowColumns,
   id: string,
 ): Promise<MembershipAccess> {
   const [row] = await context.database
@@ -67,4 +72,15 @@ export async function requireMembershipRowAccess(
     .where(eq(columns.id, id));
   if (!row) throw new NotFoundError(getTableName(columns.id.table), id);
   return requireMembershipAccess(context, row.membershipId);
+}
+
+/** Admits only the guardians of the membership that a row belongs to. */
+export async function requireMembershipRowGuardian(
+  context: UserContext,
+  columns: MembershipRowColumns,
+  id: string,
+): Promise<void> {
+  const { isGuardian } = await requireMembershipRowAccess(context, columns, id);
+  if (!isGuardian)
+    throw new ForbiddenError(`userId=${context.userId} is not a guardian for id=${id}`);
 }

@@ -24,3 +24,29 @@ export async function requireParticipantAccess(
     );
   }
 }
+
+/** Admits the guardian who manages the participant's other guardians. */
+export async function requirePrimaryGuardian(
+  { database, userId }: UserContext,
+  participantId: string,
+): Promise<void> {
+  const [participant] = await database
+    .select({ ownerUserId: participants.ownerUserId })
+    .from(participants)
+    .where(eq(participants.id, participantId));
+  if (!participant) throw new NotFoundError('participant', participantId);
+  if (participant.ownerUserId !== userId) {
+    throw new ForbiddenError(
+      `userId=${userId} is not the primary guardian of participantId=${participantId}`,
+      'primary_guardian_only',
+    );
+  }
+}
+
+/** For a family's list, which covers all of the user's participants unless `participantId` is set. */
+export async function requireParticipantFilterAccess(
+  context: UserContext,
+  participantId: string | undefined,
+): Promise<void> {
+  if (participantId) await requireParticipantAccess(context, participantId);
+}

@@ -1,9 +1,9 @@
 import { and, type Column, eq, exists, inArray, or, type SQL, sql } from 'drizzle-orm';
 
 import { requireGroupCoach } from './clubs.js';
+import { selectCoachedClubIds } from './userScopes.js';
 import type { UserContext } from '../config/context.js';
 import { attendance } from '../models/attendance.js';
-import { clubCoaches } from '../models/clubs.js';
 import { groups } from '../models/groups.js';
 import { membershipPeriods, memberships } from '../models/memberships.js';
 import { guardians } from '../models/participants.js';
@@ -25,14 +25,8 @@ export function isGuardianOfMembership(
 }
 
 /** The `groups` row belongs to a club that the caller coaches. */
-export function isCoachedGroup({ database, userId }: UserContext): SQL {
-  return inArray(
-    groups.clubId,
-    database
-      .select({ id: clubCoaches.clubId })
-      .from(clubCoaches)
-      .where(eq(clubCoaches.userId, userId)),
-  );
+export function isCoachedGroup({ userId }: UserContext): SQL {
+  return inArray(groups.clubId, selectCoachedClubIds(userId));
 }
 
 /** Admits the club's coaches and the guardians of the students on the session's sheet. */

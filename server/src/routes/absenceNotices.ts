@@ -1,7 +1,10 @@
 import { defineRoute, type Route } from './defineRoute.js';
 import { absenceNotices } from '../models/notices.js';
-import { requireMembershipAccess, requireMembershipGuardian } from '../policies/memberships.js';
-import { requireMembershipRowGuardian } from '../policies/notices.js';
+import {
+  requireMembershipAccess,
+  requireMembershipGuardian,
+  requireMembershipRowGuardian,
+} from '../policies/memberships.js';
 import {
   absenceNoticeSchema,
   absenceOverviewQuerySchema,
@@ -32,7 +35,7 @@ export const absenceNoticeRoutes: Route[] = [
     body: createAbsenceNoticeSchema,
     response: absenceNoticeSchema,
     status: 201,
-    rateLimit: { name: 'absence-notices', maxRequestCount: 60, windowSeconds: 3_600 },
+    rateLimit: { name: 'create_absence_notice', maxRequestCount: 60, windowSeconds: 3_600 },
     authorize: (context, { body }) => requireMembershipGuardian(context, body.membershipId),
     handle: (context, { body }) => createAbsenceNotice(context, body),
   }),

@@ -1,6 +1,5 @@
 import { defineRoute, type Route } from './defineRoute.js';
-import { requireClubCoach } from '../policies/clubs.js';
-import { requireAnnouncementCoach } from '../policies/notices.js';
+import { requireAnnouncementCoach, requireClubCoach } from '../policies/clubs.js';
 import { allowSignedInUser } from '../policies/users.js';
 import {
   announcementAudienceListSchema,
@@ -36,7 +35,7 @@ export const announcementRoutes: Route[] = [
     body: createAnnouncementSchema,
     response: announcementSchema,
     status: 201,
-    rateLimit: { name: 'announcements', maxRequestCount: 60, windowSeconds: 3_600 },
+    rateLimit: { name: 'create_announcement', maxRequestCount: 60, windowSeconds: 3_600 },
     authorize: (context, { body }) => requireClubCoach(context, body.clubId),
     handle: (context, { body }) => createAnnouncement(context, body),
   }),

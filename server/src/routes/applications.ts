@@ -9,10 +9,9 @@ import {
   applicationSchema,
   clubApplicationsQuerySchema,
   createApplicationInputSchema,
-  myApplicationsQuerySchema,
   updateApplicationInputSchema,
 } from '../schemas/applications.js';
-import { idParamsSchema } from '../schemas/common.js';
+import { idParamsSchema, pageQuerySchema } from '../schemas/common.js';
 import {
   getApplicationDetails,
   listClubApplications,
@@ -38,7 +37,7 @@ export const applicationRoutes: Route[] = [
     path: '/me/applications',
     operationId: 'listMyApplications',
     summary: 'List the family’s applications, newest first',
-    query: myApplicationsQuerySchema,
+    query: pageQuerySchema,
     response: applicationPageSchema,
     authorize: allowSignedInUser,
     handle: (context, { query }) => listMyApplications(context, query.cursor),

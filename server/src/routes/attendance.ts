@@ -1,18 +1,20 @@
 import { defineRoute, type Route } from './defineRoute.js';
 import { requireSessionCoach } from '../policies/clubs.js';
 import { requireMembershipAccess } from '../policies/memberships.js';
-import { requireParticipantFilterAccess } from '../policies/participantFilter.js';
+import { requireParticipantFilterAccess } from '../policies/participants.js';
 import { allowSignedInUser } from '../policies/users.js';
 import {
-  attendanceHistoryQuerySchema,
   attendanceHistorySchema,
   attendanceSheetListSchema,
   attendanceSheetSchema,
-  familyAttendanceQuerySchema,
   markResultsSchema,
   recordAttendanceInputSchema,
 } from '../schemas/attendance.js';
-import { idParamsSchema } from '../schemas/common.js';
+import {
+  dateRangeQuerySchema,
+  familyDateRangeQuerySchema,
+  idParamsSchema,
+} from '../schemas/common.js';
 import {
   getFamilyAttendance,
   getMembershipAttendance,
@@ -60,7 +62,7 @@ export const attendanceRoutes: Route[] = [
     operationId: 'getMembershipAttendance',
     summary: "Get a membership's attendance history and rate for a date range",
     params: idParamsSchema,
-    query: attendanceHistoryQuerySchema,
+    query: dateRangeQuerySchema,
     response: attendanceHistorySchema,
     authorize: (context, { params }) => requireMembershipAccess(context, params.id),
     handle: (context, { params, query }) => getMembershipAttendance(context, params.id, query),
@@ -70,7 +72,7 @@ export const attendanceRoutes: Route[] = [
     path: '/me/attendance',
     operationId: 'getFamilyAttendance',
     summary: "Get the attendance history and rate of the user's participants for a date range",
-    query: familyAttendanceQuerySchema,
+    query: familyDateRangeQuerySchema,
     response: attendanceHistorySchema,
     authorize: (context, { query }) => requireParticipantFilterAccess(context, query.participantId),
     handle: (context, { query }) => getFamilyAttendance(context, query),

@@ -14,8 +14,7 @@ import {
   createGroupChargeSchema,
   groupChargeSchema,
 } from '../schemas/charges.js';
-import { idParamsSchema } from '../schemas/common.js';
-import { historyQuerySchema } from '../schemas/financeShared.js';
+import { idParamsSchema, pageQuerySchema } from '../schemas/common.js';
 import { listChargeHistory } from '../services/finance/chargeQueries.js';
 import {
   createCharge,
@@ -74,7 +73,7 @@ export const chargeRoutes: Route[] = [
     operationId: 'listChargeHistory',
     summary: 'List a membership’s paid and cancelled charges, newest first',
     params: idParamsSchema,
-    query: historyQuerySchema,
+    query: pageQuerySchema,
     response: chargePageSchema,
     authorize: (context, { params }) => requireMembershipAccess(context, params.id),
     handle: (context, { params, query }) => listChargeHistory(context, params.id, query.cursor),

@@ -3,7 +3,7 @@ import { requireClubCoach, requireClubOwner } from '../policies/clubs.js';
 import { coachListSchema, transferClubInputSchema } from '../schemas/coaches.js';
 import { idParamsSchema } from '../schemas/common.js';
 import { userParamsSchema } from '../schemas/userContacts.js';
-import { listCoaches, removeCoach, transferClub } from '../services/coaches.js';
+import { listCoaches, removeCoach, transferClub } from '../services/clubs/coaches.js';
 
 export const coachRoutes: Route[] = [
   defineRoute({

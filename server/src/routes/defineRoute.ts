@@ -9,12 +9,7 @@ import { translateErasedNames } from '../services/privacy/erasedNames.js';
 import { consumeRateLimit, type RateLimit } from '../services/rateLimits.js';
 
 /** What validates a route's requests and describes it in `openapi.json`. */
-export interface RouteContract<
-  Params = unknown,
-  Query = unknown,
-  Body = unknown,
-  Result = unknown,
-> {
+interface RouteContract<Params = unknown, Query = unknown, Body = unknown, Result = unknown> {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
   path: string;
   /** Names the generated client's function and hook. */

@@ -1,10 +1,9 @@
 import { defineRoute, type Route } from './defineRoute.js';
-import { requirePrimaryGuardian } from '../policies/guardians.js';
-import { requireParticipantAccess } from '../policies/participants.js';
+import { requireParticipantAccess, requirePrimaryGuardian } from '../policies/participants.js';
 import { idParamsSchema } from '../schemas/common.js';
 import { guardianListSchema } from '../schemas/guardians.js';
 import { userParamsSchema } from '../schemas/userContacts.js';
-import { listGuardians, removeGuardian } from '../services/guardians.js';
+import { listGuardians, removeGuardian } from '../services/participants/guardians.js';
 
 export const guardianRoutes: Route[] = [
   defineRoute({

@@ -1,12 +1,11 @@
 import { defineRoute, type Route } from './defineRoute.js';
 import { requireMembershipCoach } from '../policies/clubs.js';
 import { allowSignedInUser } from '../policies/users.js';
-import { idParamsSchema } from '../schemas/common.js';
+import { idParamsSchema, pageQuerySchema } from '../schemas/common.js';
 import {
   debtReminderListSchema,
   debtReminderSchema,
   inboxPageSchema,
-  inboxQuerySchema,
   notificationPreferencesSchema,
   registerDeviceTokenSchema,
   unreadCountSchema,
@@ -30,7 +29,7 @@ export const notificationRoutes: Route[] = [
     path: '/notifications',
     operationId: 'listNotifications',
     summary: "List the user's inbox, newest first",
-    query: inboxQuerySchema,
+    query: pageQuerySchema,
     response: inboxPageSchema,
     authorize: allowSignedInUser,
     handle: (context, { query }) => listInboxEntries(context, query.cursor),

@@ -2,8 +2,7 @@ import { defineRoute, type Route } from './defineRoute.js';
 import { passes } from '../models/passes.js';
 import { requireMembershipCoach, requirePassCoach } from '../policies/clubs.js';
 import { requireMembershipAccess, requireMembershipRowAccess } from '../policies/memberships.js';
-import { idParamsSchema } from '../schemas/common.js';
-import { historyQuerySchema } from '../schemas/financeShared.js';
+import { idParamsSchema, pageQuerySchema } from '../schemas/common.js';
 import {
   createPassSchema,
   passDetailsSchema,
@@ -63,7 +62,7 @@ export const passRoutes: Route[] = [
     operationId: 'listPassHistory',
     summary: 'List a membership’s passes, newest first',
     params: idParamsSchema,
-    query: historyQuerySchema,
+    query: pageQuerySchema,
     response: passPageSchema,
     authorize: (context, { params }) => requireMembershipAccess(context, params.id),
     handle: (context, { params, query }) => listPassHistory(context, params.id, query.cursor),

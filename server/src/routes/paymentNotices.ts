@@ -1,9 +1,11 @@
 import { defineRoute, type Route } from './defineRoute.js';
 import { charges } from '../models/finance.js';
 import { paymentNotices } from '../models/notices.js';
-import { requireClubCoach } from '../policies/clubs.js';
-import { requireMembershipRowAccess } from '../policies/memberships.js';
-import { requireMembershipRowGuardian, requirePaymentNoticeCoach } from '../policies/notices.js';
+import { requireClubCoach, requirePaymentNoticeCoach } from '../policies/clubs.js';
+import {
+  requireMembershipRowAccess,
+  requireMembershipRowGuardian,
+} from '../policies/memberships.js';
 import { idParamsSchema } from '../schemas/common.js';
 import {
   chargeNoticeStateSchema,
@@ -51,7 +53,7 @@ export const paymentNoticeRoutes: Route[] = [
     body: createPaymentNoticeSchema,
     response: paymentNoticeSchema,
     status: 201,
-    rateLimit: { name: 'payment-notices', maxRequestCount: 60, windowSeconds: 3_600 },
+    rateLimit: { name: 'create_payment_notice', maxRequestCount: 60, windowSeconds: 3_600 },
     authorize: (context, { body }) => requireMembershipRowGuardian(context, charges, body.chargeId),
     handle: (context, { body }) => createPaymentNotice(context, body),
   }),

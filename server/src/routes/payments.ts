@@ -1,8 +1,7 @@
 import { defineRoute, type Route } from './defineRoute.js';
 import { requireMembershipCoach, requirePaymentCoach } from '../policies/clubs.js';
 import { requireMembershipAccess } from '../policies/memberships.js';
-import { idParamsSchema } from '../schemas/common.js';
-import { historyQuerySchema } from '../schemas/financeShared.js';
+import { idParamsSchema, pageQuerySchema } from '../schemas/common.js';
 import { createPaymentSchema, paymentPageSchema, paymentSchema } from '../schemas/payments.js';
 import { listPaymentHistory } from '../services/finance/paymentQueries.js';
 import { recordPayment, voidPayment } from '../services/finance/payments.js';
@@ -35,7 +34,7 @@ export const paymentRoutes: Route[] = [
     operationId: 'listPaymentHistory',
     summary: 'List a membership’s payments, newest first',
     params: idParamsSchema,
-    query: historyQuerySchema,
+    query: pageQuerySchema,
     response: paymentPageSchema,
     authorize: (context, { params }) => requireMembershipAccess(context, params.id),
     handle: (context, { params, query }) => listPaymentHistory(context, params.id, query.cursor),

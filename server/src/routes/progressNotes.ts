@@ -1,13 +1,12 @@
 import { defineRoute, type Route } from './defineRoute.js';
 import { requireMembershipCoach, requireProgressNoteCoach } from '../policies/clubs.js';
 import { requireMembershipAccess } from '../policies/memberships.js';
-import { requireParticipantFilterAccess } from '../policies/participantFilter.js';
-import { idParamsSchema } from '../schemas/common.js';
+import { requireParticipantFilterAccess } from '../policies/participants.js';
+import { idParamsSchema, pageQuerySchema } from '../schemas/common.js';
 import {
   createProgressNoteInputSchema,
   familyProgressNoteQuerySchema,
   progressNotePageSchema,
-  progressNoteQuerySchema,
   progressNoteSchema,
   updateProgressNoteInputSchema,
 } from '../schemas/progressNotes.js';
@@ -28,7 +27,7 @@ export const progressNoteRoutes: Route[] = [
     operationId: 'listProgressNotes',
     summary: "List a membership's progress notes, newest first",
     params: idParamsSchema,
-    query: progressNoteQuerySchema,
+    query: pageQuerySchema,
     response: progressNotePageSchema,
     authorize: (context, { params }) => requireMembershipAccess(context, params.id),
     handle: (context, { params, query }) => listProgressNotes(context, params.id, query.cursor),

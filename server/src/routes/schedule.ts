@@ -1,20 +1,21 @@
 import { defineRoute, type Route } from './defineRoute.js';
-import { requireClubCoach } from '../policies/clubs.js';
-import { requireHolidayCoach } from '../policies/holidays.js';
-import { requireParticipantAccess } from '../policies/participants.js';
+import { requireClubCoach, requireHolidayCoach } from '../policies/clubs.js';
+import { requireParticipantFilterAccess } from '../policies/participants.js';
 import { allowSignedInUser } from '../policies/users.js';
-import { idParamsSchema } from '../schemas/common.js';
+import {
+  dateRangeQuerySchema,
+  familyDateRangeQuerySchema,
+  idParamsSchema,
+} from '../schemas/common.js';
 import {
   createdHolidaySchema,
   createHolidayInputSchema,
   holidayListSchema,
 } from '../schemas/holidays.js';
 import {
-  clubScheduleQuerySchema,
   clubScheduleSchema,
   dashboardQuerySchema,
   dashboardSchema,
-  familyScheduleQuerySchema,
   familyScheduleSchema,
 } from '../schemas/schedule.js';
 import { getClubSchedule } from '../services/schedule/clubSchedule.js';
@@ -38,12 +39,9 @@ export const scheduleRoutes: Route[] = [
     path: '/me/schedule',
     operationId: 'getFamilySchedule',
     summary: "List the sessions and lessons of the caller's participants",
-    query: familyScheduleQuerySchema,
+    query: familyDateRangeQuerySchema,
     response: familyScheduleSchema,
-    authorize: (context, { query }) =>
-      query.participantId
-        ? requireParticipantAccess(context, query.participantId)
-        : allowSignedInUser(),
+    authorize: (context, { query }) => requireParticipantFilterAccess(context, query.participantId),
     handle: (context, { query }) => getFamilySchedule(context, query),
   }),
   defineRoute({
@@ -52,7 +50,7 @@ export const scheduleRoutes: Route[] = [
     operationId: 'getClubSchedule',
     summary: "List a club's sessions and lessons",
     params: idParamsSchema,
-    query: clubScheduleQuerySchema,
+    query: dateRangeQuerySchema,
     response: clubScheduleSchema,
     authorize: (context, { params }) => requireClubCoach(context, params.id),
     handle: (context, { params, query }) => getClubSchedule(context, params.id, query),

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { idSchema, instantSchema, noteSchema, sequenceCursorSchema } from './common.js';
+import {
+  clientIdSchema,
+  idSchema,
+  instantSchema,
+  noteSchema,
+  sequenceCursorSchema,
+} from './common.js';
 
 export const announcementSchema = z
   .object({
@@ -33,7 +39,7 @@ export type AnnouncementPage = z.infer<typeof announcementPageSchema>;
 
 export const createAnnouncementSchema = z
   .object({
-    id: idSchema.optional().describe('Repeating an id returns the first result'),
+    id: clientIdSchema,
     clubId: idSchema,
     groupId: idSchema.nullish(),
     text: noteSchema.min(1),

@@ -32,8 +32,6 @@ export const updateApplicationInputSchema = z
   .meta({ id: 'UpdateApplicationInput' });
 export type UpdateApplicationInput = z.infer<typeof updateApplicationInputSchema>;
 
-export const myApplicationsQuerySchema = z.object({ cursor: sequenceCursorSchema.optional() });
-
 export const clubApplicationsQuerySchema = z.object({
   state: z.enum(['pending', 'closed']).default('pending'),
   cursor: sequenceCursorSchema.optional(),

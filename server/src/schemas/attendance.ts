@@ -1,12 +1,6 @@
 import { z } from 'zod';
 
-import {
-  dateSchema,
-  idSchema,
-  instantInputSchema,
-  instantSchema,
-  validateDateRange,
-} from './common.js';
+import { idSchema, instantInputSchema, instantSchema } from './common.js';
 import { attendanceMarkSchema, sessionStatusSchema } from './enums.js';
 import { studentSummarySchema } from './studentSummary.js';
 
@@ -91,14 +85,6 @@ export const attendanceSheetListSchema = z
   .object({ items: z.array(compactSheetSchema), students: z.array(studentSummarySchema) })
   .meta({ id: 'AttendanceSheetList' });
 export type AttendanceSheetList = z.infer<typeof attendanceSheetListSchema>;
-
-const dateRangeShape = { startDate: dateSchema, endDate: dateSchema };
-
-export const attendanceHistoryQuerySchema = z.object(dateRangeShape).superRefine(validateDateRange);
-
-export const familyAttendanceQuerySchema = z
-  .object({ ...dateRangeShape, participantId: idSchema.optional() })
-  .superRefine(validateDateRange);
 
 export const attendanceTotalsSchema = z
   .object({

@@ -2,17 +2,14 @@ import { z } from 'zod';
 
 import {
   amountMinorSchema,
+  clientIdSchema,
   createTextSchema,
   dateSchema,
   idSchema,
   instantSchema,
 } from './common.js';
 import { chargeStatusSchema, chargeTypeSchema, paymentMethodSchema } from './enums.js';
-import {
-  clientIdSchema,
-  membershipContextShape,
-  paymentInstructionsSchema,
-} from './financeShared.js';
+import { membershipContextShape, paymentInstructionsSchema } from './financeShared.js';
 import { paymentSchema } from './payments.js';
 
 const MAX_DESCRIPTION_LENGTH = 200;

@@ -73,7 +73,6 @@ const managedGroupSchema = z
     pendingApplicationCount: z.int(),
   })
   .meta({ id: 'ManagedGroup' });
-export type ManagedGroup = z.infer<typeof managedGroupSchema>;
 
 export const managedGroupListSchema = z
   .object({ items: z.array(managedGroupSchema) })

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { idSchema, validateDateRange } from './common.js';
-import { cancelReasonSchema, dateRangeShape } from './sessions.js';
+import { dateRangeShape, idSchema, validateDateRange } from './common.js';
+import { cancelReasonSchema } from './sessions.js';
 
-export const holidaySchema = z
+const holidaySchema = z
   .object({
     id: z.string(),
     ...dateRangeShape,

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
 import { chargeSchema } from './charges.js';
-import { durationMinSchema, idSchema, instantInputSchema, instantSchema } from './common.js';
+import {
+  clientIdSchema,
+  durationMinSchema,
+  idSchema,
+  instantInputSchema,
+  instantSchema,
+} from './common.js';
 import { lessonStatusSchema } from './enums.js';
 import { hasAnyField, scheduleEntryShape, scheduleUpdateShape } from './sessions.js';
 
@@ -39,7 +45,7 @@ export type LessonDetails = z.infer<typeof lessonDetailsSchema>;
 
 export const createLessonInputSchema = z
   .object({
-    id: idSchema.optional(),
+    id: clientIdSchema,
     packageId: idSchema,
     startsAt: instantInputSchema,
     durationMin: durationMinSchema.default(DEFAULT_DURATION_MIN),
@@ -85,7 +91,6 @@ export const lessonCountsSchema = z
     unscheduledCount: z.int(),
   })
   .meta({ id: 'LessonCounts' });
-export type LessonCounts = z.infer<typeof lessonCountsSchema>;
 
 export const lessonStudentQuerySchema = z.object({
   scope: z

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  clientIdSchema,
   dateSchema,
   emailSchema,
   idSchema,
@@ -96,7 +97,7 @@ export const updateMembershipInputSchema = z
 export type UpdateMembershipInput = z.infer<typeof updateMembershipInputSchema>;
 
 const enrollmentInputSchema = z.object({
-  id: idSchema.optional().describe('Client-generated. Repeating it returns the first result'),
+  id: clientIdSchema,
   clubId: idSchema,
   groupId: idSchema.nullable().describe('Null for individual lessons'),
   joinDate: dateSchema.optional().describe('Today by default'),

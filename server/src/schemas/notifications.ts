@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { instantSchema, sequenceCursorSchema } from './common.js';
+import { instantSchema } from './common.js';
 import { devicePlatformEnum, notificationTypeEnum } from '../models/notifications.js';
 
 const MAX_DEVICE_TOKEN_LENGTH = 1_024;
@@ -26,8 +26,6 @@ export type NotificationContent = z.infer<typeof notificationContentSchema>;
 const inboxEntrySchema = notificationContentSchema
   .extend({ id: z.string(), isRead: z.boolean(), createdAt: instantSchema })
   .meta({ id: 'InboxEntry' });
-
-export const inboxQuerySchema = z.object({ cursor: sequenceCursorSchema.optional() });
 
 export const inboxPageSchema = z
   .object({ items: z.array(inboxEntrySchema), nextCursor: z.string().nullable() })

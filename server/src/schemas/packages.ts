@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, instantSchema, priceMinorSchema } from './common.js';
+import { clientIdSchema, idSchema, instantSchema, priceMinorSchema } from './common.js';
 import { membershipStatusSchema, payModeSchema } from './enums.js';
 import { lessonCountSchema, lessonCountsSchema, lessonSchema } from './lessons.js';
 
@@ -20,7 +20,7 @@ export type IndividualPackage = z.infer<typeof packageSchema>;
 
 export const createPackageInputSchema = z
   .object({
-    id: idSchema.optional(),
+    id: clientIdSchema,
     membershipId: idSchema,
     lessonCount: lessonCountSchema,
     priceMinor: priceMinorSchema,

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { chargeSchema } from './charges.js';
-import { dateSchema, idSchema, instantSchema, priceMinorSchema } from './common.js';
+import { clientIdSchema, dateSchema, idSchema, instantSchema, priceMinorSchema } from './common.js';
 import { billingModeSchema } from './enums.js';
-import { clientIdSchema, membershipContextShape } from './financeShared.js';
+import { membershipContextShape } from './financeShared.js';
 
 export const passSaleSchema = z.object({
   membershipId: idSchema,

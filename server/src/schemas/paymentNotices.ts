@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { amountMinorSchema, dateSchema, idSchema } from './common.js';
+import { amountMinorSchema, clientIdSchema, dateSchema, idSchema } from './common.js';
 import { paymentMethodSchema } from './enums.js';
 import { paymentNoticeStatusEnum } from '../models/notices.js';
 
@@ -38,7 +38,7 @@ export type ChargeNoticeState = z.infer<typeof chargeNoticeStateSchema>;
 
 export const createPaymentNoticeSchema = z
   .object({
-    id: idSchema.optional().describe('Repeating an id returns the first result'),
+    id: clientIdSchema,
     chargeId: idSchema,
     amountMinor: amountMinorSchema,
     paymentDate: dateSchema,

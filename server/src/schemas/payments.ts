@@ -1,8 +1,13 @@
 import { z } from 'zod';
 
-import { amountMinorSchema, dateSchema, idSchema, instantSchema } from './common.js';
+import {
+  amountMinorSchema,
+  clientIdSchema,
+  dateSchema,
+  idSchema,
+  instantSchema,
+} from './common.js';
 import { paymentMethodSchema } from './enums.js';
-import { clientIdSchema } from './financeShared.js';
 
 export const createPaymentSchema = z
   .object({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, instantSchema, noteSchema, sequenceCursorSchema } from './common.js';
+import { idSchema, instantSchema, noteSchema, pageQuerySchema } from './common.js';
 
 const textSchema = noteSchema.min(1);
 
@@ -13,9 +13,7 @@ export const updateProgressNoteInputSchema = z
   .object({ text: textSchema })
   .meta({ id: 'UpdateProgressNoteInput' });
 
-export const progressNoteQuerySchema = z.object({ cursor: sequenceCursorSchema.optional() });
-
-export const familyProgressNoteQuerySchema = progressNoteQuerySchema.extend({
+export const familyProgressNoteQuerySchema = pageQuerySchema.extend({
   participantId: idSchema.optional(),
 });
 

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { idSchema, instantSchema, validateDateRange } from './common.js';
+import { familyDateRangeQuerySchema, idSchema, instantSchema } from './common.js';
 import {
   attendanceMarkSchema,
   coachRoleSchema,
   lessonStatusSchema,
   sessionStatusSchema,
 } from './enums.js';
-import { dateRangeShape, scheduleEntryShape, sessionCountsSchema } from './sessions.js';
+import { scheduleEntryShape, sessionCountsSchema } from './sessions.js';
 
 const clubSessionEntrySchema = z
   .object({
@@ -36,8 +36,6 @@ const clubEntrySchema = z
   .discriminatedUnion('entryType', [clubSessionEntrySchema, clubLessonEntrySchema])
   .meta({ id: 'ClubEntry' });
 export type ClubEntry = z.infer<typeof clubEntrySchema>;
-
-export const clubScheduleQuerySchema = z.object(dateRangeShape).superRefine(validateDateRange);
 
 export const clubScheduleSchema = z
   .object({
@@ -85,10 +83,7 @@ export const dashboardSchema = z
   .meta({ id: 'Dashboard' });
 export type Dashboard = z.infer<typeof dashboardSchema>;
 
-export const familyScheduleQuerySchema = z
-  .object({ ...dateRangeShape, participantId: idSchema.optional() })
-  .superRefine(validateDateRange);
-export type FamilyScheduleQuery = z.infer<typeof familyScheduleQuerySchema>;
+export type FamilyScheduleQuery = z.infer<typeof familyDateRangeQuerySchema>;
 
 const familyEntrySchema = z
   .object({

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import {
+  clientIdSchema,
   createTextSchema,
-  dateSchema,
+  dateRangeShape,
   durationMinSchema,
   idSchema,
   instantInputSchema,
@@ -14,7 +15,6 @@ import { attendanceMarkSchema, sessionStatusSchema } from './enums.js';
 const MAX_CANCEL_REASON_LENGTH = 200;
 
 export const cancelReasonSchema = createTextSchema(MAX_CANCEL_REASON_LENGTH);
-export const dateRangeShape = { startDate: dateSchema, endDate: dateSchema };
 
 /** The response fields that sessions and lessons share. */
 export const scheduleEntryShape = {
@@ -87,7 +87,7 @@ export type SessionDetails = z.infer<typeof sessionDetailsSchema>;
 
 export const createSessionInputSchema = z
   .object({
-    id: idSchema.optional(),
+    id: clientIdSchema,
     groupId: idSchema,
     startsAt: instantInputSchema,
     durationMin: durationMinSchema,

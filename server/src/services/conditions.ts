@@ -1,6 +1,6 @@
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
-import { clubs } from '../models/clubs.js';
+import { clubRules, clubs } from '../models/clubs.js';
 import { charges } from '../models/finance.js';
 import { absenceNotices } from '../models/notices.js';
 import { passes } from '../models/passes.js';
@@ -37,3 +37,7 @@ export function isPassUsableOn(date: DateOperand): SQL {
     and ${passes.validFrom} <= ${date} and ${passes.validTo} >= ${date}
     and (${passes.visitsLeft} is null or ${passes.visitsLeft} > 0))`;
 }
+
+/** Joins the `clubRules` row of a club's current version. */
+export const isCurrentRulesVersion = sql`(${clubRules.clubId} = ${clubs.id}
+  and ${clubRules.version} = ${clubs.rulesVersion})`;

@@ -1,9 +1,8 @@
-import { createHash } from 'node:crypto';
-
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
 import type { AppContext } from '../config/context.js';
 import { AppError } from '../utils/errors.js';
+import { calculateSha256 } from '../utils/hashing.js';
 
 export interface RateLimit {
   name: string;
@@ -22,10 +21,6 @@ function createLimiter(context: AppContext, limit: RateLimit): RateLimiterPostgr
     points: limit.maxRequestCount,
     duration: limit.windowSeconds,
   });
-}
-
-function hashSubject(subject: string): string {
-  return createHash('sha256').update(subject).digest('base64url');
 }
 
 function createRateLimitError(limit: RateLimit, usage: RateLimiterRes): AppError {
@@ -47,7 +42,7 @@ export async function consumeRateLimit(
   subject: string,
 ): Promise<void> {
   try {
-    await createLimiter(context, limit).consume(hashSubject(subject));
+    await createLimiter(context, limit).consume(calculateSha256(subject));
   } catch (rejection) {
     throw rejection instanceof RateLimiterRes ? createRateLimitError(limit, rejection) : rejection;
   }
@@ -59,6 +54,6 @@ export async function checkRateLimit(
   limit: RateLimit,
   subject: string,
 ): Promise<void> {
-  const usage = await createLimiter(context, limit).get(hashSubject(subject));
+  const usage = await createLimiter(context, limit).get(calculateSha256(subject));
   if (usage?.remainingPoints === 0) throw createRateLimitError(limit, usage);
 }

@@ -43,3 +43,12 @@ export function calculateAge(birthDate: string, date: string): number {
   const hasHadBirthday = date.slice(5) >= birthDate.slice(5);
   return hasHadBirthday ? yearDifference : yearDifference - 1;
 }
+
+/** A date not after today in any zone. As a lower bound it lets an index skip past entries. */
+export function getEarliestCurrentDate(now: Date): string {
+  return addDays(getDateInZone(now, 'UTC'), -1);
+}
+
+export function getLaterDate(firstDate: string, secondDate: string): string {
+  return firstDate > secondDate ? firstDate : secondDate;
+}

@@ -1,9 +1,10 @@
-import { createEmailTakenError, getUser, lockUser, updateUser } from './users.js';
+import { createEmailTakenError, getUser, updateUser } from './users.js';
 import { runInTransaction, type UserContext } from '../../config/context.js';
 import type { User } from '../../schemas/account.js';
 import { RuleError } from '../../utils/errors.js';
 import { isConstraintViolation } from '../../utils/queries.js';
 import { consumeCode, sendCode, trySendCode } from '../auth/oneTimeCodes.js';
+import { lockUser } from '../locks.js';
 
 function createAlreadyVerifiedError(userId: string): RuleError {
   return new RuleError('email_already_verified', `userId=${userId} has a verified e-mail`);

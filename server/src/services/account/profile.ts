@@ -1,8 +1,9 @@
 import { uniq } from 'es-toolkit';
 
-import { getUser, lockUser, updateUser } from './users.js';
+import { getUser, updateUser } from './users.js';
 import { runInTransaction, type UserContext } from '../../config/context.js';
 import type { UpdateMeInput, User } from '../../schemas/account.js';
+import { lockUser } from '../locks.js';
 import { syncSelfParticipant } from '../participants/participants.js';
 
 export function updateProfile(

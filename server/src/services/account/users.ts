@@ -36,17 +36,6 @@ export async function getUser(context: AppContext, userId: string): Promise<User
   };
 }
 
-/** Guards a user's e-mail, password, logins and number of participants. */
-export async function lockUser(context: AppContext, userId: string): Promise<UserRow> {
-  const [user] = await context.database
-    .select()
-    .from(users)
-    .where(eq(users.id, userId))
-    .for('no key update');
-  if (!user) throw new NotFoundError('user', userId);
-  return user;
-}
-
 export async function updateUser(
   context: AppContext,
   userId: string,

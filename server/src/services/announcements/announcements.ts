@@ -8,8 +8,8 @@ import { announcements } from '../../models/announcements.js';
 import { clubCoaches, clubs } from '../../models/clubs.js';
 import { groups } from '../../models/groups.js';
 import { memberships } from '../../models/memberships.js';
-import { guardians } from '../../models/participants.js';
 import { users } from '../../models/users.js';
+import { selectFamilyParticipantIds } from '../../policies/userScopes.js';
 import type {
   Announcement,
   AnnouncementPage,
@@ -18,6 +18,8 @@ import type {
 } from '../../schemas/announcements.js';
 import { RuleError } from '../../utils/errors.js';
 import { createSequencePage, PAGE_SIZE } from '../../utils/pagination.js';
+import { createIdInUseError } from '../clientIds.js';
+import { isClubCoach } from '../clubs/coaches.js';
 import { publishEvents } from '../notifications/publishEvents.js';
 
 /** Selects one page of the announcements that the user may read as a coach or as a guardian. */
@@ -25,13 +27,7 @@ function selectAnnouncements(
   { database, userId }: UserContext,
   condition: SQL | undefined,
 ): Promise<(Announcement & { sequenceNumber: number })[]> {
-  const isOwnMembership = inArray(
-    memberships.participantId,
-    database
-      .select({ id: guardians.participantId })
-      .from(guardians)
-      .where(eq(guardians.userId, userId)),
-  );
+  const isOwnMembership = inArray(memberships.participantId, selectFamilyParticipantIds(userId));
   const ownClubIds = database
     .select({ clubId: memberships.clubId })
     .from(memberships)
@@ -76,11 +72,6 @@ function selectAnnouncements(
     .limit(PAGE_SIZE + 1);
 }
 
-async function isClubCoach({ database, userId }: UserContext, clubId: string): Promise<boolean> {
-  const condition = and(eq(clubCoaches.clubId, clubId), eq(clubCoaches.userId, userId));
-  return (await database.$count(clubCoaches, condition)) > 0;
-}
-
 export async function listAnnouncements(
   context: UserContext,
   { clubId, cursor }: AnnouncementQuery,
@@ -112,10 +103,10 @@ async function assertGroupAddressable(
 }
 
 export function createAnnouncement(
-  requestContext: UserContext,
+  userContext: UserContext,
   { id = randomUUID(), clubId, groupId, text }: CreateAnnouncementInput,
 ): Promise<Announcement> {
-  return runInTransaction(requestContext, async (context) => {
+  return runInTransaction(userContext, async (context) => {
     if (groupId) await assertGroupAddressable(context, clubId, groupId);
     const { rowCount } = await context.database
       .insert(announcements)
@@ -135,10 +126,7 @@ export function createAnnouncement(
       context,
       and(eq(announcements.id, id), eq(announcements.clubId, clubId)),
     );
-    if (!announcement)
-      throw new RuleError('value_invalid', `id=${id} is in use outside clubId=${clubId}`, {
-        field: 'id',
-      });
+    if (!announcement) throw createIdInUseError(id);
     return announcement;
   });
 }

@@ -1,14 +1,15 @@
 import { and, asc, desc, eq, gt, inArray, lt, lte, type SQL, sql } from 'drizzle-orm';
-import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
+import { alias } from 'drizzle-orm/pg-core';
 
 import type { AppContext, UserContext } from '../../config/context.js';
 import { applications } from '../../models/applications.js';
 import { clubs } from '../../models/clubs.js';
 import { groups } from '../../models/groups.js';
-import { memberships, signatures } from '../../models/memberships.js';
-import { guardians, participants } from '../../models/participants.js';
+import { signatures } from '../../models/memberships.js';
+import { participants } from '../../models/participants.js';
 import { users } from '../../models/users.js';
 import { requireApplicationAccess } from '../../policies/applications.js';
+import { selectFamilyParticipantIds } from '../../policies/userScopes.js';
 import type {
   Application,
   ApplicationDetails,
@@ -18,15 +19,16 @@ import { calculateAge, getDateInZone } from '../../utils/dates.js';
 import { NotFoundError } from '../../utils/errors.js';
 import { createSequencePage, type Page, PAGE_SIZE } from '../../utils/pagination.js';
 import { definePreparedQuery } from '../../utils/queries.js';
+import { queryBuilder } from '../../utils/queryBuilder.js';
 import { getClubSettings } from '../clubSettings.js';
 import { calculateProratedCharge } from '../finance/proration.js';
+import { groupActiveMemberCount } from '../memberships/capacity.js';
 
 type ApplicationLoader = (
   context: AppContext,
   placeholderValues: Record<string, unknown>,
 ) => Promise<(Application & { sequenceNumber: number })[]>;
 
-const queryBuilder = new QueryBuilder({ casing: 'snake_case' });
 const queuedApplications = alias(applications, 'queued_applications');
 
 /** The number of the group's pending applications up to and including the `applications` row. */
@@ -63,10 +65,7 @@ function defineApplicationLoader(
         ageMin: groups.ageMin,
         ageMax: groups.ageMax,
         capacity: groups.capacity,
-        activeMemberCount: database.$count(
-          memberships,
-          and(eq(memberships.groupId, groups.id), eq(memberships.status, 'active')),
-        ),
+        activeMemberCount: groupActiveMemberCount,
         position: sql<number>`${queuePosition}`,
         participantName: participants.name,
         birthDate: participants.birthDate,
@@ -109,10 +108,7 @@ function defineApplicationLoader(
 
 const isInClub = eq(applications.clubId, sql.placeholder('clubId'));
 const isBeforeCursor = lt(applications.sequenceNumber, sql.placeholder('cursor'));
-const familyParticipantIds = queryBuilder
-  .select({ id: guardians.participantId })
-  .from(guardians)
-  .where(eq(guardians.userId, sql.placeholder('userId')));
+const familyParticipantIds = selectFamilyParticipantIds(sql.placeholder('userId'));
 
 const loadApplicationById = defineApplicationLoader('get_application', [
   eq(applications.id, sql.placeholder('applicationId')),

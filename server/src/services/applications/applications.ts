@@ -3,13 +3,13 @@ import { eq } from 'drizzle-orm';
 import { getApplication } from './applicationQueries.js';
 import { type AppContext, runInTransaction, type UserContext } from '../../config/context.js';
 import { type ApplicationRow, applications } from '../../models/applications.js';
-import { groups } from '../../models/groups.js';
 import type {
   Application,
   CreateApplicationInput,
   UpdateApplicationInput,
 } from '../../schemas/applications.js';
-import { NotFoundError, RuleError } from '../../utils/errors.js';
+import { RuleError } from '../../utils/errors.js';
+import { getGroupClubId } from '../groups/groupQueries.js';
 import { lockClub, lockGroup } from '../locks.js';
 import {
   assertNotMember,
@@ -19,15 +19,6 @@ import {
 import { enrollParticipant } from '../memberships/membershipCreation.js';
 import { publishEvents } from '../notifications/publishEvents.js';
 import { insertSignature } from '../signatures/signatures.js';
-
-async function getGroupClubId(context: AppContext, groupId: string): Promise<string> {
-  const [group] = await context.database
-    .select({ clubId: groups.clubId })
-    .from(groups)
-    .where(eq(groups.id, groupId));
-  if (!group) throw new NotFoundError('group', groupId);
-  return group.clubId;
-}
 
 export function createApplication(
   userContext: UserContext,

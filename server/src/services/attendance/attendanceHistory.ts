@@ -1,5 +1,4 @@
 import { and, between, count, desc, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
-import { QueryBuilder } from 'drizzle-orm/pg-core';
 
 import type { AppContext, UserContext } from '../../config/context.js';
 import { attendance, type AttendanceRow } from '../../models/attendance.js';
@@ -12,6 +11,7 @@ import { sessions } from '../../models/sessions.js';
 import type { AttendanceHistory, AttendanceTotals } from '../../schemas/attendance.js';
 import type { DateRange } from '../../schemas/common.js';
 import { definePreparedQuery } from '../../utils/queries.js';
+import { queryBuilder } from '../../utils/queryBuilder.js';
 import { isFamilyMembership, isRequestedMembership } from '../students/membershipScopes.js';
 
 type Mark = AttendanceRow['mark'];
@@ -19,8 +19,6 @@ type HistoryReader = (
   context: AppContext,
   placeholderValues: Record<string, string | null>,
 ) => Promise<AttendanceHistory>;
-
-const queryBuilder = new QueryBuilder({ casing: 'snake_case' });
 
 /** A lateral subquery: the individual lessons and marked sessions of the `memberships` row. */
 const records = queryBuilder

@@ -1,12 +1,10 @@
 import { and, eq, notInArray } from 'drizzle-orm';
-import { QueryBuilder } from 'drizzle-orm/pg-core';
 
 import { attendance } from '../../models/attendance.js';
 import { membershipPeriods, memberships } from '../../models/memberships.js';
 import { sessions } from '../../models/sessions.js';
+import { queryBuilder } from '../../utils/queryBuilder.js';
 import { isPeriodOnSheet } from '../conditions.js';
-
-const queryBuilder = new QueryBuilder({ casing: 'snake_case' });
 
 const markedParticipantIds = queryBuilder
   .select({ participantId: memberships.participantId })

@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
 import { and, eq, gt, inArray, isNull, ne, or, type SQL } from 'drizzle-orm';
 import moment from 'moment-timezone';
@@ -8,6 +8,7 @@ import { type AppContext, runInTransaction } from '../../config/context.js';
 import { logins, refreshTokens } from '../../models/auth.js';
 import type { AuthResult } from '../../schemas/auth.js';
 import { AppError } from '../../utils/errors.js';
+import { calculateSha256 } from '../../utils/hashing.js';
 import { getSingleRow } from '../../utils/queries.js';
 import { getUser } from '../account/users.js';
 
@@ -15,10 +16,6 @@ const REFRESH_TOKEN_BYTE_COUNT = 32;
 const REFRESH_TOKEN_LIFETIME_DAYS = 120;
 
 const identityColumns = { userId: logins.userId, loginId: logins.id };
-
-function hashRefreshToken(refreshToken: string): string {
-  return createHash('sha256').update(refreshToken).digest('base64url');
-}
 
 function matchLoginByToken({ database }: AppContext, tokenHash: string): SQL {
   return inArray(
@@ -37,7 +34,7 @@ async function issueTokens(
 ): Promise<AuthResult> {
   const refreshToken = randomBytes(REFRESH_TOKEN_BYTE_COUNT).toString('base64url');
   await context.database.insert(refreshTokens).values({
-    tokenHash: hashRefreshToken(refreshToken),
+    tokenHash: calculateSha256(refreshToken),
     loginId,
     predecessorHash,
     expiresAt: moment.utc(context.clock.getNow()).add(REFRESH_TOKEN_LIFETIME_DAYS, 'days').toDate(),
@@ -65,7 +62,7 @@ export function rotateRefreshToken(
   appContext: AppContext,
   refreshToken: string,
 ): Promise<AuthResult> {
-  const tokenHash = hashRefreshToken(refreshToken);
+  const tokenHash = calculateSha256(refreshToken);
   return runInTransaction(appContext, async (context) => {
     const { database, clock } = context;
     const [identity] = await database
@@ -99,7 +96,7 @@ export function rotateRefreshToken(
 export async function revokeLogin(context: AppContext, refreshToken: string): Promise<void> {
   await context.database
     .delete(logins)
-    .where(matchLoginByToken(context, hashRefreshToken(refreshToken)));
+    .where(matchLoginByToken(context, calculateSha256(refreshToken)));
 }
 
 export async function revokeUserLogins(

@@ -1,22 +1,23 @@
-import { hash, verify } from 'argon2';
 import { eq } from 'drizzle-orm';
 
 import { AUTH_RATE_LIMITS } from './authRateLimits.js';
 import { revokeUserLogins } from './logins.js';
+import { hashPassword, verifyPasswordHash } from './passwordHashing.js';
 import { type RequestContext, runInTransaction, type UserContext } from '../../config/context.js';
 import { logins } from '../../models/auth.js';
 import { type UserRow, users } from '../../models/users.js';
 import type { ChangePasswordInput } from '../../schemas/account.js';
 import { AppError, RuleError } from '../../utils/errors.js';
-import { lockUser, updateUser } from '../account/users.js';
+import { updateUser } from '../account/users.js';
+import { lockUser } from '../locks.js';
 import { checkRateLimit, consumeRateLimit } from '../rateLimits.js';
 
 const { passwordFailuresPerEmail, passwordFailuresPerIp } = AUTH_RATE_LIMITS;
 
 async function comparePassword(passwordHash: string | null, password: string): Promise<boolean> {
-  if (passwordHash) return verify(passwordHash, password);
+  if (passwordHash) return verifyPasswordHash(passwordHash, password);
   // Equalizes the response time for accounts with and without a password.
-  await hash(password);
+  await hashPassword(password);
   return false;
 }
 
@@ -50,7 +51,7 @@ export async function changePassword(
     });
   }
 
-  const passwordHash = await hash(newPassword);
+  const passwordHash = await hashPassword(newPassword);
   await runInTransaction(userContext, async (context) => {
     await lockUser(context, userId);
     // A password recovery can revoke this login while the hashes are computed.

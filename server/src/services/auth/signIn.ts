@@ -1,8 +1,8 @@
-import { hash } from 'argon2';
 import { eq } from 'drizzle-orm';
 
 import { createLogin, revokeUserLogins } from './logins.js';
 import { consumeCode, trySendCode } from './oneTimeCodes.js';
+import { hashPassword } from './passwordHashing.js';
 import { verifyPassword } from './passwords.js';
 import { type RequestContext, runInTransaction } from '../../config/context.js';
 import { invitations } from '../../models/invitations.js';
@@ -15,8 +15,9 @@ import type {
 } from '../../schemas/auth.js';
 import { RuleError } from '../../utils/errors.js';
 import { getSingleRow } from '../../utils/queries.js';
-import { createEmailTakenError, lockUser, updateUser } from '../account/users.js';
+import { createEmailTakenError, updateUser } from '../account/users.js';
 import { deleteCalendarSubscription } from '../calendar/subscriptions.js';
+import { lockUser } from '../locks.js';
 
 function createCredentialsError(): RuleError {
   return new RuleError('credentials_invalid', 'email and password match no user');
@@ -27,7 +28,7 @@ export async function signUp(
   requestContext: RequestContext,
   { email, password, displayName }: SignUpInput,
 ): Promise<AuthResult> {
-  const passwordHash = await hash(password);
+  const passwordHash = await hashPassword(password);
   const authResult = await runInTransaction(requestContext, async (context) => {
     const { database, language, clock } = context;
     const [user] = await database
@@ -90,7 +91,7 @@ export async function signInWithCode(
   { email, code, newPassword }: CodeSignInInput,
 ): Promise<AuthResult> {
   await consumeCode(requestContext, { email, purpose: 'signIn' }, code);
-  const passwordHash = newPassword ? await hash(newPassword) : null;
+  const passwordHash = newPassword ? await hashPassword(newPassword) : null;
 
   return runInTransaction(requestContext, async (context) => {
     const user = await upsertUser(context, email);

@@ -1,6 +1,6 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 
-import { calculateCompletion, isCurrentRulesVersion, SETUP_STATUS_FIELDS } from './completion.js';
+import { calculateCompletion, SETUP_STATUS_COLUMNS } from './completion.js';
 import type { RequestContext } from '../../config/context.js';
 import { clubCoaches, clubPhotos, clubRules, clubs } from '../../models/clubs.js';
 import { charges, payments } from '../../models/finance.js';
@@ -12,7 +12,8 @@ import { NotFoundError } from '../../utils/errors.js';
 import { aggregateJsonRows } from '../../utils/jsonQueries.js';
 import { getPhotoUrl, getPhotoUrls } from '../../utils/photoUrls.js';
 import { definePreparedQuery } from '../../utils/queries.js';
-import { listActiveGroups } from '../groups/groupQueries.js';
+import { isCurrentRulesVersion } from '../conditions.js';
+import { listActiveGroupDetails } from '../groups/groupQueries.js';
 
 type CoachRow = Omit<Club['coaches'][number], 'photoUrl'> & { photoId: string | null };
 
@@ -30,7 +31,7 @@ const getClubQuery = definePreparedQuery((database) =>
   database
     .select({
       club: { ...getTableColumns(clubs), rulesText: clubRules.text },
-      setupStatus: SETUP_STATUS_FIELDS,
+      setupStatus: SETUP_STATUS_COLUMNS,
       coaches: sql<CoachRow[]>`(select ${coachArray} from ${clubCoaches}
         join ${users} on ${users.id} = ${clubCoaches.userId}
         where ${clubCoaches.clubId} = ${clubs.id})`,
@@ -74,7 +75,7 @@ export async function getClub(context: RequestContext, clubId: string): Promise<
       ...coach,
       photoUrl: photoId && getPhotoUrl(environment, photoId, 'thumbnail'),
     })),
-    groups: await listActiveGroups(context, clubId),
+    groups: await listActiveGroupDetails(context, clubId),
     paymentDetails: coachRole || isCurrentMember ? club.paymentDetails : undefined,
     ...(coachRole && {
       completion: calculateCompletion(row.setupStatus),

@@ -26,7 +26,7 @@ async function resolveTimeZone(
   );
 }
 
-function validateClubUpdate(club: Club, request: UpdateClubRequest): void {
+function assertClubUpdateAllowed(club: Club, request: UpdateClubRequest): void {
   const { published, lat, currency } = { ...club, ...request };
   if (published && lat === null) {
     throw new RuleError('club_location_required', `clubId=${club.id} has no lat and lng`);
@@ -72,7 +72,7 @@ export function updateClub(
     await lockClub(context, clubId);
     const club = await getClub(context, clubId);
     const timeZone = (await resolveTimeZone(context, request)) ?? club.timeZone;
-    validateClubUpdate(club, request);
+    assertClubUpdateAllowed(club, request);
 
     const now = context.clock.getNow();
     const { rulesText = club.rulesText, ...changes } = request;

@@ -7,12 +7,8 @@ import { CLUB_SETUP_STEPS, type ClubCompletion, type ClubSetupStep } from '../..
 
 const REQUIRED_STEPS: ClubSetupStep[] = ['location', 'group'];
 
-/** Joins the `clubRules` row of a club's current version. */
-export const isCurrentRulesVersion = sql`(${clubRules.clubId} = ${clubs.id}
-  and ${clubRules.version} = ${clubs.rulesVersion})`;
-
 /** Selects which steps are complete, from `clubs` joined on `isCurrentRulesVersion`. */
-export const SETUP_STATUS_FIELDS = {
+export const SETUP_STATUS_COLUMNS = {
   location: sql<boolean>`${clubs.lat} is not null`,
   group: sql<boolean>`exists (select from ${groups}
     where ${groups.clubId} = ${clubs.id} and ${groups.archivedAt} is null)`,

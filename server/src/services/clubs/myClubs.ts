@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 
-import { calculateCompletion, isCurrentRulesVersion, SETUP_STATUS_FIELDS } from './completion.js';
+import { calculateCompletion, SETUP_STATUS_COLUMNS } from './completion.js';
 import type { UserContext } from '../../config/context.js';
 import { applications } from '../../models/applications.js';
 import { clubCoaches, clubPhotos, clubRules, clubs } from '../../models/clubs.js';
@@ -9,13 +9,14 @@ import { memberships } from '../../models/memberships.js';
 import type { MyClubList } from '../../schemas/clubs.js';
 import { getPhotoUrl } from '../../utils/photoUrls.js';
 import { collateUkrainian, definePreparedQuery } from '../../utils/queries.js';
+import { isCurrentRulesVersion } from '../conditions.js';
 
 const getMyClubsQuery = definePreparedQuery((database) =>
   database
     .select({
       ...getTableColumns(clubs),
       coachRole: clubCoaches.role,
-      setupStatus: SETUP_STATUS_FIELDS,
+      setupStatus: SETUP_STATUS_COLUMNS,
       coverPhotoId: sql<string | null>`(select ${clubPhotos.id} from ${clubPhotos}
         where ${clubPhotos.clubId} = ${clubs.id} order by ${clubPhotos.sortIndex} limit 1)`,
       groupCount: database.$count(

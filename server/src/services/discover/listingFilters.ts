@@ -12,7 +12,7 @@ const { placeholder } = sql;
 const WORLD_BOX: BoundingBox = { west: -180, south: -90, east: 180, north: 90 };
 
 /** The values of the placeholders in this module's conditions. */
-export interface FilterParameters extends BoundingBox {
+interface FilterParameters extends BoundingBox {
   tsquery: string | null;
   /** `tsquery` without the weekdays, which differ between a club's groups. */
   clubTsquery: string | null;

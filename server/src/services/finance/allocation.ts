@@ -1,6 +1,7 @@
 import { and, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
 import { chunk, groupBy, partition, uniq } from 'es-toolkit';
 
+import { chargeUnpaidMinor } from './sqlFragments.js';
 import type { AppContext } from '../../config/context.js';
 import { type ChargeRow, charges, paymentAllocations, payments } from '../../models/finance.js';
 
@@ -40,7 +41,7 @@ function listUnpaidCharges(
     .select({
       id: charges.id,
       membershipId: charges.membershipId,
-      remainingMinor: sql<number>`${charges.amountMinor} - ${charges.paidMinor}`,
+      remainingMinor: chargeUnpaidMinor,
     })
     .from(charges)
     .where(and(inArray(charges.membershipId, membershipIds), eq(charges.status, 'due')))

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, ne } from 'drizzle-orm';
 
 import { getCharge } from './chargeQueries.js';
-import { requireOwnRecord } from './clientIds.js';
 import { addCharges, cancelCharges } from './ledger.js';
 import { getMembershipHeader } from './membershipHeaders.js';
 import { createPaymentInstructions } from './paymentInstructions.js';
@@ -20,6 +19,7 @@ import type {
   GroupCharge,
 } from '../../schemas/charges.js';
 import { RuleError } from '../../utils/errors.js';
+import { requireOwnRecord } from '../clientIds.js';
 import { lockGroup, lockMembership, lockMemberships } from '../locks.js';
 
 async function findUserName({ database }: AppContext, userId: string): Promise<string | null> {

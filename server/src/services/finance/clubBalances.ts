@@ -19,7 +19,7 @@ import { isChargeOverdue } from '../conditions.js';
 
 const isOverdue = isChargeOverdue(sql.placeholder('today'));
 
-const MEMBER_FIELDS = {
+const MEMBER_COLUMNS = {
   membershipId: memberships.id,
   membershipStatus: memberships.status,
   participantName: participants.name,
@@ -38,7 +38,7 @@ const getDebtorsQuery = definePreparedQuery((database) => {
   const overdueDayCount = sql<number>`${sql.placeholder('today')}::date - min(${charges.dueDate})`;
   return database
     .select({
-      ...MEMBER_FIELDS,
+      ...MEMBER_COLUMNS,
       overdueDayCount,
       isAwaitingConfirmation: sql<boolean>`bool_or(${isChargeAwaitingConfirmation})`,
       hasGuardian: sql<boolean>`${participants.ownerUserId} is not null`,
@@ -56,7 +56,7 @@ const getDebtorsQuery = definePreparedQuery((database) => {
 
 const getBalancesQuery = definePreparedQuery((database) =>
   database
-    .select({ ...MEMBER_FIELDS, balanceMinor: membershipBalanceMinor })
+    .select({ ...MEMBER_COLUMNS, balanceMinor: membershipBalanceMinor })
     .from(memberships)
     .innerJoin(participants, eq(participants.id, memberships.participantId))
     .leftJoin(groups, eq(groups.id, memberships.groupId))

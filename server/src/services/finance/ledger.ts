@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { and, eq, inArray, ne } from 'drizzle-orm';
-import { chunk, keyBy } from 'es-toolkit';
+import { chunk, keyBy, uniqBy } from 'es-toolkit';
 
 import { allocatePayments, INSERT_BATCH_SIZE } from './allocation.js';
-import { requireOwnRecord } from './clientIds.js';
 import type { AppContext } from '../../config/context.js';
 import {
   type ChargeRow,
@@ -14,15 +13,15 @@ import {
   payments,
 } from '../../models/finance.js';
 import { getSingleRow } from '../../utils/queries.js';
+import { requireOwnRecord } from '../clientIds.js';
 import { publishEvents } from '../notifications/publishEvents.js';
 
 // Callers run in a transaction that holds the locks of the memberships concerned.
 
 export type NewCharge = Omit<typeof charges.$inferInsert, 'paidMinor' | 'status' | 'createdAt'>;
-export type NewPayment = Omit<
-  typeof payments.$inferInsert,
-  'voidedAt' | 'voidedBy' | 'createdAt'
-> & { chargeId?: string };
+type NewPayment = Omit<typeof payments.$inferInsert, 'voidedAt' | 'voidedBy' | 'createdAt'> & {
+  chargeId?: string;
+};
 
 async function addChargeBatch(context: AppContext, newCharges: NewCharge[]): Promise<ChargeRow[]> {
   const createdAt = context.clock.getNow();
@@ -37,9 +36,13 @@ async function addChargeBatch(context: AppContext, newCharges: NewCharge[]): Pro
     context,
     insertedCharges.map((charge) => charge.membershipId),
   );
+  // A series of lessons notifies once; each later charge has its own due-date reminder.
+  const notifiedCharges = uniqBy(insertedCharges, ({ id, chargeType, membershipId }) =>
+    chargeType === 'lesson' ? membershipId : id,
+  );
   await publishEvents(
     context,
-    insertedCharges.map((charge) => ({ type: 'charge_created', chargeId: charge.id })),
+    notifiedCharges.map((charge) => ({ type: 'charge_created', chargeId: charge.id })),
   );
   const paidChargesById = keyBy(paidCharges, (charge) => charge.id);
   return insertedCharges.map((charge) => paidChargesById[charge.id] ?? charge);

@@ -7,7 +7,7 @@ import {
   listFamilyHeaders,
   type MembershipHeader,
 } from './membershipHeaders.js';
-import { listMembershipPasses, presentPass } from './passQueries.js';
+import { listMembershipPasses, convertToPass } from './passQueries.js';
 import { createPaymentInstructions } from './paymentInstructions.js';
 import { runInTransaction, type UserContext } from '../../config/context.js';
 import { getTranslator } from '../../locales/index.js';
@@ -45,7 +45,7 @@ async function listFinances(
     const charges = allCharges.filter((charge) => charge.membershipId === membershipId);
     const passes = allPasses
       .filter((pass) => pass.membershipId === membershipId)
-      .map((pass) => presentPass(pass, context.language, today));
+      .map((pass) => convertToPass(pass, context.language, today));
     return {
       ...header,
       ...createPaymentInstructions(header, {

@@ -15,13 +15,13 @@ import { NotFoundError } from '../../utils/errors.js';
 import { createSequencePage, type Page, PAGE_SIZE } from '../../utils/pagination.js';
 import { definePreparedQuery } from '../../utils/queries.js';
 
-export type StoredPass = PassRow & Pick<Pass, 'createdByName'>;
+type StoredPass = PassRow & Pick<Pass, 'createdByName'>;
 
-const PASS_FIELDS = { ...getTableColumns(passes), createdByName: users.displayName };
+const PASS_COLUMNS = { ...getTableColumns(passes), createdByName: users.displayName };
 
 const getMembershipPassesQuery = definePreparedQuery((database) =>
   database
-    .select(PASS_FIELDS)
+    .select(PASS_COLUMNS)
     .from(passes)
     .leftJoin(users, eq(users.id, passes.createdBy))
     .where(sql`${passes.membershipId} = any(${sql.placeholder('membershipIds')})`)
@@ -35,7 +35,7 @@ function getPassStatus(pass: PassRow, today: string): Pass['status'] {
   return pass.validTo < today ? 'expired' : 'active';
 }
 
-export function presentPass(pass: StoredPass, language: Language, today: string): Pass {
+export function convertToPass(pass: StoredPass, language: Language, today: string): Pass {
   return { ...pass, name: getPassName(language, pass), status: getPassStatus(pass, today) };
 }
 
@@ -52,7 +52,7 @@ function listNewestPasses(
   condition: SQL | undefined,
 ): Promise<StoredPass[]> {
   return database
-    .select(PASS_FIELDS)
+    .select(PASS_COLUMNS)
     .from(passes)
     .leftJoin(users, eq(users.id, passes.createdBy))
     .where(condition)
@@ -85,7 +85,7 @@ export async function getPassDetails(context: UserContext, passId: string): Prom
   const [charge = null] = await listPassCharges(context, { passId });
   return {
     ...header,
-    ...presentPass(pass, context.language, header.today),
+    ...convertToPass(pass, context.language, header.today),
     charge,
     usedVisits: await listUsedVisits(context, passId),
   };
@@ -100,5 +100,5 @@ export async function listPassHistory(
   const { today } = await getMembershipHeader(context, membershipId);
   const condition = and(eq(passes.membershipId, membershipId), lt(passes.sequenceNumber, cursor));
   const { items, nextCursor } = createSequencePage(await listNewestPasses(context, condition));
-  return { items: items.map((pass) => presentPass(pass, context.language, today)), nextCursor };
+  return { items: items.map((pass) => convertToPass(pass, context.language, today)), nextCursor };
 }

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, isNull } from 'drizzle-orm';
 
 import { listPassCharges } from './chargeQueries.js';
-import { requireOwnRecord } from './clientIds.js';
 import { addCharges, cancelCharges } from './ledger.js';
 import { planPassSale } from './passPreview.js';
 import { getPassDetails, getStoredPass, listUsedVisits } from './passQueries.js';
@@ -13,6 +12,8 @@ import { runInTransaction, type UserContext } from '../../config/context.js';
 import { memberships } from '../../models/memberships.js';
 import { passes } from '../../models/passes.js';
 import type { CreatePassRequest, PassDetails } from '../../schemas/passes.js';
+import { getLaterDate } from '../../utils/dates.js';
+import { requireOwnRecord } from '../clientIds.js';
 import { getClubSettings } from '../clubSettings.js';
 import { lockMembership } from '../locks.js';
 
@@ -69,7 +70,7 @@ async function insertPass(
       chargeType: 'pass',
       description: name,
       amountMinor: request.priceMinor ?? passType.priceMinor,
-      dueDate: request.dueDate ?? (validFrom > today ? validFrom : today),
+      dueDate: request.dueDate ?? getLaterDate(validFrom, today),
       createdBy,
     },
   ]);

@@ -10,14 +10,14 @@ import { NotFoundError } from '../../utils/errors.js';
 import { createSequencePage, type Page, PAGE_SIZE } from '../../utils/pagination.js';
 
 const voidingUsers = alias(users, 'voiding_users');
-const PAYMENT_FIELDS = { ...getTableColumns(payments), recordedByName: users.displayName };
+const PAYMENT_COLUMNS = { ...getTableColumns(payments), recordedByName: users.displayName };
 
 function listPayments(
   { database }: AppContext,
   condition: SQL | undefined,
 ): Promise<(Payment & PaymentRow)[]> {
   return database
-    .select({ ...PAYMENT_FIELDS, voidedByName: voidingUsers.displayName })
+    .select({ ...PAYMENT_COLUMNS, voidedByName: voidingUsers.displayName })
     .from(payments)
     .leftJoin(users, eq(users.id, payments.recordedBy))
     .leftJoin(voidingUsers, eq(voidingUsers.id, payments.voidedBy))
@@ -50,7 +50,7 @@ export async function listChargePayments(
   chargeId: string,
 ): Promise<ChargeDetails['payments']> {
   const rows = await database
-    .select({ ...PAYMENT_FIELDS, allocatedMinor: paymentAllocations.amountMinor })
+    .select({ ...PAYMENT_COLUMNS, allocatedMinor: paymentAllocations.amountMinor })
     .from(paymentAllocations)
     .innerJoin(payments, eq(payments.id, paymentAllocations.paymentId))
     .leftJoin(users, eq(users.id, payments.recordedBy))

@@ -10,7 +10,7 @@ import { RuleError } from '../../utils/errors.js';
 import { getClubSettings } from '../clubSettings.js';
 import { lockMembership } from '../locks.js';
 
-async function requireMembershipCharge(
+async function assertChargeOfMembership(
   { database }: AppContext,
   membershipId: string,
   chargeId: string,
@@ -35,7 +35,7 @@ export function recordPayment(
   const { membershipId, chargeId, paymentDate } = request;
   return runInTransaction(userContext, async (context) => {
     const { clubId } = await lockMembership(context, membershipId);
-    if (chargeId) await requireMembershipCharge(context, membershipId, chargeId);
+    if (chargeId) await assertChargeOfMembership(context, membershipId, chargeId);
     const { today } = await getClubSettings(context, clubId);
     if (paymentDate > today) {
       throw new RuleError(

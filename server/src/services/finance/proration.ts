@@ -9,11 +9,17 @@ import { type ChargeRow, charges } from '../../models/finance.js';
 import { groups, scheduleSlots } from '../../models/groups.js';
 import { type MembershipRow, memberships } from '../../models/memberships.js';
 import { sessions } from '../../models/sessions.js';
-import { addDays, addMonths, countDaysBetween, getMonthStart } from '../../utils/dates.js';
+import {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  getLaterDate,
+  getMonthStart,
+} from '../../utils/dates.js';
 import { getSingleRow } from '../../utils/queries.js';
 import { getClubSettings } from '../clubSettings.js';
 
-export interface ProratedCharge {
+interface ProratedCharge {
   amountMinor: number;
   remainingSessionCount: number;
   totalSessionCount: number;
@@ -128,7 +134,7 @@ export async function calculateProratedCharge(
   };
 }
 
-/** Creates the membership's one monthly charge for the month of `startDate`. It never starts overdue. */
+/** Creates the membership's one monthly charge for the month of `startDate`. */
 export async function addProratedCharge(
   context: UserContext,
   {
@@ -139,9 +145,7 @@ export async function addProratedCharge(
 ): Promise<void> {
   const { today } = await getClubSettings(context, membership.clubId);
   const billingMonth = getMonthStart(startDate);
-  const dueDate = [getMonthlyDueDate(billingMonth), startDate, today].reduce((latestDate, date) =>
-    date > latestDate ? date : latestDate,
-  );
+  const dueDate = getLaterDate(getMonthlyDueDate(billingMonth), getLaterDate(startDate, today));
   await addCharges(context, [
     {
       clubId: membership.clubId,

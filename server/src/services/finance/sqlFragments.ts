@@ -35,9 +35,13 @@ export const isChargeAwaitingConfirmation = sql<boolean>`(${charges.status} = 'd
   select from ${paymentNotices}
   where ${paymentNotices.chargeId} = ${charges.id} and ${paymentNotices.status} = 'pending'))`;
 
+/** The part of the `charges` row that no payment covers. */
+export const chargeUnpaidMinor = sql<number>`(${charges.amountMinor} - ${charges.paidMinor})`;
+
+/** The sum of `chargeUnpaidMinor` over the selected `charges` rows. */
+export const totalUnpaidMinor = sql`coalesce(sum(${chargeUnpaidMinor}), 0)`.mapWith(Number);
+
 /** Sums the unpaid parts of the `charges` rows that match `condition`. */
 export function sumUnpaidMinor(condition: SQL): SQL<number> {
-  return sql`coalesce(sum(${charges.amountMinor} - ${charges.paidMinor}) filter (where ${condition}), 0)`.mapWith(
-    Number,
-  );
+  return sql`coalesce(sum(${chargeUnpaidMinor}) filter (where ${condition}), 0)`.mapWith(Number);
 }

@@ -7,7 +7,7 @@ import type { GroupRow } from '../../models/groups.js';
 import type { PassRow } from '../../models/passes.js';
 
 /** One mark, with what pays for it now. */
-export interface Visit {
+interface Visit {
   sessionId: string;
   membershipId: string;
   clubId: string;
@@ -21,12 +21,12 @@ export interface Visit {
   charge: Pick<ChargeRow, 'id' | 'status' | 'dueDate'> | null;
 }
 
-export type CandidatePass = Pick<
+type CandidatePass = Pick<
   PassRow,
   'id' | 'membershipId' | 'visitsLeft' | 'validFrom' | 'validTo' | 'cancelledAt'
 >;
 
-export interface VisitPlan {
+interface VisitPlan {
   assignments: PassAssignment[];
   newCharges: NewCharge[];
   cancelledChargeIds: string[];

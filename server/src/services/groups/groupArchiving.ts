@@ -1,8 +1,7 @@
 import { and, eq, gt, isNull, ne, or } from 'drizzle-orm';
 
-import { lockGroupWithClub } from './groupLocks.js';
 import { getGroup } from './groupQueries.js';
-import { validateAdditionalGroup } from './groupValidation.js';
+import { assertClubAcceptsGroup } from './groupValidation.js';
 import { type AppContext, runInTransaction } from '../../config/context.js';
 import { applications } from '../../models/applications.js';
 import { type GroupRow, groups } from '../../models/groups.js';
@@ -11,9 +10,10 @@ import type { Group } from '../../schemas/groups.js';
 import { RuleError } from '../../utils/errors.js';
 import { getClubSettings } from '../clubSettings.js';
 import { refreshClubListings } from '../discover/clubListings.js';
+import { lockGroupWithClub } from '../locks.js';
 import { syncGroupSessions } from '../schedule/sessionGeneration.js';
 
-async function validateGroupIsEmpty(context: AppContext, group: GroupRow): Promise<void> {
+async function assertGroupEmpty(context: AppContext, group: GroupRow): Promise<void> {
   const { today } = await getClubSettings(context, group.clubId);
   const currentPeriodCount = await context.database.$count(
     membershipPeriods,
@@ -55,7 +55,7 @@ export function archiveGroup(appContext: AppContext, groupId: string): Promise<G
   return runInTransaction(appContext, async (context) => {
     const group = await lockGroupWithClub(context, groupId);
     if (!group.archivedAt) {
-      await validateGroupIsEmpty(context, group);
+      await assertGroupEmpty(context, group);
       await setArchivedAt(context, group, context.clock.getNow());
     }
     return getGroup(context, groupId);
@@ -66,7 +66,7 @@ export function restoreGroup(appContext: AppContext, groupId: string): Promise<G
   return runInTransaction(appContext, async (context) => {
     const group = await lockGroupWithClub(context, groupId);
     if (group.archivedAt) {
-      await validateAdditionalGroup(context, group);
+      await assertClubAcceptsGroup(context, group);
       await setArchivedAt(context, group, null);
     }
     return getGroup(context, groupId);

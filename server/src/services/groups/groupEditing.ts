@@ -1,12 +1,11 @@
 import { eq } from 'drizzle-orm';
 
-import { lockGroupWithClub } from './groupLocks.js';
 import { getGroup } from './groupQueries.js';
 import {
-  validateAdditionalGroup,
-  validateCapacity,
-  validateGroupValues,
-  validatePriceUnitChange,
+  assertCapacityCoversMembers,
+  assertClubAcceptsGroup,
+  assertGroupValuesValid,
+  assertNoPersonalPrices,
 } from './groupValidation.js';
 import { saveSlots } from './slots.js';
 import { type AppContext, runInTransaction, type UserContext } from '../../config/context.js';
@@ -14,7 +13,7 @@ import { type GroupRow, groups } from '../../models/groups.js';
 import type { CreateGroupRequest, Group, UpdateGroupRequest } from '../../schemas/groups.js';
 import { getSingleRow } from '../../utils/queries.js';
 import { refreshClubListings } from '../discover/clubListings.js';
-import { lockClub } from '../locks.js';
+import { lockClub, lockGroupWithClub } from '../locks.js';
 import { publishEvents } from '../notifications/publishEvents.js';
 import { syncGroupSessions } from '../schedule/sessionGeneration.js';
 
@@ -33,9 +32,9 @@ export function createGroup(appContext: AppContext, request: CreateGroupRequest)
   };
 
   return runInTransaction(appContext, async (context) => {
-    validateGroupValues(values);
+    assertGroupValuesValid(values);
     await lockClub(context, values.clubId);
-    await validateAdditionalGroup(context, values);
+    await assertClubAcceptsGroup(context, values);
     const group = getSingleRow(
       await context.database
         .insert(groups)
@@ -60,11 +59,11 @@ export function updateGroup(
     const values = { ...group, ...changes };
     const capacityChange = (values.capacity ?? 0) - (group.capacity ?? 0);
 
-    validateGroupValues(values);
+    assertGroupValuesValid(values);
     if (values.capacity !== null && capacityChange < 0) {
-      await validateCapacity(context, groupId, values.capacity);
+      await assertCapacityCoversMembers(context, groupId, values.capacity);
     }
-    if (values.priceUnit !== group.priceUnit) await validatePriceUnitChange(context, groupId);
+    if (values.priceUnit !== group.priceUnit) await assertNoPersonalPrices(context, groupId);
     await context.database.update(groups).set(values).where(eq(groups.id, groupId));
 
     if (slots && (await saveSlots(context, groupId, slots))) {

@@ -5,12 +5,12 @@ import type { Database } from '../../config/database.js';
 import { applications } from '../../models/applications.js';
 import { clubs } from '../../models/clubs.js';
 import { groups, passTypes, scheduleSlots } from '../../models/groups.js';
-import { memberships } from '../../models/memberships.js';
 import type { Group, ManagedGroupList, ScheduleSlot } from '../../schemas/groups.js';
 import type { PassType } from '../../schemas/passTypes.js';
 import { NotFoundError } from '../../utils/errors.js';
 import { aggregateJsonRows } from '../../utils/jsonQueries.js';
 import { definePreparedQuery } from '../../utils/queries.js';
+import { groupActiveMemberCount } from '../memberships/capacity.js';
 
 const slotArray = aggregateJsonRows<ScheduleSlot>(
   {
@@ -34,10 +34,7 @@ const passTypeArray = aggregateJsonRows<PassType>(
   [passTypes.priceMinor, passTypes.id],
 );
 
-const activeMemberCount = sql<number>`(select count(*)::int from ${memberships}
-  where ${memberships.groupId} = ${groups.id} and ${memberships.status} = 'active')`;
-
-const GROUP_FIELDS = {
+const GROUP_COLUMNS = {
   id: groups.id,
   clubId: groups.clubId,
   name: groups.name,
@@ -46,7 +43,7 @@ const GROUP_FIELDS = {
   ageMax: groups.ageMax,
   capacity: groups.capacity,
   remainingCapacity: sql<number | null>`case when ${groups.capacity} is not null
-    then greatest(${groups.capacity} - ${activeMemberCount}, 0) end`,
+    then greatest(${groups.capacity} - ${groupActiveMemberCount}, 0) end`,
   priceMinor: groups.priceMinor,
   priceUnit: groups.priceUnit,
   currency: clubs.currency,
@@ -61,7 +58,7 @@ const GROUP_ORDER = [groups.groupType, groups.ageMin, groups.createdAt, groups.i
 
 const getGroupQuery = definePreparedQuery((database) =>
   database
-    .select(GROUP_FIELDS)
+    .select(GROUP_COLUMNS)
     .from(groups)
     .innerJoin(clubs, eq(clubs.id, groups.clubId))
     .where(eq(groups.id, sql.placeholder('groupId')))
@@ -70,7 +67,7 @@ const getGroupQuery = definePreparedQuery((database) =>
 
 const getActiveGroupsQuery = definePreparedQuery((database) =>
   database
-    .select(GROUP_FIELDS)
+    .select(GROUP_COLUMNS)
     .from(groups)
     .innerJoin(clubs, eq(clubs.id, groups.clubId))
     .where(and(eq(groups.clubId, sql.placeholder('clubId')), isNull(groups.archivedAt)))
@@ -91,7 +88,7 @@ export async function getGroup(context: AppContext, groupId: string): Promise<Gr
   return group;
 }
 
-export function listActiveGroups(context: AppContext, clubId: string): Promise<Group[]> {
+export function listActiveGroupDetails(context: AppContext, clubId: string): Promise<Group[]> {
   return getActiveGroupsQuery(context.database).execute({ clubId });
 }
 
@@ -102,8 +99,8 @@ export async function listClubGroups(
 ): Promise<ManagedGroupList> {
   const items = await database
     .select({
-      ...GROUP_FIELDS,
-      activeMemberCount,
+      ...GROUP_COLUMNS,
+      activeMemberCount: groupActiveMemberCount,
       pendingApplicationCount: countPendingApplications(database),
     })
     .from(groups)
@@ -111,4 +108,13 @@ export async function listClubGroups(
     .where(eq(groups.clubId, clubId))
     .orderBy(...GROUP_ORDER);
   return { items };
+}
+
+export async function getGroupClubId(context: AppContext, groupId: string): Promise<string> {
+  const [group] = await context.database
+    .select({ clubId: groups.clubId })
+    .from(groups)
+    .where(eq(groups.id, groupId));
+  if (!group) throw new NotFoundError('group', groupId);
+  return group.clubId;
 }

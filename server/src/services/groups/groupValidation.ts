@@ -4,10 +4,11 @@ import type { AppContext } from '../../config/context.js';
 import { type GroupRow, groups } from '../../models/groups.js';
 import { memberships } from '../../models/memberships.js';
 import { RuleError } from '../../utils/errors.js';
+import { countGroupMembers } from '../memberships/capacity.js';
 
 const MAX_ACTIVE_GROUP_COUNT = 100;
 
-export function validateGroupValues({
+export function assertGroupValuesValid({
   groupType,
   ageMin,
   ageMax,
@@ -26,7 +27,7 @@ export function validateGroupValues({
 }
 
 /** Checks that a locked club can have one more active group of `groupType`. */
-export async function validateAdditionalGroup(
+export async function assertClubAcceptsGroup(
   { database }: AppContext,
   { clubId, groupType }: Pick<GroupRow, 'clubId' | 'groupType'>,
 ): Promise<void> {
@@ -49,15 +50,12 @@ export async function validateAdditionalGroup(
   }
 }
 
-export async function validateCapacity(
-  { database }: AppContext,
+export async function assertCapacityCoversMembers(
+  context: AppContext,
   groupId: string,
   capacity: number,
 ): Promise<void> {
-  const activeMemberCount = await database.$count(
-    memberships,
-    and(eq(memberships.groupId, groupId), eq(memberships.status, 'active')),
-  );
+  const activeMemberCount = await countGroupMembers(context, groupId);
   if (capacity >= activeMemberCount) return;
   throw new RuleError(
     'group_capacity_too_low',
@@ -67,7 +65,7 @@ export async function validateCapacity(
 }
 
 /** A personal price has no unit of its own, so a monthly one would be charged for every visit. */
-export async function validatePriceUnitChange(
+export async function assertNoPersonalPrices(
   { database }: AppContext,
   groupId: string,
 ): Promise<void> {

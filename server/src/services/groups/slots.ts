@@ -19,7 +19,7 @@ function getStartMinute({ startTime }: ScheduleSlotInput): number {
   return Number(startTime.slice(0, 2)) * 60 + Number(startTime.slice(3));
 }
 
-function validateNoOverlap(slots: ScheduleSlotInput[]): void {
+function assertNoOverlap(slots: ScheduleSlotInput[]): void {
   for (const [index, slot] of slots.entries()) {
     if (slots.slice(0, index).some((previousSlot) => hasOverlap(previousSlot, slot))) {
       throw new RuleError('slot_overlap', `slots[${index}] overlaps a preceding slot`, {
@@ -61,7 +61,7 @@ export async function saveSlots(
   groupId: string,
   slots: ScheduleSlotInput[],
 ): Promise<boolean> {
-  validateNoOverlap(slots);
+  assertNoOverlap(slots);
   const rows = await database
     .select()
     .from(scheduleSlots)

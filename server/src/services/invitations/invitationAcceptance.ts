@@ -10,9 +10,10 @@ import { participants } from '../../models/participants.js';
 import { type UserRow, users } from '../../models/users.js';
 import type { AcceptInvitationInput, InvitationPreview } from '../../schemas/invitations.js';
 import { RuleError } from '../../utils/errors.js';
-import { addCoach } from '../coaches.js';
-import { addGuardian } from '../guardians.js';
+import { addCoach } from '../clubs/coaches.js';
+import { isCurrentRulesVersion } from '../conditions.js';
 import { lockClub } from '../locks.js';
+import { addGuardian } from '../participants/guardians.js';
 
 function hasUsableCode(context: AppContext, code: string): SQL | undefined {
   return and(eq(invitations.codeHash, hashInvitationCode(code)), isInvitationUsable(context));
@@ -33,7 +34,7 @@ export async function previewInvitation(
     .select({
       kind: invitations.kind,
       inviterName: users.displayName,
-      club: { name: clubs.name, rulesVersion: clubs.rulesVersion },
+      club: { id: clubs.id, name: clubs.name, rulesVersion: clubs.rulesVersion },
       rulesText: clubRules.text,
       participant: { name: participants.name, birthDate: participants.birthDate },
     })
@@ -41,10 +42,7 @@ export async function previewInvitation(
     .innerJoin(users, eq(users.id, invitations.createdBy))
     .leftJoin(participants, eq(participants.id, invitations.participantId))
     .leftJoin(clubs, eq(clubs.id, invitations.clubId))
-    .leftJoin(
-      clubRules,
-      and(eq(clubRules.clubId, clubs.id), eq(clubRules.version, clubs.rulesVersion)),
-    )
+    .leftJoin(clubRules, isCurrentRulesVersion)
     .where(hasUsableCode(context, code));
   if (!row) throw createInvalidCodeError();
   return { ...row, club: row.club && { ...row.club, rulesText: row.rulesText ?? '' } };

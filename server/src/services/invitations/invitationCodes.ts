@@ -1,6 +1,8 @@
-import { createHash, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 
 import { range } from 'es-toolkit';
+
+import { calculateSha256 } from '../../utils/hashing.js';
 
 /** Omits 0, 1, I and O, which are easy to confuse. Twelve characters hold 60 bits. */
 const ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
@@ -20,5 +22,5 @@ export function generateInvitationCode(): string {
 /** Ignores letter case, whitespace and dashes. */
 export function hashInvitationCode(code: string): string {
   const normalizedCode = code.replace(/[\s\p{Dash}]/gu, '').toUpperCase();
-  return createHash('sha256').update(normalizedCode).digest('base64url');
+  return calculateSha256(normalizedCode);
 }

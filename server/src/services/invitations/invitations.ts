@@ -62,7 +62,10 @@ async function resolveSubject(
   return { kind, clubId, participantId };
 }
 
-async function assertInvitable(context: AppContext, subject: InvitationSubject): Promise<void> {
+async function assertSubjectInvitable(
+  context: AppContext,
+  subject: InvitationSubject,
+): Promise<void> {
   const { database } = context;
   const { kind, participantId } = subject;
   if (participantId && kind === 'student') await getUnclaimedStudent(context, participantId);
@@ -95,7 +98,7 @@ export function createInvitation(
   return runInTransaction(userContext, async (context) => {
     const subject = await resolveSubject(context, target);
     if (subject.clubId) await lockClub(context, subject.clubId);
-    await assertInvitable(context, subject);
+    await assertSubjectInvitable(context, subject);
 
     const createdAt = context.clock.getNow();
     const isObsolete =

@@ -7,10 +7,12 @@ import { type ParticipantRow, participants } from '../../models/participants.js'
 import type { StudentClaim } from '../../schemas/invitations.js';
 import { RuleError } from '../../utils/errors.js';
 import { acceptFulfilledApplications } from '../applications/applicationFulfillment.js';
-import { addGuardian } from '../guardians.js';
+import { getClubSettings } from '../clubSettings.js';
 import { assertNotMember } from '../memberships/admission.js';
-import { assertBirthDateNotFuture, getUnclaimedStudent } from '../memberships/unclaimedStudents.js';
+import { getUnclaimedStudent } from '../memberships/unclaimedStudents.js';
 import { publishEvents } from '../notifications/publishEvents.js';
+import { assertBirthDateNotFuture } from '../participants/birthDates.js';
+import { addGuardian } from '../participants/guardians.js';
 import { signMemberships } from '../signatures/signatures.js';
 
 /** Adds the student to the user's profile as a new child. */
@@ -26,7 +28,8 @@ async function assignStudent(
       field: 'birthDate',
     });
   }
-  await assertBirthDateNotFuture(context, clubId, birthDate);
+  const { today } = await getClubSettings(context, clubId);
+  assertBirthDateNotFuture(birthDate, today);
   await context.database
     .update(participants)
     .set({ ownerUserId: context.userId, name: claim.name, birthDate })

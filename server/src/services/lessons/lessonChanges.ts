@@ -10,10 +10,15 @@ import { charges } from '../../models/finance.js';
 import { type IndividualLessonRow, individualLessons } from '../../models/lessons.js';
 import type { CreateLessonInput, Lesson, UpdateLessonInput } from '../../schemas/lessons.js';
 import { NotFoundError, RuleError } from '../../utils/errors.js';
+import { createIdInUseError } from '../clientIds.js';
 import { getClubSettings } from '../clubSettings.js';
-import type { DomainEvent } from '../notifications/events.js';
 import { publishEvents } from '../notifications/publishEvents.js';
-import { calculateTiming, hasStartChanged, resolveCancelReason } from '../schedule/entryRules.js';
+import {
+  calculateTiming,
+  classifyChange,
+  hasStartChanged,
+  resolveCancelReason,
+} from '../schedule/entryRules.js';
 
 /** Schedules `weekCount` lessons and returns the first. Repeating its `id` returns the first result. */
 export function createLessons(
@@ -52,10 +57,7 @@ export function createLessons(
       .onConflictDoNothing()
       .returning();
     const firstLesson = lessons.find((lesson) => lesson.id === id);
-    if (!firstLesson)
-      throw new RuleError('value_invalid', `id=${id} belongs to another package's lesson`, {
-        field: 'id',
-      });
+    if (!firstLesson) throw createIdInUseError(id);
     await addLessonCharges(context, lessonPackage, lessons);
     return firstLesson;
   });
@@ -70,7 +72,7 @@ async function getLesson({ database }: AppContext, lessonId: string): Promise<In
   return lesson;
 }
 
-function validateChange(
+function assertChangeAllowed(
   lesson: IndividualLessonRow,
   updatedLesson: IndividualLessonRow,
   today: string,
@@ -85,20 +87,6 @@ function validateChange(
       `lessonId=${id} has date=${date} after today=${today}`,
     );
   }
-}
-
-function listChangeEvents(
-  lesson: IndividualLessonRow,
-  updatedLesson: IndividualLessonRow,
-  today: string,
-): DomainEvent[] {
-  if (lesson.date < today && updatedLesson.date < today) return [];
-  const lessonId = lesson.id;
-  const isCancelled = updatedLesson.status === 'cancelled';
-  if (isCancelled !== (lesson.status === 'cancelled')) {
-    return [{ type: isCancelled ? 'lesson_cancelled' : 'lesson_restored', lessonId }];
-  }
-  return hasStartChanged(lesson, updatedLesson) ? [{ type: 'lesson_moved', lessonId }] : [];
 }
 
 /** Moves, cancels, restores or marks a lesson. Its per-lesson charge follows. */
@@ -124,7 +112,7 @@ export function updateLesson(
     const isCancellation = lesson.status !== 'cancelled' && status === 'cancelled';
     const isRestoration = lesson.status === 'cancelled' && status !== 'cancelled';
     const isMove = hasStartChanged(lesson, updatedLesson);
-    validateChange(lesson, updatedLesson, today);
+    assertChangeAllowed(lesson, updatedLesson, today);
     if (isRestoration) await assertPackageAcceptsLessons(context, lessonPackage, 1);
 
     await database.update(individualLessons).set(changes).where(eq(individualLessons.id, lessonId));
@@ -136,7 +124,8 @@ export function updateLesson(
     }
     if (isCancellation) await cancelLessonCharges(context, [lesson]);
     if (isRestoration) await restoreLessonCharge(context, lessonPackage, updatedLesson);
-    await publishEvents(context, listChangeEvents(lesson, updatedLesson, today));
+    const change = classifyChange(lesson, updatedLesson, today);
+    if (change) await publishEvents(context, [{ type: `lesson_${change}`, lessonId }]);
     return updatedLesson;
   });
 }

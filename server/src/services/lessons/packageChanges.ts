@@ -14,11 +14,12 @@ import {
 import type { MembershipRow } from '../../models/memberships.js';
 import type { CreatePackageInput, IndividualPackage } from '../../schemas/packages.js';
 import { NotFoundError, RuleError } from '../../utils/errors.js';
+import { createIdInUseError } from '../clientIds.js';
 import { getClubSettings } from '../clubSettings.js';
 import { addCharges } from '../finance/ledger.js';
 import { lockMembership } from '../locks.js';
 
-export interface LockedPackage extends IndividualPackageRow {
+interface LockedPackage extends IndividualPackageRow {
   membership: MembershipRow;
 }
 
@@ -97,10 +98,7 @@ export function createPackage(
       .values({ ...input, ...sharedValues, id, createdAt: clock.getNow() })
       .onConflictDoNothing()
       .returning();
-    if (!lessonPackage)
-      throw new RuleError('value_invalid', `id=${id} belongs to another membership's package`, {
-        field: 'id',
-      });
+    if (!lessonPackage) throw createIdInUseError(id);
 
     if (input.payMode === 'upfront') {
       const { today } = await getClubSettings(context, membership.clubId);

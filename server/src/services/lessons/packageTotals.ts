@@ -1,7 +1,7 @@
 import { eq, ne, type SQL, sql } from 'drizzle-orm';
-import { QueryBuilder } from 'drizzle-orm/pg-core';
 
 import { individualLessons, individualPackages } from '../../models/lessons.js';
+import { queryBuilder } from '../../utils/queryBuilder.js';
 
 function countLessons(condition: SQL): SQL<number> {
   return sql`(count(*) filter (where ${condition}))::integer`;
@@ -11,7 +11,7 @@ const isPlanned = eq(individualLessons.status, 'planned');
 const usedCount = countLessons(ne(individualLessons.status, 'cancelled'));
 
 /** A lateral subquery: one row of totals over the lessons of the `individualPackages` row. */
-export const packageTotals = new QueryBuilder({ casing: 'snake_case' })
+export const packageTotals = queryBuilder
   .select({
     heldCount: countLessons(eq(individualLessons.status, 'held')).as('held_count'),
     missedCount: countLessons(eq(individualLessons.status, 'missed')).as('missed_count'),

@@ -14,7 +14,8 @@ import type {
   Membership,
 } from '../../schemas/memberships.js';
 import { getDateInZone } from '../../utils/dates.js';
-import { ForbiddenError, RuleError } from '../../utils/errors.js';
+import { ForbiddenError } from '../../utils/errors.js';
+import { createIdInUseError } from '../clientIds.js';
 import { lockClub } from '../locks.js';
 
 type Student = Pick<MembershipRow, 'participantId' | 'signatureId'>;
@@ -29,7 +30,7 @@ async function isRepeatedRequest(
     .from(memberships)
     .where(eq(memberships.id, membershipId));
   if (existing && existing.clubId !== clubId) {
-    throw new RuleError('value_invalid', `id=${membershipId} is in use`, { field: 'id' });
+    throw createIdInUseError(membershipId);
   }
   return existing !== undefined;
 }

@@ -7,7 +7,7 @@ import { getSingleRow } from '../../utils/queries.js';
 import { acceptFulfilledApplications } from '../applications/applicationFulfillment.js';
 import { addProratedCharge } from '../finance/proration.js';
 
-export type NewMembership = Omit<typeof memberships.$inferInsert, 'status' | 'createdAt'>;
+type NewMembership = Omit<typeof memberships.$inferInsert, 'status' | 'createdAt'>;
 
 /** Inserts active memberships with their first periods. The caller has checked capacity. */
 export async function insertMemberships(

@@ -4,7 +4,7 @@ import type { AppContext } from '../../config/context.js';
 import { attendance } from '../../models/attendance.js';
 import { membershipPeriods, type MembershipRow, memberships } from '../../models/memberships.js';
 import { sessions } from '../../models/sessions.js';
-import { addDays } from '../../utils/dates.js';
+import { addDays, getLaterDate } from '../../utils/dates.js';
 import { getClubSettings } from '../clubSettings.js';
 import { rewindBillingCursor } from '../finance/monthlyCharges.js';
 
@@ -67,7 +67,7 @@ export async function setMembershipState(
   const periods = await listPeriods(context, membershipId);
   const earliestDate = await getEarliestChangeDate(context, membership);
   const openStartDate = periods[0]?.startDate ?? membership.joinDate;
-  const startDate = openStartDate > earliestDate ? openStartDate : earliestDate;
+  const startDate = getLaterDate(openStartDate, earliestDate);
 
   await database.delete(membershipPeriods).where(eq(membershipPeriods.membershipId, membershipId));
   await database

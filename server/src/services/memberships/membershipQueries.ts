@@ -4,13 +4,14 @@ import type { AppContext, UserContext } from '../../config/context.js';
 import { clubs } from '../../models/clubs.js';
 import { groups } from '../../models/groups.js';
 import { membershipPeriods, memberships, signatures } from '../../models/memberships.js';
-import { guardians, participants } from '../../models/participants.js';
+import { participants } from '../../models/participants.js';
+import { selectFamilyParticipantIds } from '../../policies/userScopes.js';
 import type {
   FormerStudentsQuery,
   Membership,
   MembershipDetails,
 } from '../../schemas/memberships.js';
-import { getDateInZone } from '../../utils/dates.js';
+import { getDateInZone, getLaterDate } from '../../utils/dates.js';
 import { NotFoundError } from '../../utils/errors.js';
 import { type Page, PAGE_SIZE } from '../../utils/pagination.js';
 import { collateUkrainian, definePreparedQuery, getSingleRow } from '../../utils/queries.js';
@@ -56,10 +57,7 @@ const getMembershipQuery = definePreparedQuery((database) => {
 
 const getMyMembershipsQuery = definePreparedQuery((database) => {
   const view = getMembershipView(database);
-  const participantIds = database
-    .select({ id: guardians.participantId })
-    .from(guardians)
-    .where(eq(guardians.userId, sql.placeholder('userId')));
+  const participantIds = selectFamilyParticipantIds(sql.placeholder('userId'));
   return database
     .select()
     .from(view)
@@ -88,7 +86,7 @@ export function getProrationStartDate(
   { periodStartDate, timeZone }: Membership,
 ): string {
   const today = getDateInZone(clock.getNow(), timeZone);
-  return periodStartDate > today ? periodStartDate : today;
+  return getLaterDate(periodStartDate, today);
 }
 
 export async function getMembershipDetails(

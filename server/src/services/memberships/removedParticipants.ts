@@ -4,7 +4,7 @@ import type { AppContext } from '../../config/context.js';
 import { participants } from '../../models/participants.js';
 import { RuleError } from '../../utils/errors.js';
 
-/** Keeps a coach from enrolling, editing or handing over a participant that its family has erased. */
+/** Throws for an erased participant, which a coach may not enroll, edit or invite a guardian for. */
 export async function assertParticipantNotRemoved(
   { database }: AppContext,
   participantId: string,

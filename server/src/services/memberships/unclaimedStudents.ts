@@ -11,30 +11,19 @@ import { NotFoundError, RuleError } from '../../utils/errors.js';
 import { getSingleRow } from '../../utils/queries.js';
 import { getClubSettings } from '../clubSettings.js';
 import { lockClub } from '../locks.js';
+import { assertBirthDateNotFuture } from '../participants/birthDates.js';
 
 // An unclaimed student is a participant that a coach entered and that has no guardian yet.
 
 type StudentValues = Pick<ParticipantRow, keyof UnclaimedStudentInput>;
-
-export async function assertBirthDateNotFuture(
-  context: AppContext,
-  clubId: string,
-  birthDate: string,
-): Promise<void> {
-  const { today } = await getClubSettings(context, clubId);
-  if (birthDate > today) {
-    throw new RuleError('birth_date_in_future', `birthDate=${birthDate} is after today=${today}`, {
-      field: 'birthDate',
-    });
-  }
-}
 
 async function prepareStudentValues(
   context: AppContext,
   clubId: string,
   input: UnclaimedStudentInput,
 ): Promise<StudentValues> {
-  if (input.birthDate) await assertBirthDateNotFuture(context, clubId, input.birthDate);
+  const { today } = await getClubSettings(context, clubId);
+  assertBirthDateNotFuture(input.birthDate, today);
   return {
     name: input.name,
     birthDate: input.birthDate ?? null,

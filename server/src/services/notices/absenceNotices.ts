@@ -11,7 +11,7 @@ import { getClubSettings } from '../clubSettings.js';
 import { lockMembership, lockSessions } from '../locks.js';
 import { publishEvents } from '../notifications/publishEvents.js';
 
-async function validateSession(
+async function resolveSessionDates(
   context: UserContext,
   { membershipId, sessionId }: CreateAbsenceNoticeInput,
   today: string,
@@ -33,7 +33,7 @@ async function validateSession(
   return { startDate: session.date, endDate: session.date };
 }
 
-async function validateDates(
+async function resolveDateRange(
   { database }: UserContext,
   { membershipId, startDate, endDate }: CreateAbsenceNoticeInput,
   today: string,
@@ -68,10 +68,10 @@ async function validateDates(
 }
 
 export function createAbsenceNotice(
-  requestContext: UserContext,
+  userContext: UserContext,
   input: CreateAbsenceNoticeInput,
 ): Promise<AbsenceNotice> {
-  return runInTransaction(requestContext, async (context) => {
+  return runInTransaction(userContext, async (context) => {
     if (input.sessionId) await lockSessions(context, [input.sessionId]);
     const { clubId, status } = await lockMembership(context, input.membershipId);
     if (status === 'left') {
@@ -82,8 +82,8 @@ export function createAbsenceNotice(
     }
     const { today } = await getClubSettings(context, clubId);
     const dates = input.sessionId
-      ? await validateSession(context, input, today)
-      : await validateDates(context, input, today);
+      ? await resolveSessionDates(context, input, today)
+      : await resolveDateRange(context, input, today);
     const notice = getSingleRow(
       await context.database
         .insert(absenceNotices)
@@ -102,10 +102,10 @@ export function createAbsenceNotice(
 }
 
 export function withdrawAbsenceNotice(
-  requestContext: UserContext,
+  userContext: UserContext,
   absenceNoticeId: string,
 ): Promise<void> {
-  return runInTransaction(requestContext, async (context) => {
+  return runInTransaction(userContext, async (context) => {
     const isNotice = eq(absenceNotices.id, absenceNoticeId);
     // The row lock makes a concurrent withdrawal find no notice to publish.
     await context.database

@@ -11,6 +11,7 @@ import type { ChargeNoticeState, PaymentNotice } from '../../schemas/paymentNoti
 import { NotFoundError } from '../../utils/errors.js';
 import { getClubSettings } from '../clubSettings.js';
 import { describeCharge } from '../finance/descriptions.js';
+import { chargeUnpaidMinor } from '../finance/sqlFragments.js';
 
 export type PaymentNoticeDetails = PaymentNotice & typeof paymentNotices.$inferSelect;
 
@@ -21,7 +22,7 @@ interface ChargeBalance {
 }
 
 const unpaidMinor = sql<number>`case when ${charges.status} = 'due'
-  then ${charges.amountMinor} - ${charges.paidMinor} else 0 end`;
+  then ${chargeUnpaidMinor} else 0 end`;
 
 /** Selects notices, newest first. */
 export async function selectPaymentNotices(

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { eq } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
@@ -15,12 +17,13 @@ import type {
   PaymentNotice,
 } from '../../schemas/paymentNotices.js';
 import { RuleError } from '../../utils/errors.js';
+import { createIdInUseError } from '../clientIds.js';
 import { getClubSettings } from '../clubSettings.js';
 import { addPayment } from '../finance/ledger.js';
 import { lockMembership } from '../locks.js';
 import { publishEvents } from '../notifications/publishEvents.js';
 
-async function validatePayment(
+async function assertPaymentReportable(
   context: UserContext,
   { chargeId, amountMinor, paymentDate }: CreatePaymentNoticeInput,
 ): Promise<void> {
@@ -55,23 +58,23 @@ async function lockPaymentNotice(
   return getPaymentNotice(context, noticeId);
 }
 
-function assertPending({ id, status }: PaymentNotice): void {
+function assertNoticePending({ id, status }: PaymentNotice): void {
   if (status !== 'pending')
     throw new RuleError('payment_notice_decided', `noticeId=${id} has status=${status}`);
 }
 
 export function createPaymentNotice(
-  requestContext: UserContext,
-  input: CreatePaymentNoticeInput,
+  userContext: UserContext,
+  { id = randomUUID(), ...input }: CreatePaymentNoticeInput,
 ): Promise<PaymentNotice> {
-  return runInTransaction(requestContext, async (context) => {
+  return runInTransaction(userContext, async (context) => {
     const { clubId, membershipId } = await getChargeBalance(context, input.chargeId);
     await lockMembership(context, membershipId);
     const notices = await selectPaymentNotices(
       context,
       eq(paymentNotices.chargeId, input.chargeId),
     );
-    const repeatedNotice = notices.find((notice) => notice.id === input.id);
+    const repeatedNotice = notices.find((notice) => notice.id === id);
     if (repeatedNotice) return repeatedNotice;
     if (notices.some((notice) => notice.status === 'pending')) {
       throw new RuleError(
@@ -79,12 +82,13 @@ export function createPaymentNotice(
         `chargeId=${input.chargeId} has a pending notice`,
       );
     }
-    await validatePayment(context, input);
+    await assertPaymentReportable(context, input);
 
     const [notice] = await context.database
       .insert(paymentNotices)
       .values({
         ...input,
+        id,
         clubId,
         membershipId,
         reportedBy: context.userId,
@@ -92,10 +96,7 @@ export function createPaymentNotice(
       })
       .onConflictDoNothing()
       .returning({ id: paymentNotices.id });
-    if (!notice)
-      throw new RuleError('value_invalid', `id=${input.id} is in use for another charge`, {
-        field: 'id',
-      });
+    if (!notice) throw createIdInUseError(id);
     await publishEvents(context, [{ type: 'payment_reported', paymentNoticeId: notice.id }]);
     return getPaymentNotice(context, notice.id);
   });
@@ -103,14 +104,14 @@ export function createPaymentNotice(
 
 /** Repeating a decision changes nothing, so a notice records at most one payment. */
 export function decidePaymentNotice(
-  requestContext: UserContext,
+  userContext: UserContext,
   noticeId: string,
   { status, allowsExcess }: DecidePaymentNoticeInput,
 ): Promise<PaymentNotice> {
-  return runInTransaction(requestContext, async (context) => {
+  return runInTransaction(userContext, async (context) => {
     const notice = await lockPaymentNotice(context, noticeId);
     if (notice.status === status) return notice;
-    assertPending(notice);
+    assertNoticePending(notice);
 
     if (status === 'confirmed') {
       // An excess usually means that a coach has already recorded the same payment manually.
@@ -143,12 +144,9 @@ export function decidePaymentNotice(
   });
 }
 
-export function withdrawPaymentNotice(
-  requestContext: UserContext,
-  noticeId: string,
-): Promise<void> {
-  return runInTransaction(requestContext, async (context) => {
-    assertPending(await lockPaymentNotice(context, noticeId));
+export function withdrawPaymentNotice(userContext: UserContext, noticeId: string): Promise<void> {
+  return runInTransaction(userContext, async (context) => {
+    assertNoticePending(await lockPaymentNotice(context, noticeId));
     await context.database.delete(paymentNotices).where(eq(paymentNotices.id, noticeId));
   });
 }

@@ -1,4 +1,4 @@
-import { and, eq, gte, sql } from 'drizzle-orm';
+import { and, eq, gte } from 'drizzle-orm';
 
 import { deferToDaytime, isDaytime } from './daytime.js';
 import { NOTIFICATION_RULES } from './notificationRules.js';
@@ -10,11 +10,12 @@ import { charges } from '../../models/finance.js';
 import { type MembershipRow, memberships } from '../../models/memberships.js';
 import { sentReminders } from '../../models/notifications.js';
 import type { DebtReminder, DebtReminderList } from '../../schemas/notifications.js';
-import { addDays, getDateInZone } from '../../utils/dates.js';
+import { getDateInZone, getEarliestCurrentDate } from '../../utils/dates.js';
 import { RuleError } from '../../utils/errors.js';
 import { getSingleRow } from '../../utils/queries.js';
 import { getClubSettings } from '../clubSettings.js';
 import { isChargeOverdue } from '../conditions.js';
+import { totalUnpaidMinor } from '../finance/sqlFragments.js';
 import { lockMembership } from '../locks.js';
 
 /** A reminder that is deferred overnight counts towards the day on which it is delivered. */
@@ -29,11 +30,7 @@ async function sumParticipantDebt(
   today: string,
 ): Promise<number> {
   const rows = await database
-    .select({
-      debtMinor: sql`coalesce(sum(${charges.amountMinor} - ${charges.paidMinor}), 0)`.mapWith(
-        Number,
-      ),
-    })
+    .select({ debtMinor: totalUnpaidMinor })
     .from(memberships)
     .innerJoin(charges, and(eq(charges.membershipId, memberships.id), isChargeOverdue(today)))
     .where(and(eq(memberships.clubId, clubId), eq(memberships.participantId, participantId)));
@@ -62,10 +59,10 @@ async function assertFamilyReachable(
 }
 
 export function sendDebtReminder(
-  requestContext: UserContext,
+  userContext: UserContext,
   membershipId: string,
 ): Promise<DebtReminder> {
-  return runInTransaction(requestContext, async (context) => {
+  return runInTransaction(userContext, async (context) => {
     const membership = await lockMembership(context, membershipId);
     const { clubId, participantId } = membership;
     const { today, timeZone } = await getClubSettings(context, clubId);
@@ -99,7 +96,7 @@ export async function listTodayDebtReminders({
   userId,
 }: UserContext): Promise<DebtReminderList> {
   const now = clock.getNow();
-  const earliestLocalDate = addDays(getDateInZone(now, 'UTC'), -1);
+  const earliestLocalDate = getEarliestCurrentDate(now);
   const rows = await database
     .select({ membershipId: memberships.id, date: sentReminders.date, timeZone: clubs.timeZone })
     .from(clubCoaches)

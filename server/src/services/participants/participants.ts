@@ -1,5 +1,6 @@
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 
+import { assertBirthDateNotFuture } from './birthDates.js';
 import { runInTransaction, type UserContext } from '../../config/context.js';
 import { guardians, type ParticipantRow, participants } from '../../models/participants.js';
 import type {
@@ -11,7 +12,7 @@ import type {
 import { calculateAge, DEFAULT_TIME_ZONE, getDateInZone } from '../../utils/dates.js';
 import { NotFoundError, RuleError } from '../../utils/errors.js';
 import { collateUkrainian, definePreparedQuery, getSingleRow } from '../../utils/queries.js';
-import { lockUser } from '../account/users.js';
+import { lockUser } from '../locks.js';
 
 const MAX_PARTICIPANT_COUNT = 200;
 
@@ -32,15 +33,6 @@ function getToday({ clock }: UserContext): string {
 
 function matchSelfParticipant(userId: string): SQL | undefined {
   return and(eq(participants.ownerUserId, userId), participants.isSelf);
-}
-
-function validateBirthDate(context: UserContext, birthDate: string | undefined): void {
-  const today = getToday(context);
-  if (birthDate && birthDate > today) {
-    throw new RuleError('birth_date_in_future', `birthDate is after today=${today}`, {
-      field: 'birthDate',
-    });
-  }
 }
 
 function convertToParticipant(
@@ -95,7 +87,7 @@ export function createParticipant(
 ): Promise<Participant> {
   return runInTransaction(userContext, async (context) => {
     const { database, userId } = context;
-    validateBirthDate(context, input.birthDate);
+    assertBirthDateNotFuture(input.birthDate, getToday(context));
     await lockUser(context, userId);
     if (input.isSelf && (await database.$count(participants, matchSelfParticipant(userId))) > 0) {
       throw new RuleError(
@@ -112,7 +104,7 @@ export async function updateParticipant(
   participantId: string,
   { name, birthDate }: UpdateParticipantInput,
 ): Promise<Participant> {
-  validateBirthDate(context, birthDate);
+  assertBirthDateNotFuture(birthDate, getToday(context));
   const [participant] = await context.database
     .update(participants)
     .set({ name: name ?? participants.name, birthDate })
@@ -130,7 +122,7 @@ export async function syncSelfParticipant(
   context: UserContext,
   { name, birthDate }: { name: string; birthDate?: string },
 ): Promise<void> {
-  validateBirthDate(context, birthDate);
+  assertBirthDateNotFuture(birthDate, getToday(context));
   if (!name)
     throw new RuleError('value_required', 'birthDate requires a displayName', {
       field: 'displayName',

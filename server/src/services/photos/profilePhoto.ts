@@ -1,23 +1,16 @@
-import { eq } from 'drizzle-orm';
-
 import { deletePhotoFiles, storePhoto } from './photoFiles.js';
 import { runInTransaction, type UserContext } from '../../config/context.js';
-import { users } from '../../models/users.js';
 import type { Photo } from '../../schemas/photos.js';
-import { NotFoundError } from '../../utils/errors.js';
+import { updateUser } from '../account/users.js';
+import { lockUser } from '../locks.js';
 
-async function replacePhotoId(context: UserContext, photoId: string | null): Promise<void> {
-  const previousPhotoId = await runInTransaction(context, async ({ database, userId }) => {
-    const [user] = await database
-      .select({ photoId: users.photoId })
-      .from(users)
-      .where(eq(users.id, userId))
-      .for('no key update');
-    if (!user) throw new NotFoundError('user', userId);
-    await database.update(users).set({ photoId }).where(eq(users.id, userId));
+async function replacePhotoId(userContext: UserContext, photoId: string | null): Promise<void> {
+  const previousPhotoId = await runInTransaction(userContext, async (context) => {
+    const user = await lockUser(context, context.userId);
+    await updateUser(context, user.id, { photoId });
     return user.photoId;
   });
-  if (previousPhotoId) await deletePhotoFiles(context, [previousPhotoId]);
+  if (previousPhotoId) await deletePhotoFiles(userContext, [previousPhotoId]);
 }
 
 export function setProfilePhoto(context: UserContext, content: Buffer): Promise<Photo> {

@@ -40,7 +40,7 @@ export interface AddressTerms extends Omit<NameTerms, 'numbers'> {
 }
 
 /** Classifies the output of `extractSearchWords`. Initials and stop words are dropped. */
-export function classifyWords(searchWords: string[]): NameTerms {
+function classifyWords(searchWords: string[]): NameTerms {
   const terms: NameTerms = { words: [], numbers: [], streetType: undefined };
   for (const word of searchWords) {
     if (STREET_TYPES_BY_WORD.has(word)) terms.streetType ??= STREET_TYPES_BY_WORD.get(word);
@@ -51,7 +51,7 @@ export function classifyWords(searchWords: string[]): NameTerms {
 }
 
 /** Like `extractSearchWords`, with each number reduced to its leading digits. */
-export function extractNameWords(name: string): string[] {
+function extractNameWords(name: string): string[] {
   return extractSearchWords(
     name
       .replace(NUMBER_PATTERN, (text) => ` ${parseInt(text, 10)} `)

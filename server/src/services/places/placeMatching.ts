@@ -23,7 +23,7 @@ export type MatchablePlace = Pick<
   'placeType' | 'region' | 'searchNames' | 'searchCityNames'
 >;
 
-export interface PlaceMatch {
+interface PlaceMatch {
   penalty: number;
   houseNumber: string | null;
   isPartialMatch: boolean;

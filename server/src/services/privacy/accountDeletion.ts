@@ -5,13 +5,14 @@ import { ERASED_CONTACT, eraseParticipants, lockParticipants } from './participa
 import { type AppContext, runInTransaction, type UserContext } from '../../config/context.js';
 import { applications } from '../../models/applications.js';
 import { oneTimeCodes } from '../../models/auth.js';
-import { clubCoaches, clubs } from '../../models/clubs.js';
+import { clubs } from '../../models/clubs.js';
 import { signatures } from '../../models/memberships.js';
 import { guardians, participants } from '../../models/participants.js';
 import { type UserRow, users } from '../../models/users.js';
+import { selectCoachedClubIds } from '../../policies/userScopes.js';
 import { RuleError } from '../../utils/errors.js';
 import { isConstraintViolation } from '../../utils/queries.js';
-import { lockUser } from '../account/users.js';
+import { lockUser } from '../locks.js';
 import { deletePhotoFiles } from '../photos/photoFiles.js';
 
 const CLUB_OWNER_CONSTRAINT = 'clubs_owner_user_id_users_id_fk';
@@ -48,10 +49,7 @@ async function eraseUserTexts({ database }: AppContext, user: UserRow): Promise<
 /** A transferred club can still list its previous owner's phone. */
 async function eraseClubPhones({ database }: AppContext, { id, phone }: UserRow): Promise<void> {
   if (!phone) return;
-  const clubIds = database
-    .select({ id: clubCoaches.clubId })
-    .from(clubCoaches)
-    .where(eq(clubCoaches.userId, id));
+  const clubIds = selectCoachedClubIds(id);
   await database
     .update(clubs)
     .set({ contactPhone: null })

@@ -10,14 +10,14 @@ import { groups } from '../../models/groups.js';
 import { individualLessons, individualPackages } from '../../models/lessons.js';
 import { membershipPeriods, memberships, signatures } from '../../models/memberships.js';
 import { absenceNotices, paymentNotices } from '../../models/notices.js';
-import { notificationPreferences } from '../../models/notifications.js';
-import { guardians, participants } from '../../models/participants.js';
+import { participants } from '../../models/participants.js';
 import { passes } from '../../models/passes.js';
 import { progressNotes } from '../../models/progressNotes.js';
 import { sessions } from '../../models/sessions.js';
+import { selectFamilyParticipantIds } from '../../policies/userScopes.js';
 import type { FileResponse } from '../../schemas/files.js';
 import { getUser } from '../account/users.js';
-import { DEFAULT_PREFERENCES } from '../notifications/preferences.js';
+import { getPreferences } from '../notifications/preferences.js';
 
 type ExportSections = Record<string, unknown>;
 
@@ -47,13 +47,9 @@ const OMITTED_KEYS = new Set([
 
 async function readAccountSections(context: UserContext): Promise<ExportSections> {
   const { database, userId } = context;
-  const [preferences] = await database
-    .select()
-    .from(notificationPreferences)
-    .where(eq(notificationPreferences.userId, userId));
   return {
     account: await getUser(context, userId),
-    notificationPreferences: preferences ?? DEFAULT_PREFERENCES,
+    notificationPreferences: await getPreferences(context),
     coachedClubs: await database
       .select({ id: clubs.id, name: clubs.name, role: clubCoaches.role })
       .from(clubCoaches)
@@ -68,10 +64,7 @@ async function readAccountSections(context: UserContext): Promise<ExportSections
 }
 
 async function readFamilySections({ database, userId }: UserContext): Promise<ExportSections> {
-  const participantIds = database
-    .select({ id: guardians.participantId })
-    .from(guardians)
-    .where(eq(guardians.userId, userId));
+  const participantIds = selectFamilyParticipantIds(userId);
   const membershipIds = database
     .select({ id: memberships.id })
     .from(memberships)

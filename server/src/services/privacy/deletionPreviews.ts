@@ -1,4 +1,4 @@
-import { and, countDistinct, eq, ne, sql } from 'drizzle-orm';
+import { and, countDistinct, eq, ne } from 'drizzle-orm';
 
 import type { AppContext, UserContext } from '../../config/context.js';
 import { applications } from '../../models/applications.js';
@@ -13,6 +13,7 @@ import type {
 } from '../../schemas/privacy.js';
 import { collateUkrainian, getSingleRow } from '../../utils/queries.js';
 import { getClubSettings } from '../clubSettings.js';
+import { totalUnpaidMinor } from '../finance/sqlFragments.js';
 
 /** The user's own participant is always erased; a child only without another guardian. */
 export async function listParticipantOutcomes({
@@ -63,9 +64,8 @@ export async function previewClubDeletion(
     .select({ studentCount: countDistinct(memberships.participantId) })
     .from(memberships)
     .where(and(eq(memberships.clubId, clubId), ne(memberships.status, 'left')));
-  const unpaidMinor = sql`coalesce(sum(${charges.amountMinor} - ${charges.paidMinor}), 0)`;
   const unpaidRows = await database
-    .select({ unpaidMinor: unpaidMinor.mapWith(Number) })
+    .select({ unpaidMinor: totalUnpaidMinor })
     .from(charges)
     .where(and(eq(charges.clubId, clubId), eq(charges.status, 'due')));
   return {

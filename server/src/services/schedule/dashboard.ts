@@ -14,6 +14,7 @@ import { addDays, getDateInZone } from '../../utils/dates.js';
 import { NotFoundError } from '../../utils/errors.js';
 import { definePreparedQuery } from '../../utils/queries.js';
 import { isChargeOverdue } from '../conditions.js';
+import { totalUnpaidMinor } from '../finance/sqlFragments.js';
 
 const UNMARKED_WINDOW_DAYS = 14;
 
@@ -54,11 +55,10 @@ const getTotalsQuery = definePreparedQuery((database) =>
         where ${and(eq(memberships.clubId, clubs.id), eq(memberships.status, 'active'))})`.mapWith(
         Number,
       ),
-      debtMinor:
-        sql`(select coalesce(sum(${charges.amountMinor} - ${charges.paidMinor}), 0) from ${charges}
+      debtMinor: sql`(select ${totalUnpaidMinor} from ${charges}
         where ${and(eq(charges.clubId, clubs.id), isChargeOverdue(sql.placeholder('today')))})`.mapWith(
-          Number,
-        ),
+        Number,
+      ),
       nextDate: sql<
         string | null
       >`least(${selectNextPlannedDate(sessions)}, ${selectNextPlannedDate(individualLessons)})`,

@@ -1,5 +1,5 @@
 import type { SessionRow } from '../../models/sessions.js';
-import { addDays, getDateInZone } from '../../utils/dates.js';
+import { getDateInZone } from '../../utils/dates.js';
 
 // Rules that sessions and individual lessons share.
 
@@ -7,9 +7,23 @@ const MILLISECONDS_PER_MINUTE = 60_000;
 
 type Interval = Pick<SessionRow, 'startsAt' | 'durationMin'>;
 type EntryTiming = Pick<SessionRow, 'date' | 'startsAt' | 'originalStartsAt' | 'durationMin'>;
+type EntryState = EntryTiming & { status: string };
 
 export function hasStartChanged(entry: EntryTiming, updatedEntry: EntryTiming): boolean {
   return entry.startsAt.getTime() !== updatedEntry.startsAt.getTime();
+}
+
+/** Returns the change to notify families of. A change within the past yields null. */
+export function classifyChange(
+  entry: EntryState,
+  updatedEntry: EntryState,
+  today: string,
+): 'cancelled' | 'restored' | 'moved' | null {
+  if (entry.date < today && updatedEntry.date < today) return null;
+  const wasCancelled = entry.status === 'cancelled';
+  const isCancelled = updatedEntry.status === 'cancelled';
+  if (isCancelled !== wasCancelled) return isCancelled ? 'cancelled' : 'restored';
+  return hasStartChanged(entry, updatedEntry) ? 'moved' : null;
 }
 
 /** Returns the timing after a move. An entry that returns to its first start is no longer moved. */
@@ -30,11 +44,6 @@ export function calculateTiming(
 
 export function resolveCancelReason(status: string, cancelReason: string | null): string | null {
   return status === 'cancelled' && cancelReason ? cancelReason : null;
-}
-
-/** A date not after today in any zone. As a lower bound it lets an index skip past entries. */
-export function getEarliestCurrentDate(now: Date): string {
-  return addDays(getDateInZone(now, 'UTC'), -1);
 }
 
 export function compareByStart(

@@ -1,7 +1,6 @@
 import { and, between, eq, gt, gte, sql } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
 
-import { getEarliestCurrentDate } from './entryRules.js';
 import { membershipEntries } from './membershipEntries.js';
 import type { AppContext, UserContext } from '../../config/context.js';
 import { applications } from '../../models/applications.js';
@@ -9,6 +8,7 @@ import { clubs } from '../../models/clubs.js';
 import { memberships } from '../../models/memberships.js';
 import { guardians, participants } from '../../models/participants.js';
 import type { FamilyEntry, FamilySchedule, FamilyScheduleQuery } from '../../schemas/schedule.js';
+import { getEarliestCurrentDate } from '../../utils/dates.js';
 import { collateUkrainian, definePreparedQuery, getSingleRow } from '../../utils/queries.js';
 
 /** The `guardians` row is the user's, for `participantId` or, when that is null, for anyone. */

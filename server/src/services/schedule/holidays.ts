@@ -1,7 +1,6 @@
 import { and, between, eq, getTableColumns, gte, inArray, isNull, ne, or, sql } from 'drizzle-orm';
 
 import { syncGroupSessions } from './sessionGeneration.js';
-import { lockMatchingSessions } from './sessionLocks.js';
 import { insertSlotSessions } from './slotSessions.js';
 import { type AppContext, runInTransaction } from '../../config/context.js';
 import { type GroupRow, groups } from '../../models/groups.js';
@@ -12,7 +11,7 @@ import { NotFoundError } from '../../utils/errors.js';
 import { getSingleRow } from '../../utils/queries.js';
 import { getClubSettings } from '../clubSettings.js';
 import { cancelLessonsInRange } from '../lessons/lessonCancellation.js';
-import { lockGroups } from '../locks.js';
+import { lockGroups, lockMatchingSessions } from '../locks.js';
 import { publishEvents } from '../notifications/publishEvents.js';
 
 type DatedRow = Pick<SessionRow, 'id' | 'date'>;

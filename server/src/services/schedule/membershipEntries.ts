@@ -1,5 +1,4 @@
 import { and, eq, type SQL, sql } from 'drizzle-orm';
-import { QueryBuilder } from 'drizzle-orm/pg-core';
 
 import { isAbsenceReported, isLessonAbsenceReported } from './entryColumns.js';
 import { attendance } from '../../models/attendance.js';
@@ -9,13 +8,12 @@ import { membershipPeriods, memberships } from '../../models/memberships.js';
 import { passes } from '../../models/passes.js';
 import { sessions } from '../../models/sessions.js';
 import type { FamilyEntry } from '../../schemas/schedule.js';
+import { queryBuilder } from '../../utils/queryBuilder.js';
 import { isPassUsableOn, isPeriodOnSheet } from '../conditions.js';
 
 const hasOneVisitLeft: SQL<boolean> = sql`(select count(*) = 1 and coalesce(min(${passes.visitsLeft}), 0) = 1
   from ${passes}
   where ${and(eq(passes.membershipId, memberships.id), isPassUsableOn(sessions.date))})`;
-
-const queryBuilder = new QueryBuilder({ casing: 'snake_case' });
 
 const sessionEntries = queryBuilder
   .select({

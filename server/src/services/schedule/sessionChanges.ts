@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { and, eq } from 'drizzle-orm';
 
-import { calculateTiming, hasStartChanged, resolveCancelReason } from './entryRules.js';
+import {
+  calculateTiming,
+  classifyChange,
+  hasStartChanged,
+  resolveCancelReason,
+} from './entryRules.js';
 import { type AppContext, runInTransaction } from '../../config/context.js';
 import { attendance, type AttendanceRow } from '../../models/attendance.js';
 import { type GroupRow, groups } from '../../models/groups.js';
@@ -12,10 +17,10 @@ import type { CreateSessionInput, Session, UpdateSessionInput } from '../../sche
 import { getDateInZone } from '../../utils/dates.js';
 import { NotFoundError, RuleError } from '../../utils/errors.js';
 import { getSingleRow } from '../../utils/queries.js';
+import { createIdInUseError } from '../clientIds.js';
 import { type ClubSettings, getClubSettings } from '../clubSettings.js';
 import { reconcileVisits } from '../finance/visitBilling.js';
 import { lockGroup, lockMemberships, lockSessions } from '../locks.js';
-import type { DomainEvent } from '../notifications/events.js';
 import { publishEvents } from '../notifications/publishEvents.js';
 
 function assertGroupHasSchedule(group: GroupRow): void {
@@ -48,10 +53,7 @@ export function createSession(
       .values({ ...input, id, clubId: group.clubId, date: getDateInZone(input.startsAt, timeZone) })
       .onConflictDoNothing()
       .returning();
-    if (!session)
-      throw new RuleError('value_invalid', `id=${id} belongs to another group's session`, {
-        field: 'id',
-      });
+    if (!session) throw createIdInUseError(id);
     if (session.date >= today)
       await publishEvents(context, [{ type: 'session_added', sessionId: id }]);
     return session;
@@ -81,7 +83,7 @@ function resolveStatus(
   return isMarked ? 'held' : requestedStatus;
 }
 
-async function validateChange(
+async function assertChangeAllowed(
   context: AppContext,
   session: SessionRow,
   updatedSession: SessionRow,
@@ -97,20 +99,6 @@ async function validateChange(
       ),
     );
   }
-}
-
-function listChangeEvents(
-  session: SessionRow,
-  updatedSession: SessionRow,
-  today: string,
-): DomainEvent[] {
-  if (session.date < today && updatedSession.date < today) return [];
-  const sessionId = session.id;
-  const isCancelled = updatedSession.status === 'cancelled';
-  if (isCancelled !== (session.status === 'cancelled')) {
-    return [{ type: isCancelled ? 'session_cancelled' : 'session_restored', sessionId }];
-  }
-  return hasStartChanged(session, updatedSession) ? [{ type: 'session_moved', sessionId }] : [];
 }
 
 /** Moves, cancels or restores a session, and makes passes and visit charges follow. */
@@ -138,7 +126,7 @@ export function updateSession(
       holidayId: status === 'cancelled' ? session.holidayId : null,
     };
     const updatedSession = { ...session, ...changes };
-    await validateChange(context, session, updatedSession);
+    await assertChangeAllowed(context, session, updatedSession);
 
     await lockMemberships(
       context,
@@ -151,7 +139,8 @@ export function updateSession(
       .where(eq(absenceNotices.sessionId, sessionId));
     if (status !== session.status || timing.date !== session.date)
       await reconcileVisits(context, marks);
-    await publishEvents(context, listChangeEvents(session, updatedSession, club.today));
+    const change = classifyChange(session, updatedSession, club.today);
+    if (change) await publishEvents(context, [{ type: `session_${change}`, sessionId }]);
     return updatedSession;
   });
 }

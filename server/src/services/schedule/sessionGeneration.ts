@@ -15,17 +15,15 @@ import {
   sql,
 } from 'drizzle-orm';
 
-import { getEarliestCurrentDate } from './entryRules.js';
-import { lockMatchingSessions } from './sessionLocks.js';
 import { type GenerationRange, getSlotStart, insertSlotSessions } from './slotSessions.js';
 import { type AppContext, runInTransaction } from '../../config/context.js';
 import { attendance } from '../../models/attendance.js';
 import { clubs } from '../../models/clubs.js';
 import { groups, scheduleSlots } from '../../models/groups.js';
 import { sessionHorizons, sessions } from '../../models/sessions.js';
-import { addDays, getDateInZone } from '../../utils/dates.js';
+import { addDays, getDateInZone, getEarliestCurrentDate } from '../../utils/dates.js';
 import { getClubDate } from '../conditions.js';
-import { lockGroups } from '../locks.js';
+import { lockGroups, lockMatchingSessions } from '../locks.js';
 
 const HORIZON_DAYS = 12 * 7;
 const GROUP_BATCH_SIZE = 500;
@@ -178,9 +176,9 @@ async function listGroupsBehindHorizon(
 export async function extendSessionHorizons(context: AppContext): Promise<void> {
   let groupIds = await listGroupsBehindHorizon(context);
   while (groupIds.length > 0) {
-    await runInTransaction(context, async (transaction) => {
-      await lockGroups(transaction, groupIds);
-      await generateSessions(transaction, groupIds, 'storedHorizon');
+    await runInTransaction(context, async (transactionContext) => {
+      await lockGroups(transactionContext, groupIds);
+      await generateSessions(transactionContext, groupIds, 'storedHorizon');
     });
     groupIds = await listGroupsBehindHorizon(context, groupIds.at(-1));
   }

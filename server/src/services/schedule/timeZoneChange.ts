@@ -12,11 +12,10 @@ import {
 } from 'drizzle-orm';
 
 import { syncGroupSessions } from './sessionGeneration.js';
-import { lockMatchingSessions } from './sessionLocks.js';
 import type { AppContext } from '../../config/context.js';
 import { individualLessons } from '../../models/lessons.js';
 import { sessions } from '../../models/sessions.js';
-import { lockGroups, lockMemberships } from '../locks.js';
+import { lockGroups, lockMatchingSessions, lockMemberships } from '../locks.js';
 
 type EntryTable = typeof sessions | typeof individualLessons;
 

@@ -1,8 +1,9 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import type { ParsedRow } from './rowParser.js';
 import { getComparisonKey } from './sheets.js';
 import type { ParticipantRow } from '../../models/participants.js';
+import { calculateSha256 } from '../../utils/hashing.js';
 
 type StudentDetails = Pick<
   ParticipantRow,
@@ -44,9 +45,7 @@ function getNameKey(name: string): string {
 }
 
 export function hashStudent(clubId: string, { name, birthDate }: StudentDetails): string {
-  return createHash('sha256')
-    .update(`${clubId}|${birthDate}|${getNameKey(name)}`)
-    .digest('base64url');
+  return calculateSha256(`${clubId}|${birthDate}|${getNameKey(name)}`);
 }
 
 export function areCompatible(first: string | null, second: string | null): boolean {

@@ -5,6 +5,7 @@ import type { Database } from '../../../config/database.js';
 import { applications } from '../../../models/applications.js';
 import { groups } from '../../../models/groups.js';
 import { memberships } from '../../../models/memberships.js';
+import { groupActiveMemberCount } from '../../memberships/capacity.js';
 
 export async function loadApplicationDrafts(
   database: Database,
@@ -35,10 +36,6 @@ export function loadVacancyDrafts(
   events: { groupId: string }[],
 ): Promise<NotificationDraft[]> {
   const groupIds = events.map((event) => event.groupId);
-  const activeMemberCount = database.$count(
-    memberships,
-    and(eq(memberships.groupId, groups.id), eq(memberships.status, 'active')),
-  );
   return database
     .select({
       subjectId: groups.id,
@@ -55,7 +52,7 @@ export function loadVacancyDrafts(
       and(
         inArray(groups.id, groupIds),
         isNull(groups.archivedAt),
-        gt(groups.capacity, activeMemberCount),
+        gt(groups.capacity, groupActiveMemberCount),
       ),
     )
     .groupBy(groups.id);

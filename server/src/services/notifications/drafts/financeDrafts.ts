@@ -1,4 +1,5 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
+import { groupBy, sumBy } from 'es-toolkit';
 
 import { MEMBERSHIP_DRAFT_COLUMNS, type NotificationDraft } from './draft.js';
 import { loadMembershipDrafts } from './enrollmentDrafts.js';
@@ -7,6 +8,7 @@ import { charges, payments } from '../../../models/finance.js';
 import { memberships } from '../../../models/memberships.js';
 import { paymentNotices } from '../../../models/notices.js';
 import { passes } from '../../../models/passes.js';
+import { chargeUnpaidMinor } from '../../finance/sqlFragments.js';
 
 /** Reports the unpaid amount, so a charge that credit has paid in full yields no draft. */
 export function loadChargeDrafts(
@@ -14,13 +16,12 @@ export function loadChargeDrafts(
   events: { chargeId: string }[],
 ): Promise<NotificationDraft[]> {
   const chargeIds = events.map((event) => event.chargeId);
-  const amountMinor = sql<number>`${charges.amountMinor} - ${charges.paidMinor}`;
   return database
     .select({
       ...MEMBERSHIP_DRAFT_COLUMNS,
       subjectId: charges.id,
       values: {
-        amountMinor,
+        amountMinor: chargeUnpaidMinor,
         date: charges.dueDate,
         chargeType: charges.chargeType,
         billingMonth: charges.billingMonth,
@@ -28,7 +29,26 @@ export function loadChargeDrafts(
     })
     .from(charges)
     .innerJoin(memberships, eq(memberships.id, charges.membershipId))
-    .where(and(inArray(charges.id, chargeIds), eq(charges.status, 'due')));
+    .where(and(inArray(charges.id, chargeIds), eq(charges.status, 'due')))
+    .orderBy(charges.dueDate, charges.sequenceNumber);
+}
+
+/** One draft for each membership: its earliest charge, with the count and the total of all of them. */
+export async function loadNewChargeDrafts(
+  database: Database,
+  events: { chargeId: string }[],
+): Promise<NotificationDraft[]> {
+  const chargeDrafts = await loadChargeDrafts(database, events);
+  const draftsByMembership = groupBy(chargeDrafts, (draft) => String(draft.membershipId));
+  return Object.values(draftsByMembership).flatMap((drafts) => {
+    const [earliestDraft] = drafts;
+    if (!earliestDraft || drafts.length === 1) return drafts;
+    const totalMinor = sumBy(drafts, (draft) => draft.values?.amountMinor ?? 0);
+    return {
+      ...earliestDraft,
+      values: { ...earliestDraft.values, count: drafts.length, totalMinor },
+    };
+  });
 }
 
 export function loadPaymentDrafts(

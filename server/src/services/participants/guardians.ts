@@ -1,11 +1,11 @@
 import { and, eq } from 'drizzle-orm';
 
-import { createUserContact } from './userContacts.js';
-import { type AppContext, runInTransaction } from '../config/context.js';
-import { guardians, participants } from '../models/participants.js';
-import { users } from '../models/users.js';
-import type { GuardianList } from '../schemas/guardians.js';
-import { NotFoundError, RuleError } from '../utils/errors.js';
+import { createUserContact } from '../userContacts.js';
+import { type AppContext, runInTransaction } from '../../config/context.js';
+import { guardians, participants } from '../../models/participants.js';
+import { users } from '../../models/users.js';
+import type { GuardianList } from '../../schemas/guardians.js';
+import { NotFoundError, RuleError } from '../../utils/errors.js';
 
 export async function listGuardians(
   context: AppContext,

@@ -1,7 +1,7 @@
 import { memoize, upperFirst } from 'es-toolkit';
 
-import type { Language } from '../../locales/index.js';
-import { getDateInZone, getTimeInZone } from '../../utils/dates.js';
+import type { Language } from '../locales/index.js';
+import { getDateInZone, getTimeInZone } from './dates.js';
 
 const LOCALES = { en: 'en-GB', uk: 'uk-UA' };
 const MINOR_UNITS_PER_MAJOR = 100;
@@ -10,6 +10,10 @@ const MINOR_UNITS_PER_MAJOR = 100;
 const getDayFormat = memoize(
   (language: Language) =>
     new Intl.DateTimeFormat(LOCALES[language], { day: 'numeric', month: 'long', timeZone: 'UTC' }),
+);
+const getMonthFormat = memoize(
+  (language: Language) =>
+    new Intl.DateTimeFormat(LOCALES[language], { month: 'long', timeZone: 'UTC' }),
 );
 const getWeekdayFormat = memoize(
   (language: Language) =>
@@ -29,6 +33,11 @@ const getMoneyFormat = memoize(
 export function formatDates(language: Language, startDate: string, endDate = startDate): string {
   const dates = startDate === endDate ? [startDate] : [startDate, endDate];
   return dates.map((date) => getDayFormat(language).format(new Date(date))).join(' – ');
+}
+
+/** `March 2027` */
+export function formatMonth(language: Language, date: string): string {
+  return `${getMonthFormat(language).format(new Date(date))} ${date.slice(0, 4)}`;
 }
 
 /** `Wed 10 March, 17:00` in `timeZone`. */

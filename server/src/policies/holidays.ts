@@ -1,4 +1,0 @@
-import { defineCoachPolicy } from './clubs.js';
-import { holidays } from '../models/holidays.js';
-
-export const requireHolidayCoach = defineCoachPolicy(holidays);
