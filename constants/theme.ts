@@ -2,8 +2,8 @@ import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from '@react-n
 import type { TextStyle } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
-import { type AppColors, DARK_COLORS, LIGHT_COLORS } from '@/constants/colors';
-import { FONT_FAMILY } from '@/constants/fonts';
+import { type AppColors, DARK_COLORS, LIGHT_COLORS } from './colors';
+import { FONT_FAMILY } from './fonts';
 
 export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 } as const;
 export type SpacingToken = keyof typeof SPACING;

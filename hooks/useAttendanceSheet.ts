@@ -1,9 +1,10 @@
 import { applyMarksToSheet } from '@/api/attendanceCache';
 import type { AttendanceSheet } from '@/api/generated/api.schemas';
 import { useGetAttendanceSheet } from '@/api/generated/attendance';
-import { useAttendanceQueue } from '@/hooks/useAttendanceQueue';
-import { usePrefetchedSheet } from '@/hooks/usePrefetchedSheet';
-import type { QueryResult } from '@/hooks/useQueryState';
+
+import { useAttendanceQueue } from './useAttendanceQueue';
+import { usePrefetchedSheet } from './usePrefetchedSheet';
+import type { QueryResult } from './useQueryState';
 
 /** Returns the newer of the fetched and the prefetched sheet, with the waiting marks applied. */
 export function useAttendanceSheet(sessionId: string): QueryResult<AttendanceSheet> {

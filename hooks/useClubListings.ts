@@ -3,7 +3,8 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ClubListingPage, ListClubsParams } from '@/api/generated/api.schemas';
 import { getListClubsQueryKey, listClubs } from '@/api/generated/discover';
 import { useLocationStore, useSearchOrigin } from '@/context/location';
-import { usePagedQuery } from '@/hooks/usePagedQuery';
+
+import { usePagedQuery } from './usePagedQuery';
 
 /** Loads clubs with their distances from the search origin. */
 export function useClubListings(

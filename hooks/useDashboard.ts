@@ -5,10 +5,11 @@ import type { Dashboard } from '@/api/generated/api.schemas';
 import { useListAttendanceSheets } from '@/api/generated/attendance';
 import { getGetDashboardQueryKey, useGetDashboard } from '@/api/generated/schedule';
 import { useSelectedClub } from '@/context/selectedClub';
-import { useAttendanceQueue } from '@/hooks/useAttendanceQueue';
-import { useNow } from '@/hooks/useNow';
-import type { QueryResult } from '@/hooks/useQueryState';
 import { getDateInZone } from '@/utils/dates';
+
+import { useAttendanceQueue } from './useAttendanceQueue';
+import { useNow } from './useNow';
+import type { QueryResult } from './useQueryState';
 
 interface DashboardState {
   query: QueryResult<Dashboard>;

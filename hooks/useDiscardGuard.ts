@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '@/hooks/useConfirm';
+import { useConfirm } from './useConfirm';
 
 /**
  * Asks for confirmation before the screen is removed while `hasUnsavedChanges` is true.

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/context/adapters';
 import { locateDevice } from '@/context/deviceLocation';
 import { useLocationStore } from '@/context/location';
-import { useConfirm } from '@/hooks/useConfirm';
 import { showErrorToast } from '@/utils/toast';
+
+import { useConfirm } from './useConfirm';
 
 interface LocateAction {
   requestLocation: () => Promise<void>;

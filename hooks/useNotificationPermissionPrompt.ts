@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '@/hooks/useConfirm';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useConfirm } from './useConfirm';
+import { useNotificationPermission } from './useNotificationPermission';
 
 const PROMPTED_STORAGE_KEY = 'notification-permission-prompted';
 

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { PhotoSource } from '@/adapters/types/photoEditor';
 import { useAdapters } from '@/context/adapters';
-import { useConfirm } from '@/hooks/useConfirm';
 import { showErrorToast } from '@/utils/toast';
+
+import { useConfirm } from './useConfirm';
 
 const CROP_PRESETS = {
   club: { width: 1600, height: 1200, hasCircleOverlay: false },

@@ -1,7 +1,8 @@
 import { extractSheet } from '@/api/attendanceCache';
 import type { AttendanceSheet } from '@/api/generated/api.schemas';
 import { useListAttendanceSheets } from '@/api/generated/attendance';
-import type { QueryResult } from '@/hooks/useQueryState';
+
+import type { QueryResult } from './useQueryState';
 
 /** Reads one sheet from the prefetched list without a request. */
 export function usePrefetchedSheet(

@@ -2,8 +2,8 @@ import { onlineManager } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { RefreshControlProps } from 'react-native';
 
-import { useAppTheme } from '@/hooks/useAppTheme';
-import type { QueryResult } from '@/hooks/useQueryState';
+import { useAppTheme } from './useAppTheme';
+import type { QueryResult } from './useQueryState';
 
 /** Returns `RefreshControl` props. The indicator follows the gesture, not background refetches. */
 export function useQueryRefresh(

@@ -2,7 +2,8 @@ import type { FetchStatus } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError, getErrorMessage } from '@/api/errors';
-import { useIsOnline } from '@/hooks/useIsOnline';
+
+import { useIsOnline } from './useIsOnline';
 
 /** The subset of a `useQuery` or `useInfiniteQuery` result that the screen components read. */
 export interface QueryResult<TData> {

@@ -3,7 +3,8 @@ import type { NativeScrollEvent, NativeSyntheticEvent, ViewStyle } from 'react-n
 
 import { SCREEN_PADDING, SPACING } from '@/constants/theme';
 import { ScreenFrameContext } from '@/context/screenFrame';
-import { useBottomInset } from '@/hooks/useBottomInset';
+
+import { useBottomInset } from './useBottomInset';
 
 /**
  * Exceeds the height that the header loses. Collapsing enlarges the viewport and can reduce the

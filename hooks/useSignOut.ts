@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { signOut } from '@/context/auth';
-import { useConfirm } from '@/hooks/useConfirm';
 
 import { useAttendanceQueue } from './useAttendanceQueue';
+import { useConfirm } from './useConfirm';
 
 /** Returns a function that signs out after a confirmation, which warns of unsent marks. */
 export function useSignOut(): () => Promise<void> {

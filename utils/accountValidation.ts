@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { i18n } from '@/locales/i18n';
-import { createRequiredTextSchema } from '@/utils/validation';
+
+import { createRequiredTextSchema } from './validation';
 
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;

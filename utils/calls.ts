@@ -1,8 +1,9 @@
 import { openURL } from 'expo-linking';
 
 import { i18n } from '@/locales/i18n';
-import { formatPhone, getPhoneUrl } from '@/utils/phone';
-import { showErrorToast } from '@/utils/toast';
+
+import { formatPhone, getPhoneUrl } from './phone';
+import { showErrorToast } from './toast';
 
 /** Opens the dialer. On a device without one, a toast shows the number. */
 export function startCall(phone: string): void {

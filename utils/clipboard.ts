@@ -1,7 +1,8 @@
 import { setStringAsync } from 'expo-clipboard';
 
 import { i18n } from '@/locales/i18n';
-import { showErrorToast, showSuccessToast } from '@/utils/toast';
+
+import { showErrorToast, showSuccessToast } from './toast';
 
 /** Copies `text` and reports the result in a toast. */
 export async function copyText(text: string): Promise<void> {

@@ -10,8 +10,8 @@ import {
   getToday,
   type Instant,
   matchesDeviceOffset,
-} from '@/utils/dates';
-import { capitalizeFirstLetter, normalizeApostrophes } from '@/utils/text';
+} from './dates';
+import { capitalizeFirstLetter, normalizeApostrophes } from './text';
 
 const REFERENCE_MONDAY = '2024-01-01';
 const MINUTES_PER_HOUR = 60;

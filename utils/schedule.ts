@@ -1,4 +1,4 @@
-import { addDays, getWeekStart } from '@/utils/dates';
+import { addDays, getWeekStart } from './dates';
 
 const MILLISECONDS_PER_MINUTE = 60_000;
 

@@ -5,9 +5,10 @@
 import { z } from 'zod';
 
 import { i18n } from '@/locales/i18n';
-import { isValidDate, isValidTime } from '@/utils/dates';
-import { formatAmount, MAX_AMOUNT_MINOR, parseMoney } from '@/utils/money';
-import { parsePhone } from '@/utils/phone';
+
+import { isValidDate, isValidTime } from './dates';
+import { formatAmount, MAX_AMOUNT_MINOR, parseMoney } from './money';
+import { parsePhone } from './phone';
 
 const MAX_EMAIL_LENGTH = 254;
 

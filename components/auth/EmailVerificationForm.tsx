@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { resendVerificationCode, useVerifyEmail } from '@/api/generated/account';
-import { CodeField } from '@/components/auth/CodeField';
-import { ResendCodeButton } from '@/components/auth/ResendCodeButton';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useSetCachedUser } from '@/hooks/useSetCachedUser';
 import { oneTimeCodeSchema } from '@/utils/accountValidation';
+
+import { CodeField } from './CodeField';
+import { ResendCodeButton } from './ResendCodeButton';
 
 const schema = z.object({ code: oneTimeCodeSchema });
 

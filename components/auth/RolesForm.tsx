@@ -6,15 +6,16 @@ import { z } from 'zod';
 import { useUpdateMe } from '@/api/generated/account';
 import { type User, UserRole } from '@/api/generated/api.schemas';
 import { refreshTokens } from '@/api/tokenRefresh';
-import { BirthDateField } from '@/components/auth/BirthDateField';
-import { DisplayNameField } from '@/components/auth/DisplayNameField';
-import { RoleCards } from '@/components/auth/RoleCards';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Banner } from '@/components/ui/Banner';
 import { useAppForm } from '@/hooks/useAppForm';
 import { i18n } from '@/locales/i18n';
 import { personNameSchema } from '@/utils/accountValidation';
 import { createMultiSelectionSchema } from '@/utils/validation';
+
+import { BirthDateField } from './BirthDateField';
+import { DisplayNameField } from './DisplayNameField';
+import { RoleCards } from './RoleCards';
 
 const schema = z
   .object({

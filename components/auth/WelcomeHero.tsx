@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Polygon } from 'react-native-svg';
 
-import { WelcomeArtwork } from '@/components/auth/WelcomeArtwork';
 import { Icon } from '@/components/ui/Icon';
 import { Inline } from '@/components/ui/Inline';
 import { Logo } from '@/components/ui/Logo';
@@ -14,6 +13,8 @@ import { BRAND_PALETTE } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
 import { LANGUAGE_NAMES, saveLanguage, useLanguage } from '@/context/language';
 import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { WelcomeArtwork } from './WelcomeArtwork';
 
 const SLOPE_HEIGHT = 56;
 

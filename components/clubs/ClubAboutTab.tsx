@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Club } from '@/api/generated/api.schemas';
-import { ClubCoachLine } from '@/components/clubs/ClubCoachLine';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
@@ -13,6 +12,8 @@ import { useActivityName } from '@/hooks/useActivityName';
 import { useFormatters } from '@/hooks/useFormatters';
 import { copyText } from '@/utils/clipboard';
 import { formatPhone } from '@/utils/phone';
+
+import { ClubCoachLine } from './ClubCoachLine';
 
 export function ClubAboutTab({ club }: { club: Club }): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,6 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import type { ClubSectionFormProps } from '@/components/clubs/types';
 import { FormScreen } from '@/components/form/FormScreen';
 import { PhoneField } from '@/components/form/PhoneField';
 import { AddressPicker } from '@/components/places/AddressPicker';
@@ -11,6 +10,8 @@ import { useAppForm } from '@/hooks/useAppForm';
 import { i18n } from '@/locales/i18n';
 import { formatPhone } from '@/utils/phone';
 import { createPhoneSchema, makeOptional } from '@/utils/validation';
+
+import type { ClubSectionFormProps } from './types';
 
 const schema = z.object({
   location: z

@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetClub } from '@/api/generated/clubs';
 import { showFailureToast } from '@/api/mutationToasts';
-import { ClubCompletionBanner } from '@/components/clubs/ClubCompletionBanner';
-import { ClubSectionRows } from '@/components/clubs/ClubSectionRows';
 import { ClubPhotoEditor } from '@/components/photos/ClubPhotoEditor';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -19,6 +17,9 @@ import { useClubUpdate } from '@/hooks/useClubUpdate';
 import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { useNotificationPermissionPrompt } from '@/hooks/useNotificationPermissionPrompt';
 import { showSuccessToast } from '@/utils/toast';
+
+import { ClubCompletionBanner } from './ClubCompletionBanner';
+import { ClubSectionRows } from './ClubSectionRows';
 
 /** The editor of an existing club: its photos, a row per section, and publishing. */
 export function ClubEditorMenu({ clubId }: { clubId: string }): ReactElement {

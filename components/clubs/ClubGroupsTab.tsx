@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Club } from '@/api/generated/api.schemas';
-import { ClubCoachLine } from '@/components/clubs/ClubCoachLine';
 import { GroupCard } from '@/components/groups/GroupCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
+
+import { ClubCoachLine } from './ClubCoachLine';
 
 export function ClubGroupsTab({ club }: { club: Club }): ReactElement {
   const { t } = useTranslation();

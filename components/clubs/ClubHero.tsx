@@ -5,7 +5,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Club } from '@/api/generated/api.schemas';
-import { PhotoScrim } from '@/components/clubs/PhotoScrim';
 import { Inline } from '@/components/ui/Inline';
 import { PlaceholderImage } from '@/components/ui/PlaceholderImage';
 import { Text } from '@/components/ui/Text';
@@ -14,6 +13,8 @@ import { SCREEN_PADDING, SPACING } from '@/constants/theme';
 import { useAdapters } from '@/context/adapters';
 import { useActivityName } from '@/hooks/useActivityName';
 import { joinDetails } from '@/utils/text';
+
+import { PhotoScrim } from './PhotoScrim';
 
 const HEIGHT_TO_WIDTH_RATIO = 0.42;
 const MAX_UNCOVERED_HEIGHT = 240;

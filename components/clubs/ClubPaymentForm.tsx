@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { ClubCurrency } from '@/api/generated/api.schemas';
-import type { ClubSectionFormProps } from '@/components/clubs/types';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useAppForm } from '@/hooks/useAppForm';
 import { createTextSchema } from '@/utils/validation';
+
+import type { ClubSectionFormProps } from './types';
 
 const schema = z.object({
   paymentDetails: createTextSchema(1000),

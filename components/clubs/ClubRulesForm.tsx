@@ -3,13 +3,14 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import type { ClubSectionFormProps } from '@/components/clubs/types';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { Banner } from '@/components/ui/Banner';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { useAppForm } from '@/hooks/useAppForm';
 import { createTextSchema } from '@/utils/validation';
+
+import type { ClubSectionFormProps } from './types';
 
 const schema = z.object({ rulesText: createTextSchema(20_000) });
 

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { MyClub } from '@/api/generated/api.schemas';
-import { ClubCover } from '@/components/clubs/ClubCover';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Inline } from '@/components/ui/Inline';
@@ -11,6 +10,8 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS } from '@/constants/theme';
 import { joinDetails } from '@/utils/text';
+
+import { ClubCover } from './ClubCover';
 
 interface MyClubCardProps {
   club: MyClub;

@@ -3,16 +3,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PriceUnit } from '@/api/generated/api.schemas';
+import { Chip } from '@/components/ui/Chip';
+import { useActivityName } from '@/hooks/useActivityName';
+import { useFormatters } from '@/hooks/useFormatters';
+import { DEFAULT_CURRENCY, formatAmount, formatMoney } from '@/utils/money';
+
 import {
   type ClubFilters,
   type FilterControlProps,
   NO_PRICE_FILTER,
   toggleFilterValue,
-} from '@/components/discover/clubFilters';
-import { Chip } from '@/components/ui/Chip';
-import { useActivityName } from '@/hooks/useActivityName';
-import { useFormatters } from '@/hooks/useFormatters';
-import { DEFAULT_CURRENCY, formatAmount, formatMoney } from '@/utils/money';
+} from './clubFilters';
 
 function formatPriceRange(
   t: TFunction,

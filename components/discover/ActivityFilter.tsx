@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type FilterControlProps, toggleFilterValue } from '@/components/discover/clubFilters';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { FieldLayout } from '@/components/ui/FieldLayout';
 import { ACTIVITIES, ACTIVITY_KEYS } from '@/constants/activities';
 import { useActivityName } from '@/hooks/useActivityName';
+
+import { type FilterControlProps, toggleFilterValue } from './clubFilters';
 
 const COLLAPSED_ACTIVITY_COUNT = 4;
 

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Category } from '@/api/generated/api.schemas';
-import { type FilterControlProps, toggleFilterValue } from '@/components/discover/clubFilters';
 import { Chip } from '@/components/ui/Chip';
+
+import { type FilterControlProps, toggleFilterValue } from './clubFilters';
 
 export function CategoryChips({
   filters: { categories = [] },

@@ -4,13 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import type { ClubSort } from '@/api/generated/api.schemas';
-import { ClubListingCard } from '@/components/discover/ClubListingCard';
-import { ClubListingSkeleton } from '@/components/discover/ClubListingSkeleton';
-import { DiscoverHeader } from '@/components/discover/DiscoverHeader';
-import { LocationBanner } from '@/components/discover/LocationBanner';
-import { SearchControls } from '@/components/discover/SearchControls';
-import { SortChip } from '@/components/discover/SortChip';
-import type { ClubSearch } from '@/components/discover/useClubSearch';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { TabStrip } from '@/components/ui/TabStrip';
@@ -18,6 +11,14 @@ import { NEARBY_RADIUS_METERS } from '@/constants/discover';
 import { useSearchOrigin } from '@/context/location';
 import { useClubListings } from '@/hooks/useClubListings';
 import { createBoundsAround, formatBounds } from '@/utils/geometry';
+
+import { ClubListingCard } from './ClubListingCard';
+import { ClubListingSkeleton } from './ClubListingSkeleton';
+import { DiscoverHeader } from './DiscoverHeader';
+import { LocationBanner } from './LocationBanner';
+import { SearchControls } from './SearchControls';
+import { SortChip } from './SortChip';
+import type { ClubSearch } from './useClubSearch';
 
 /** In a shorter window, the full header pushes the empty state's action under the tab bar. */
 const MIN_EMPTY_STATE_WINDOW_HEIGHT = 700;

@@ -4,8 +4,9 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ClubListing } from '@/api/generated/api.schemas';
-import { ClubSummary } from '@/components/discover/ClubSummary';
 import { Card } from '@/components/ui/Card';
+
+import { ClubSummary } from './ClubSummary';
 
 /** Compared by value, because each search returns new objects for the same clubs. */
 export const ClubListingCard = memo(

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { COVER_SIZE } from '@/components/discover/ClubSummary';
 import { Card } from '@/components/ui/Card';
 import { Inline } from '@/components/ui/Inline';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { Stack } from '@/components/ui/Stack';
 import { RADIUS } from '@/constants/theme';
+
+import { COVER_SIZE } from './ClubSummary';
 
 export function ClubListingSkeleton({ rowCount }: { rowCount: number }): ReactElement {
   return (

@@ -6,19 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { MapViewHandle } from '@/adapters/types/map';
 import { useGetClubMap } from '@/api/generated/discover';
-import {
-  type ClubCluster,
-  createClusterIndex,
-  listClusters,
-} from '@/components/discover/clubClusters';
-import { ClubPreview } from '@/components/discover/ClubPreview';
-import { ClusterPin } from '@/components/discover/ClusterPin';
-import { LocationBanner } from '@/components/discover/LocationBanner';
-import { MapStatusBanner } from '@/components/discover/MapStatusBanner';
-import { PreviewSheet } from '@/components/discover/PreviewSheet';
-import { SearchControls } from '@/components/discover/SearchControls';
-import type { ClubSearch } from '@/components/discover/useClubSearch';
-import { useMapCamera } from '@/components/discover/useMapCamera';
 import { DevicePositionMarker } from '@/components/map/DevicePositionMarker';
 import { Chip } from '@/components/ui/Chip';
 import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
@@ -31,6 +18,16 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useLocateAction } from '@/hooks/useLocateAction';
 import { containsPoint, formatBounds, snapViewportBounds } from '@/utils/geometry';
+
+import { type ClubCluster, createClusterIndex, listClusters } from './clubClusters';
+import { ClubPreview } from './ClubPreview';
+import { ClusterPin } from './ClusterPin';
+import { LocationBanner } from './LocationBanner';
+import { MapStatusBanner } from './MapStatusBanner';
+import { PreviewSheet } from './PreviewSheet';
+import { SearchControls } from './SearchControls';
+import type { ClubSearch } from './useClubSearch';
+import { useMapCamera } from './useMapCamera';
 
 interface ClubMapViewProps {
   search: ClubSearch;

@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ClubListingPage, ListClubsParams } from '@/api/generated/api.schemas';
-import { ClubListingCard } from '@/components/discover/ClubListingCard';
-import { ClubListingSkeleton } from '@/components/discover/ClubListingSkeleton';
-import { ClubSummary } from '@/components/discover/ClubSummary';
 import { Button } from '@/components/ui/Button';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Text } from '@/components/ui/Text';
 import { useClubListings } from '@/hooks/useClubListings';
+
+import { ClubListingCard } from './ClubListingCard';
+import { ClubListingSkeleton } from './ClubListingSkeleton';
+import { ClubSummary } from './ClubSummary';
 
 /** The club under a pin, or all the clubs that share its address. */
 export function ClubPreview({ params }: { params: ListClubsParams }): ReactElement {

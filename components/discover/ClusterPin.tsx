@@ -1,8 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ClubCluster } from '@/components/discover/clubClusters';
 import { MapPin } from '@/components/map/MapPin';
+
+import type { ClubCluster } from './clubClusters';
 
 interface ClusterPinProps extends ClubCluster {
   isSelected: boolean;

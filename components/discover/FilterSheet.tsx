@@ -2,13 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ActivityFilter } from '@/components/discover/ActivityFilter';
-import { CategoryChips } from '@/components/discover/CategoryChips';
-import type { FilterControlProps } from '@/components/discover/clubFilters';
-import { ParticipantChips } from '@/components/discover/ParticipantChips';
-import { PriceFilter } from '@/components/discover/PriceFilter';
-import { SteppedSlider } from '@/components/discover/SteppedSlider';
-import { WeekdayFilter } from '@/components/discover/WeekdayFilter';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -16,6 +9,14 @@ import { FieldLayout } from '@/components/ui/FieldLayout';
 import { Inline } from '@/components/ui/Inline';
 import { Sheet } from '@/components/ui/Sheet';
 import { Stack } from '@/components/ui/Stack';
+
+import { ActivityFilter } from './ActivityFilter';
+import { CategoryChips } from './CategoryChips';
+import type { FilterControlProps } from './clubFilters';
+import { ParticipantChips } from './ParticipantChips';
+import { PriceFilter } from './PriceFilter';
+import { SteppedSlider } from './SteppedSlider';
+import { WeekdayFilter } from './WeekdayFilter';
 
 const MAX_AGE = 80;
 const FORMATS = ['group', 'individual', 'online'] as const;

@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CompactBanner } from '@/components/discover/CompactBanner';
 import { useLocationStore } from '@/context/location';
 import { useCityName } from '@/hooks/useCityName';
+
+import { CompactBanner } from './CompactBanner';
 
 /** Says why the device's position is unknown, and leads to the city picker. */
 export function LocationBanner({ isOnMap = false }: { isOnMap?: boolean }): ReactElement | null {

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { CompactBanner } from '@/components/discover/CompactBanner';
-import type { ClubSearch } from '@/components/discover/useClubSearch';
 import { QueryBanner } from '@/components/ui/QueryBanner';
 import { type QueryResult, useQueryState } from '@/hooks/useQueryState';
+
+import { CompactBanner } from './CompactBanner';
+import type { ClubSearch } from './useClubSearch';
 
 interface MapStatusBannerProps {
   query: QueryResult<unknown>;

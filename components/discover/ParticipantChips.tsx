@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { useListParticipants } from '@/api/generated/participants';
-import type { FilterControlProps } from '@/components/discover/clubFilters';
 import { Chip } from '@/components/ui/Chip';
+
+import type { FilterControlProps } from './clubFilters';
 
 /** One chip for each family member, which filters by that member's age. */
 export function ParticipantChips({ filters, onChange }: FilterControlProps): ReactNode {

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PriceUnit } from '@/api/generated/api.schemas';
-import { type FilterControlProps, NO_PRICE_FILTER } from '@/components/discover/clubFilters';
-import { SteppedSlider } from '@/components/discover/SteppedSlider';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { FieldLayout } from '@/components/ui/FieldLayout';
 import { DEFAULT_CURRENCY, formatMoney } from '@/utils/money';
+
+import { type FilterControlProps, NO_PRICE_FILTER } from './clubFilters';
+import { SteppedSlider } from './SteppedSlider';
 
 /** In minor units. An upper bound at `max` means no limit. */
 const PRICE_SCALES = {

@@ -2,18 +2,19 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ActiveFilterChips } from '@/components/discover/ActiveFilterChips';
-import { CategoryChips } from '@/components/discover/CategoryChips';
-import { countActiveFilters } from '@/components/discover/clubFilters';
-import { FilterSheet } from '@/components/discover/FilterSheet';
-import { ParticipantChips } from '@/components/discover/ParticipantChips';
-import type { ClubSearch } from '@/components/discover/useClubSearch';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Inline';
 import { SearchInput } from '@/components/ui/SearchInput';
 import { Stack } from '@/components/ui/Stack';
 import { CONTROL_HEIGHT } from '@/constants/theme';
+
+import { ActiveFilterChips } from './ActiveFilterChips';
+import { CategoryChips } from './CategoryChips';
+import { countActiveFilters } from './clubFilters';
+import { FilterSheet } from './FilterSheet';
+import { ParticipantChips } from './ParticipantChips';
+import type { ClubSearch } from './useClubSearch';
 
 const MAX_SEARCH_LENGTH = 100;
 

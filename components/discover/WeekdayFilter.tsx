@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type FilterControlProps, toggleFilterValue } from '@/components/discover/clubFilters';
 import { Chip } from '@/components/ui/Chip';
 import { FieldLayout } from '@/components/ui/FieldLayout';
 import { Inline } from '@/components/ui/Inline';
 import { useFormatters } from '@/hooks/useFormatters';
 import { WEEKDAYS } from '@/utils/dates';
+
+import { type FilterControlProps, toggleFilterValue } from './clubFilters';
 
 const WORKDAY_COUNT = 5;
 

@@ -1,12 +1,9 @@
 import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
-import {
-  type ClubFilters,
-  type ClubSearchParams,
-  countActiveFilters,
-} from '@/components/discover/clubFilters';
 import { SEARCH_DEBOUNCE_MS } from '@/constants/discover';
+
+import { type ClubFilters, type ClubSearchParams, countActiveFilters } from './clubFilters';
 
 export interface ClubSearch {
   text: string;

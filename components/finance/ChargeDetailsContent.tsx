@@ -3,11 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ChargeDetails } from '@/api/generated/api.schemas';
-import { CancelChargeButton } from '@/components/finance/CancelChargeButton';
-import { ChargeStatusBadge } from '@/components/finance/ChargeStatusBadge';
-import { PaymentDetailsSection } from '@/components/finance/PaymentDetailsSection';
-import { PaymentRow } from '@/components/finance/PaymentRow';
-import { RecordOriginRows } from '@/components/finance/RecordOriginRows';
 import { PaymentNoticeSection } from '@/components/notices/PaymentNoticeSection';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
@@ -19,6 +14,12 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatMoney } from '@/utils/money';
+
+import { CancelChargeButton } from './CancelChargeButton';
+import { ChargeStatusBadge } from './ChargeStatusBadge';
+import { PaymentDetailsSection } from './PaymentDetailsSection';
+import { PaymentRow } from './PaymentRow';
+import { RecordOriginRows } from './RecordOriginRows';
 
 export function ChargeDetailsContent({ charge }: { charge: ChargeDetails }): ReactElement {
   const { t } = useTranslation();

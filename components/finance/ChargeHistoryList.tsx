@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { MembershipFinance } from '@/api/generated/api.schemas';
 import { getListChargeHistoryQueryKey, listChargeHistory } from '@/api/generated/charges';
-import { ChargeRow } from '@/components/finance/ChargeRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListContent } from '@/components/ui/ListContent';
 import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+
+import { ChargeRow } from './ChargeRow';
 
 export function ChargeHistoryList({ finance }: { finance: MembershipFinance }): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Charge, MembershipFinance } from '@/api/generated/api.schemas';
-import { ChargeStatusBadge } from '@/components/finance/ChargeStatusBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -11,6 +10,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { getDateInZone } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
+
+import { ChargeStatusBadge } from './ChargeStatusBadge';
 
 export type ClubUnits = Pick<MembershipFinance, 'currency' | 'timeZone'>;
 

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
 import type { Charge } from '@/api/generated/api.schemas';
-import { ChargeRow, type ClubUnits } from '@/components/finance/ChargeRow';
 import { Banner } from '@/components/ui/Banner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Stack } from '@/components/ui/Stack';
 import type { LabeledAction } from '@/components/ui/types';
+
+import { ChargeRow, type ClubUnits } from './ChargeRow';
 
 interface ChargeSectionProps {
   title: string;

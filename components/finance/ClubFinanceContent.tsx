@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ClubFinance } from '@/api/generated/api.schemas';
-import { ReceivedChart } from '@/components/finance/ReceivedChart';
 import { PendingPaymentNotices } from '@/components/notices/PendingPaymentNotices';
 import { Card } from '@/components/ui/Card';
 import { Figure } from '@/components/ui/Figure';
@@ -13,6 +12,8 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatMoney } from '@/utils/money';
+
+import { ReceivedChart } from './ReceivedChart';
 
 export function ClubFinanceContent({
   clubId,

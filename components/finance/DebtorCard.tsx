@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Debtor } from '@/api/generated/api.schemas';
-import { MemberAmountRow } from '@/components/finance/MemberAmountRow';
 import { RemindButton } from '@/components/notices/RemindButton';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -15,6 +14,8 @@ import { Stack } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
 import { startCall } from '@/utils/calls';
 import { formatMoney } from '@/utils/money';
+
+import { MemberAmountRow } from './MemberAmountRow';
 
 export function DebtorCard({
   debtor,

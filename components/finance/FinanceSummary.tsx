@@ -3,13 +3,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MembershipFinance } from '@/api/generated/api.schemas';
-import { ChargeSection } from '@/components/finance/ChargeSection';
-import { PassCard } from '@/components/finance/PassCard';
-import { PaymentDetailsSection } from '@/components/finance/PaymentDetailsSection';
 import { Banner } from '@/components/ui/Banner';
 import { Figure } from '@/components/ui/Figure';
 import { Inline } from '@/components/ui/Inline';
 import { formatMoney } from '@/utils/money';
+
+import { ChargeSection } from './ChargeSection';
+import { PassCard } from './PassCard';
+import { PaymentDetailsSection } from './PaymentDetailsSection';
 
 const RECENT_PAID_COUNT = 3;
 

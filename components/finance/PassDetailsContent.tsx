@@ -3,9 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { PassDetails } from '@/api/generated/api.schemas';
 import { useCancelPass } from '@/api/generated/passes';
-import { ChargeSection } from '@/components/finance/ChargeSection';
-import { PassCard } from '@/components/finance/PassCard';
-import { RecordOriginRows } from '@/components/finance/RecordOriginRows';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
@@ -15,6 +12,10 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { useFormatters } from '@/hooks/useFormatters';
+
+import { ChargeSection } from './ChargeSection';
+import { PassCard } from './PassCard';
+import { RecordOriginRows } from './RecordOriginRows';
 
 export function PassDetailsContent({ pass }: { pass: PassDetails }): ReactElement {
   const { t } = useTranslation();

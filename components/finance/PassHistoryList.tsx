@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { MembershipFinance } from '@/api/generated/api.schemas';
 import { getListPassHistoryQueryKey, listPassHistory } from '@/api/generated/passes';
-import { PassCard } from '@/components/finance/PassCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListContent } from '@/components/ui/ListContent';
 import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+
+import { PassCard } from './PassCard';
 
 export function PassHistoryList({ finance }: { finance: MembershipFinance }): ReactElement {
   const { t } = useTranslation();

@@ -7,7 +7,6 @@ import { z } from 'zod';
 
 import type { PassType } from '@/api/generated/api.schemas';
 import { useSellPass } from '@/api/generated/passes';
-import { PassSalePreview } from '@/components/finance/PassSalePreview';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -27,6 +26,7 @@ import {
 } from '@/utils/validation';
 
 import type { FinanceFormProps } from './FinanceFormLoader';
+import { PassSalePreview } from './PassSalePreview';
 
 const BILLING_MODES = ['pass', 'groupPrice'] as const;
 

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useListClubGroups } from '@/api/generated/groups';
-import { PassSaleForm } from '@/components/finance/PassSaleForm';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FormSkeleton } from '@/components/ui/FormSkeleton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenLoader } from '@/components/ui/ScreenLoader';
 
 import type { FinanceFormProps } from './FinanceFormLoader';
+import { PassSaleForm } from './PassSaleForm';
 
 /** Loads the pass types of the student's group, then renders the sale form. */
 export function PassSaleLoader({ finance, header }: FinanceFormProps): ReactElement {

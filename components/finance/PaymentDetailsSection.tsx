@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MembershipFinance } from '@/api/generated/api.schemas';
-import { CopyableValue } from '@/components/finance/CopyableValue';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Stack } from '@/components/ui/Stack';
 import { formatAmount, formatMoney } from '@/utils/money';
+
+import { CopyableValue } from './CopyableValue';
 
 interface PaymentDetailsSectionProps {
   source: Pick<MembershipFinance, 'clubName' | 'currency' | 'paymentDetails' | 'bankTransfer'>;

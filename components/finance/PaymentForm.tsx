@@ -4,7 +4,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRecordPayment } from '@/api/generated/payments';
-import { showSavedAmountToast } from '@/components/finance/savedAmountToast';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -15,6 +14,7 @@ import { formatAmount } from '@/utils/money';
 
 import type { FinanceFormProps } from './FinanceFormLoader';
 import { paymentSchema, usePaymentMethodOptions } from './paymentFields';
+import { showSavedAmountToast } from './savedAmountToast';
 
 interface PaymentFormProps extends FinanceFormProps {
   chargeId?: string;

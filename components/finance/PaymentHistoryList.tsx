@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { MembershipFinance } from '@/api/generated/api.schemas';
 import { getListPaymentHistoryQueryKey, listPaymentHistory } from '@/api/generated/payments';
-import { PaymentRow } from '@/components/finance/PaymentRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListContent } from '@/components/ui/ListContent';
 import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+
+import { PaymentRow } from './PaymentRow';
 
 export function PaymentHistoryList({ finance }: { finance: MembershipFinance }): ReactElement {
   const { t } = useTranslation();

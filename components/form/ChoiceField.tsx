@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
-import type { FieldProps } from '@/components/form/types';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { FieldLayout } from '@/components/ui/FieldLayout';
 import type { SelectOption } from '@/components/ui/types';
+
+import type { FieldProps } from './types';
 
 interface ChoiceFieldProps<TValues extends FieldValues, TOutput> extends FieldProps<
   TValues,

@@ -2,11 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { FieldProps } from '@/components/form/types';
 import { PickerInput } from '@/components/ui/PickerInput';
 import { useAdapters } from '@/context/adapters';
 import { useFormatters } from '@/hooks/useFormatters';
 import { clampDate, getDateInZone, getToday, toLocalDate } from '@/utils/dates';
+
+import type { FieldProps } from './types';
 
 interface DateFieldProps<TValues extends FieldValues, TOutput> extends FieldProps<
   TValues,

@@ -1,8 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
 
-import { FormContent } from '@/components/form/FormContent';
-import { FormError } from '@/components/form/FormError';
 import { Button, type ButtonVariant } from '@/components/ui/Button';
 import { QueryBanner } from '@/components/ui/QueryBanner';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
@@ -11,6 +9,9 @@ import { CONTROL_HEIGHT } from '@/constants/theme';
 import type { AppForm } from '@/hooks/useAppForm';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import type { QueryResult } from '@/hooks/useQueryState';
+
+import { FormContent } from './FormContent';
+import { FormError } from './FormError';
 
 interface FormScreenProps<TValues extends FieldValues, TOutput> {
   header: ReactNode;

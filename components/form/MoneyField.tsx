@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { TextField, type TextFieldProps } from '@/components/form/TextField';
 import { getCurrencySymbol } from '@/utils/money';
+
+import { TextField, type TextFieldProps } from './TextField';
 
 type MoneyFieldProps<TValues extends FieldValues, TOutput> = TextFieldProps<TValues, TOutput> & {
   currency: string;

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
-import type { FieldProps } from '@/components/form/types';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { FieldLayout } from '@/components/ui/FieldLayout';
 import type { OptionValue, SelectOption } from '@/components/ui/types';
+
+import type { FieldProps } from './types';
 
 interface MultiChoiceFieldProps<TValues extends FieldValues, TOutput> extends FieldProps<
   TValues,

@@ -2,8 +2,9 @@ import { type ReactElement, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { TextField, type TextFieldProps } from '@/components/form/TextField';
 import { IconButton } from '@/components/ui/IconButton';
+
+import { TextField, type TextFieldProps } from './TextField';
 
 /** Pass `autoComplete="new-password"` where the user chooses a password. */
 export function PasswordField<TValues extends FieldValues, TOutput>(

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { TextField, type TextFieldProps } from '@/components/form/TextField';
+import { TextField, type TextFieldProps } from './TextField';
 
 /** Holds text; `createPhoneSchema` converts it to E.164. */
 export function PhoneField<TValues extends FieldValues, TOutput>(

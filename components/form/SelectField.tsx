@@ -2,10 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { FieldProps } from '@/components/form/types';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { PickerInput } from '@/components/ui/PickerInput';
 import type { SelectOption } from '@/components/ui/types';
+
+import type { FieldProps } from './types';
 
 interface SelectFieldProps<TValues extends FieldValues, TOutput> extends FieldProps<
   TValues,

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
-import type { FieldProps } from '@/components/form/types';
 import { FieldLayout } from '@/components/ui/FieldLayout';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+
+import type { FieldProps } from './types';
 
 export function SwitchField<TValues extends FieldValues, TOutput>({
   control,

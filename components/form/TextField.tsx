@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
-import type { FieldProps } from '@/components/form/types';
 import { TextInput, type TextInputProps } from '@/components/ui/TextInput';
+
+import type { FieldProps } from './types';
 
 export type TextFieldProps<TValues extends FieldValues, TOutput> = FieldProps<TValues, TOutput> &
   Omit<TextInputProps, 'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'>;

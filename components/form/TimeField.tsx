@@ -2,10 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { FieldProps } from '@/components/form/types';
 import { PickerInput } from '@/components/ui/PickerInput';
 import { useAdapters } from '@/context/adapters';
 import { getTimeInZone, toLocalDate } from '@/utils/dates';
+
+import type { FieldProps } from './types';
 
 interface TimeFieldProps<TValues extends FieldValues, TOutput> extends FieldProps<
   TValues,

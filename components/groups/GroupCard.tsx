@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Group } from '@/api/generated/api.schemas';
-import { GroupSummary } from '@/components/groups/GroupSummary';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -12,6 +11,8 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useGroupFormatters } from '@/hooks/useGroupFormatters';
 import { formatMoney } from '@/utils/money';
+
+import { GroupSummary } from './GroupSummary';
 
 const LOW_CAPACITY_THRESHOLD = 2;
 

@@ -10,21 +10,22 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { MoneyField } from '@/components/form/MoneyField';
 import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
-import { GroupArchiveAction } from '@/components/groups/GroupArchiveAction';
-import {
-  convertToFormValues,
-  getNewGroupValues,
-  groupFormSchema,
-  type InitialGroupValues,
-} from '@/components/groups/groupFormSchema';
-import { PassTypeList } from '@/components/groups/PassTypeList';
-import { SlotFields } from '@/components/groups/SlotFields';
 import { Inline } from '@/components/ui/Inline';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useAppForm } from '@/hooks/useAppForm';
 import { showSuccessToast } from '@/utils/toast';
+
+import { GroupArchiveAction } from './GroupArchiveAction';
+import {
+  convertToFormValues,
+  getNewGroupValues,
+  groupFormSchema,
+  type InitialGroupValues,
+} from './groupFormSchema';
+import { PassTypeList } from './PassTypeList';
+import { SlotFields } from './SlotFields';
 
 interface GroupFormProps {
   header: ReactNode;

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Group } from '@/api/generated/api.schemas';
-import { SlotBadges } from '@/components/groups/SlotBadges';
 import { Inline } from '@/components/ui/Inline';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -10,6 +9,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useGroupFormatters } from '@/hooks/useGroupFormatters';
 import { formatMoney } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
+
+import { SlotBadges } from './SlotBadges';
 
 const LONG_NAME_LENGTH = 24;
 

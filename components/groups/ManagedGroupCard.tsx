@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ManagedGroup } from '@/api/generated/api.schemas';
-import { GroupSummary } from '@/components/groups/GroupSummary';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Inline';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Stack } from '@/components/ui/Stack';
+
+import { GroupSummary } from './GroupSummary';
 
 /** A group in the coach's list, with links to its students, applications and editor. */
 export function ManagedGroupCard({ group }: { group: ManagedGroup }): ReactElement {

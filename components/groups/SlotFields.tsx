@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { NumberField } from '@/components/form/NumberField';
 import { SelectField } from '@/components/form/SelectField';
 import { TimeField } from '@/components/form/TimeField';
-import { DEFAULT_SLOT, type GroupFormControl } from '@/components/groups/groupFormSchema';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -15,6 +14,8 @@ import { Stack } from '@/components/ui/Stack';
 import { CONTROL_HEIGHT } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { WEEKDAYS } from '@/utils/dates';
+
+import { DEFAULT_SLOT, type GroupFormControl } from './groupFormSchema';
 
 const MAX_SLOT_COUNT = 28;
 /** Most groups meet every other day. */

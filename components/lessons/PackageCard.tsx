@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 
 import type { PackageList, PackageWithLessons } from '@/api/generated/api.schemas';
 import { useCancelPackage } from '@/api/generated/packages';
-import { LessonCountBadges } from '@/components/lessons/LessonCountBadges';
 import { EntryStatusBadge } from '@/components/schedule/EntryStatusBadge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -19,6 +18,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { getDateInZone } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
+
+import { LessonCountBadges } from './LessonCountBadges';
 
 interface PackageCardProps {
   lessonPackage: PackageWithLessons;

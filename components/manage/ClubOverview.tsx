@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DashboardOverview } from '@/api/generated/api.schemas';
-import { ClubSections } from '@/components/manage/ClubSections';
-import { ClubTotals } from '@/components/manage/ClubTotals';
-import { DayAgenda } from '@/components/manage/DayAgenda';
-import { UnmarkedEntries } from '@/components/manage/UnmarkedEntries';
 import { Banner } from '@/components/ui/Banner';
 import { Row } from '@/components/ui/Row';
+
+import { ClubSections } from './ClubSections';
+import { ClubTotals } from './ClubTotals';
+import { DayAgenda } from './DayAgenda';
+import { UnmarkedEntries } from './UnmarkedEntries';
 
 export function ClubOverview({ overview }: { overview: DashboardOverview }): ReactElement {
   const { t } = useTranslation();

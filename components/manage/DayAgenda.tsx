@@ -3,8 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DashboardOverview } from '@/api/generated/api.schemas';
-import { findFeaturedSession } from '@/components/manage/featuredSession';
-import { FeaturedSessionCard } from '@/components/manage/FeaturedSessionCard';
 import { ClubEntryCard } from '@/components/schedule/ClubEntryCard';
 import { Row } from '@/components/ui/Row';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -12,6 +10,9 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 import { getDateInZone } from '@/utils/dates';
 import { getEntryEnd } from '@/utils/schedule';
+
+import { findFeaturedSession } from './featuredSession';
+import { FeaturedSessionCard } from './FeaturedSessionCard';
 
 /** Today's entries, followed by the next day's once nothing is left today. */
 export function DayAgenda({ overview }: { overview: DashboardOverview }): ReactElement {

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { MapPin } from '@/components/map/MapPin';
 import { Icon } from '@/components/ui/Icon';
 import { Inline } from '@/components/ui/Inline';
 import { Text } from '@/components/ui/Text';
@@ -14,6 +13,8 @@ import { useAdapters } from '@/context/adapters';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import type { GeoPoint } from '@/utils/geometry';
 import { showErrorToast } from '@/utils/toast';
+
+import { MapPin } from './MapPin';
 
 const SNIPPET_ZOOM = 15;
 

@@ -11,12 +11,13 @@ import { DateField } from '@/components/form/DateField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
-import { AbsenceNoticeBanner } from '@/components/notices/AbsenceNoticeBanner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useFormatters } from '@/hooks/useFormatters';
 import { showSuccessToast } from '@/utils/toast';
 import { createDateSchema, createTextSchema } from '@/utils/validation';
+
+import { AbsenceNoticeBanner } from './AbsenceNoticeBanner';
 
 const MAX_REASON_LENGTH = 200;
 

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetAbsenceOverview } from '@/api/generated/absence-notices';
 import type { AbsenceOverview } from '@/api/generated/api.schemas';
-import { AbsenceNoticeBanner } from '@/components/notices/AbsenceNoticeBanner';
 import { Button } from '@/components/ui/Button';
 import { QueryContent } from '@/components/ui/QueryContent';
+
+import { AbsenceNoticeBanner } from './AbsenceNoticeBanner';
 
 interface AbsenceNoticeSectionProps {
   membershipId: string;

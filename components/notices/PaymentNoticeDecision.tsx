@@ -5,13 +5,14 @@ import { StyleSheet } from 'react-native';
 import type { PaymentNotice } from '@/api/generated/api.schemas';
 import { useDecidePaymentNotice } from '@/api/generated/payment-notices';
 import { showFailureToast } from '@/api/mutationToasts';
-import { PaymentNoticeCard } from '@/components/notices/PaymentNoticeCard';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Inline } from '@/components/ui/Inline';
 import { useConfirm } from '@/hooks/useConfirm';
 import { formatMoney } from '@/utils/money';
 import { showSuccessToast } from '@/utils/toast';
+
+import { PaymentNoticeCard } from './PaymentNoticeCard';
 
 /** A pending notice with the coach's Confirm and Decline. */
 export function PaymentNoticeDecision({ notice }: { notice: PaymentNotice }): ReactElement {

@@ -5,14 +5,15 @@ import { useTranslation } from 'react-i18next';
 import type { ChargeNoticeState } from '@/api/generated/api.schemas';
 import { useGetChargeNoticeState, useWithdrawPaymentNotice } from '@/api/generated/payment-notices';
 import { FAILURE_TOAST_OPTIONS } from '@/api/mutationToasts';
-import { PaymentNoticeCard } from '@/components/notices/PaymentNoticeCard';
-import { PaymentNoticeDecision } from '@/components/notices/PaymentNoticeDecision';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Stack } from '@/components/ui/Stack';
 import { useConfirm } from '@/hooks/useConfirm';
 import { formatMoney } from '@/utils/money';
+
+import { PaymentNoticeCard } from './PaymentNoticeCard';
+import { PaymentNoticeDecision } from './PaymentNoticeDecision';
 
 /** A charge's payment notice: a family reports or withdraws it, and a coach decides it. */
 export function PaymentNoticeSection({ chargeId }: { chargeId: string }): ReactElement {

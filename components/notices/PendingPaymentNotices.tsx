@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useListPendingPaymentNotices } from '@/api/generated/payment-notices';
-import { PaymentNoticeDecision } from '@/components/notices/PaymentNoticeDecision';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Stack } from '@/components/ui/Stack';
+
+import { PaymentNoticeDecision } from './PaymentNoticeDecision';
 
 /** Empty while no notice is pending. */
 export function PendingPaymentNotices({ clubId }: { clubId: string }): ReactElement {

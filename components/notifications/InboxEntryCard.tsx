@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { InboxEntry } from '@/api/generated/api.schemas';
-import { NotificationIcon } from '@/components/notifications/NotificationIcon';
 import { Card } from '@/components/ui/Card';
 import { Inline } from '@/components/ui/Inline';
 import { Stack } from '@/components/ui/Stack';
@@ -12,6 +11,8 @@ import { RADIUS } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/utils/text';
+
+import { NotificationIcon } from './NotificationIcon';
 
 interface InboxEntryCardProps {
   entry: InboxEntry;

@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import type { Club } from '@/api/generated/api.schemas';
 import { addClubPhoto } from '@/api/generated/photos';
-import { ClubPhotoSheet } from '@/components/photos/ClubPhotoSheet';
-import { PhotoGrid } from '@/components/photos/PhotoGrid';
-import { PhotoSourceSheet } from '@/components/photos/PhotoSourceSheet';
-import { PhotoUploadRow } from '@/components/photos/PhotoUploadRow';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import { usePhotoUploads } from '@/hooks/usePhotoUploads';
+
+import { ClubPhotoSheet } from './ClubPhotoSheet';
+import { PhotoGrid } from './PhotoGrid';
+import { PhotoSourceSheet } from './PhotoSourceSheet';
+import { PhotoUploadRow } from './PhotoUploadRow';
 
 const MAX_PHOTO_COUNT = 10;
 

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { setProfilePhoto, useDeleteProfilePhoto } from '@/api/generated/photos';
-import { PhotoSourceSheet } from '@/components/photos/PhotoSourceSheet';
 import type { SheetAction } from '@/components/ui/ActionSheet';
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
@@ -14,6 +13,8 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import { usePhotoUploads } from '@/hooks/usePhotoUploads';
+
+import { PhotoSourceSheet } from './PhotoSourceSheet';
 
 const AVATAR_SIZE = 88;
 

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { MapPin } from '@/components/map/MapPin';
-import { AddressSuggestions } from '@/components/places/AddressSuggestions';
 import { FieldLayout } from '@/components/ui/FieldLayout';
 import { SearchInput } from '@/components/ui/SearchInput';
 import { Stack } from '@/components/ui/Stack';
@@ -11,6 +10,8 @@ import { MAX_PLACE_QUERY_LENGTH } from '@/constants/discover';
 import { RADIUS } from '@/constants/theme';
 import { useAdapters } from '@/context/adapters';
 import type { GeoPoint } from '@/utils/geometry';
+
+import { AddressSuggestions } from './AddressSuggestions';
 
 const STREET_ZOOM = 15;
 

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DeletionPreviewParticipant } from '@/api/generated/api.schemas';
-import { DownloadDataRow } from '@/components/privacy/DownloadDataRow';
-import { type Fact, FactList } from '@/components/privacy/FactList';
-import { useFacts } from '@/components/privacy/useFacts';
 import { useHasRole } from '@/context/auth';
+
+import { DownloadDataRow } from './DownloadDataRow';
+import { type Fact, FactList } from './FactList';
+import { useFacts } from './useFacts';
 
 interface AccountDeletionSummaryProps {
   participants: DeletionPreviewParticipant[];

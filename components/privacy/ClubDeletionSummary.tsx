@@ -3,14 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ClubDeletionPreview } from '@/api/generated/api.schemas';
-import { FactList } from '@/components/privacy/FactList';
-import { useFacts } from '@/components/privacy/useFacts';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Row } from '@/components/ui/Row';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Stack } from '@/components/ui/Stack';
 import { formatMoney } from '@/utils/money';
+
+import { FactList } from './FactList';
+import { useFacts } from './useFacts';
 
 interface ClubDeletionSummaryProps {
   clubId: string;

@@ -12,11 +12,12 @@ import {
 import { BirthDateField } from '@/components/auth/BirthDateField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
-import { ChildActions } from '@/components/profile/ChildActions';
 import { useAppForm } from '@/hooks/useAppForm';
 import { personNameSchema } from '@/utils/accountValidation';
 import { showSuccessToast } from '@/utils/toast';
 import { createDateSchema } from '@/utils/validation';
+
+import { ChildActions } from './ChildActions';
 
 const schema = z.object({ name: personNameSchema, birthDate: createDateSchema() });
 

@@ -8,10 +8,11 @@ import type { User } from '@/api/generated/api.schemas';
 import { NewPasswordField } from '@/components/auth/NewPasswordField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { PasswordField } from '@/components/form/PasswordField';
-import { PasswordRecoveryButton } from '@/components/profile/PasswordRecoveryButton';
 import { useAppForm } from '@/hooks/useAppForm';
 import { newPasswordSchema, passwordSchema } from '@/utils/accountValidation';
 import { showSuccessToast } from '@/utils/toast';
+
+import { PasswordRecoveryButton } from './PasswordRecoveryButton';
 
 const schema = z.object({
   currentPassword: passwordSchema.optional(),

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { User } from '@/api/generated/api.schemas';
 import { DownloadDataRow } from '@/components/privacy/DownloadDataRow';
-import { LanguageRow } from '@/components/profile/LanguageRow';
 import { Row } from '@/components/ui/Row';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Stack } from '@/components/ui/Stack';
 import { useSignOut } from '@/hooks/useSignOut';
 import { joinDetails } from '@/utils/text';
+
+import { LanguageRow } from './LanguageRow';
 
 interface SettingsSectionProps {
   /** Undefined until loaded. The language and sign-out work without it. */

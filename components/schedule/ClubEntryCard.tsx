@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { ClubEntry } from '@/api/generated/api.schemas';
 import { useLessonTitle } from '@/components/lessons/useLessonTitle';
-import { ScheduleEntryCard } from '@/components/schedule/ScheduleEntryCard';
-import { useSessionCountsText } from '@/components/schedule/useSessionCountsText';
 import { Badge } from '@/components/ui/Badge';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
 import { getEntryEnd } from '@/utils/schedule';
+
+import { ScheduleEntryCard } from './ScheduleEntryCard';
+import { useSessionCountsText } from './useSessionCountsText';
 
 interface ClubEntryCardProps {
   entry: ClubEntry;

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { LessonDetails, SessionDetails } from '@/api/generated/api.schemas';
-import { EntryStatusBadge } from '@/components/schedule/EntryStatusBadge';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Inline } from '@/components/ui/Inline';
@@ -11,6 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getEntryEnd } from '@/utils/schedule';
 import { joinDetails } from '@/utils/text';
+
+import { EntryStatusBadge } from './EntryStatusBadge';
 
 /** When a session or a lesson takes place, with its cancellation or move. */
 export function EntrySummary({ entry }: { entry: SessionDetails | LessonDetails }): ReactElement {

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { FamilyEntry } from '@/api/generated/api.schemas';
 import { MarkBadge } from '@/components/attendance/MarkBadge';
-import { ScheduleEntryCard } from '@/components/schedule/ScheduleEntryCard';
 import { Badge } from '@/components/ui/Badge';
 import { useNow } from '@/hooks/useNow';
 import { getEntryEnd } from '@/utils/schedule';
 import { joinDetails } from '@/utils/text';
+
+import { ScheduleEntryCard } from './ScheduleEntryCard';
 
 interface FamilyEntryCardProps {
   entry: FamilyEntry;

@@ -3,9 +3,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FamilySchedule } from '@/api/generated/api.schemas';
-import { CalendarSubscriptionRow } from '@/components/schedule/CalendarSubscriptionRow';
-import { FamilyEntryCard } from '@/components/schedule/FamilyEntryCard';
-import { WeekScheduleList } from '@/components/schedule/WeekScheduleList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
 import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
@@ -13,6 +10,10 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Stack } from '@/components/ui/Stack';
 import type { QueryResult } from '@/hooks/useQueryState';
 import { shortenParticipantName } from '@/utils/text';
+
+import { CalendarSubscriptionRow } from './CalendarSubscriptionRow';
+import { FamilyEntryCard } from './FamilyEntryCard';
+import { WeekScheduleList } from './WeekScheduleList';
 
 interface FamilyScheduleSectionProps {
   query: QueryResult<FamilySchedule>;

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ClubEntry, FamilyEntry } from '@/api/generated/api.schemas';
-import { EntryStatusBadge } from '@/components/schedule/EntryStatusBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -14,6 +13,8 @@ import { SPACING } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/utils/text';
+
+import { EntryStatusBadge } from './EntryStatusBadge';
 
 interface ScheduleEntryCardProps {
   entry: ClubEntry | FamilyEntry;

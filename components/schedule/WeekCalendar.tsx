@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { WeekCalendarDay } from '@/components/schedule/WeekCalendarDay';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Inline';
@@ -13,6 +12,8 @@ import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { addDays, getWeekDates, getWeekStart } from '@/utils/dates';
 import { getWeekRange } from '@/utils/schedule';
+
+import { WeekCalendarDay } from './WeekCalendarDay';
 
 interface WeekCalendarProps {
   selectedDate: string;

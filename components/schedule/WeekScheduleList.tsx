@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LessonStatus } from '@/api/generated/api.schemas';
-import { WeekCalendar } from '@/components/schedule/WeekCalendar';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { ListContentProps } from '@/components/ui/ListContent';
 import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
@@ -11,6 +10,8 @@ import type { LabeledAction } from '@/components/ui/types';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useToday } from '@/hooks/useToday';
 import { getWeekDates } from '@/utils/dates';
+
+import { WeekCalendar } from './WeekCalendar';
 
 interface DatedEntry {
   date: string;

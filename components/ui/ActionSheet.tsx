@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { Row } from '@/components/ui/Row';
-import { Sheet, type SheetProps } from '@/components/ui/Sheet';
-import { Stack } from '@/components/ui/Stack';
-import type { LabeledAction } from '@/components/ui/types';
 import type { IconName } from '@/constants/icons';
+
+import { Row } from './Row';
+import { Sheet, type SheetProps } from './Sheet';
+import { Stack } from './Stack';
+import type { LabeledAction } from './types';
 
 export interface SheetAction extends LabeledAction {
   icon: IconName;

@@ -2,10 +2,11 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
 import { RADIUS } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { getInitials } from '@/utils/text';
+
+import { Text } from './Text';
 
 interface AvatarProps {
   name: string;

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { Inline } from '@/components/ui/Inline';
-import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { Icon } from './Icon';
+import { Inline } from './Inline';
+import { Text } from './Text';
 
 const TONES = {
   neutral: { fill: 'neutralContainer', contentTone: 'default' },

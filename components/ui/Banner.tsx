@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { Inline } from '@/components/ui/Inline';
-import { LinkButton } from '@/components/ui/LinkButton';
-import { Stack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
-import type { LabeledAction } from '@/components/ui/types';
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { Icon } from './Icon';
+import { Inline } from './Inline';
+import { LinkButton } from './LinkButton';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import type { LabeledAction } from './types';
 
 const TONES = {
   info: { fill: 'surfaceVariant', contentTone: 'default', defaultIcon: 'information-outline' },

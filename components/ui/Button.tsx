@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { HexagonBackground } from '@/components/ui/HexagonBackground';
-import { Icon } from '@/components/ui/Icon';
-import { Inline } from '@/components/ui/Inline';
-import { Text } from '@/components/ui/Text';
 import { TONE_COLORS } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { CONTROL_HEIGHT, MIN_TOUCH_TARGET, OPACITY, SPACING } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { HexagonBackground } from './HexagonBackground';
+import { Icon } from './Icon';
+import { Inline } from './Inline';
+import { Text } from './Text';
 
 const VARIANTS = {
   primary: { fill: 'primary', tone: 'onPrimary' },

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SHADOW, SPACING } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { Touchable } from './Touchable';
 
 const VARIANT_FILLS = {
   outlined: 'surface',

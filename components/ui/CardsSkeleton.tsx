@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Card } from '@/components/ui/Card';
-import { Inline } from '@/components/ui/Inline';
-import { Skeleton } from '@/components/ui/Skeleton';
-import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
-import { Stack } from '@/components/ui/Stack';
+import { Card } from './Card';
+import { Inline } from './Inline';
+import { Skeleton } from './Skeleton';
+import { SkeletonGroup } from './SkeletonGroup';
+import { Stack } from './Stack';
 
 interface CardsSkeletonProps {
   count?: number;

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SelectionIndicator } from '@/components/ui/SelectionIndicator';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
+
+import { SelectionIndicator } from './SelectionIndicator';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface CheckboxProps {
   label: string;

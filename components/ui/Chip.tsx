@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { Inline } from '@/components/ui/Inline';
-import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
 import { MIN_TOUCH_TARGET, OPACITY, RADIUS, SPACING } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { Icon } from './Icon';
+import { Inline } from './Inline';
+import { Text } from './Text';
 
 interface ChipProps {
   label: string;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
-import type { OptionValue, SelectOption } from '@/components/ui/types';
+import { Chip } from './Chip';
+import { ChipRow } from './ChipRow';
+import type { OptionValue, SelectOption } from './types';
 
 interface ChoiceChipsProps<TValue extends OptionValue> {
   /** The accessible name of the group. */

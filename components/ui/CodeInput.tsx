@@ -1,11 +1,12 @@
 import { type ReactElement, type Ref, useState } from 'react';
 import { StyleSheet, TextInput as NativeTextInput, View } from 'react-native';
 
-import { FieldLayout } from '@/components/ui/FieldLayout';
-import { Inline } from '@/components/ui/Inline';
-import { InputContainer } from '@/components/ui/InputContainer';
-import { Text } from '@/components/ui/Text';
 import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { FieldLayout } from './FieldLayout';
+import { Inline } from './Inline';
+import { InputContainer } from './InputContainer';
+import { Text } from './Text';
 
 const CODE_LENGTH = 6;
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { Inline } from '@/components/ui/Inline';
-import { ProgressRing } from '@/components/ui/ProgressRing';
-import { Stack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Inline } from './Inline';
+import { ProgressRing } from './ProgressRing';
+import { Stack } from './Stack';
+import { Text } from './Text';
 
 interface CompletionBannerProps {
   title: string;

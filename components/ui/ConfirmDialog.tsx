@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
-import { Button } from '@/components/ui/Button';
-import { Stack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
 import type { ConfirmOptions } from '@/context/confirm';
+
+import { Button } from './Button';
+import { Stack } from './Stack';
+import { Text } from './Text';
 
 interface ConfirmDialogProps extends ConfirmOptions {
   onClose: (isConfirmed: boolean) => void;

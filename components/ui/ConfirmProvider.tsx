@@ -1,8 +1,9 @@
 import { type PropsWithChildren, type ReactElement, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ConfirmContext, type ConfirmOptions } from '@/context/confirm';
+
+import { ConfirmDialog } from './ConfirmDialog';
 
 export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
   const [options, setOptions] = useState<ConfirmOptions>();

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { MessageLayout, type MessageLayoutProps } from '@/components/ui/MessageLayout';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { Icon } from './Icon';
+import { MessageLayout, type MessageLayoutProps } from './MessageLayout';
 
 export function Confirmation(props: Omit<MessageLayoutProps, 'artwork'>): ReactElement {
   const { colors } = useAppTheme();

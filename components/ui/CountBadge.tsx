@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { Text } from './Text';
 
 const MAX_DISPLAYED_COUNT = 99;
 

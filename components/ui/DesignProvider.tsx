@@ -6,9 +6,10 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider, Portal } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ConfirmProvider } from '@/components/ui/ConfirmProvider';
-import { ToastHost } from '@/components/ui/ToastHost';
 import { darkTheme, lightTheme } from '@/constants/theme';
+
+import { ConfirmProvider } from './ConfirmProvider';
+import { ToastHost } from './ToastHost';
 
 /** Provides everything that the design system needs. Stacking order: sheets, dialogs, toasts. */
 export function DesignProvider({ children }: PropsWithChildren): ReactElement {

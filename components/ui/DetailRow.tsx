@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Inline } from '@/components/ui/Inline';
-import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/colors';
 import { SPACING } from '@/constants/theme';
+
+import { Inline } from './Inline';
+import { Text } from './Text';
 
 interface DetailRowProps {
   label: string;

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { Inline } from '@/components/ui/Inline';
-import { Skeleton } from '@/components/ui/Skeleton';
-import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
-import { Stack } from '@/components/ui/Stack';
 import { RADIUS } from '@/constants/theme';
+
+import { Inline } from './Inline';
+import { Skeleton } from './Skeleton';
+import { SkeletonGroup } from './SkeletonGroup';
+import { Stack } from './Stack';
 
 export function DetailSkeleton(): ReactElement {
   return (

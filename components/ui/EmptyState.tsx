@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { MessageLayout, type MessageLayoutProps } from '@/components/ui/MessageLayout';
-import { StateArtwork } from '@/components/ui/StateArtwork';
 import type { IconName } from '@/constants/icons';
+
+import { MessageLayout, type MessageLayoutProps } from './MessageLayout';
+import { StateArtwork } from './StateArtwork';
 
 const SHORT_WINDOW_HEIGHT = 700;
 

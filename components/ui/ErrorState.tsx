@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
   message: string;

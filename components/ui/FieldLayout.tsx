@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { Text } from './Text';
 
 export interface FieldLayoutProps {
   label?: string;

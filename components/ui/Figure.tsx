@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/colors';
 import { TYPOGRAPHY } from '@/constants/theme';
+
+import { Text } from './Text';
 
 const MAX_LARGE_VALUE_LENGTH = 9;
 

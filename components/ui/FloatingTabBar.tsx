@@ -5,11 +5,12 @@ import {
 import { type ReactElement, use } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { TONE_COLORS } from '@/constants/colors';
 import { RADIUS, SHADOW, SPACING } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const SIDE_MARGIN = 10;
 const ICON_SIZE = 24;

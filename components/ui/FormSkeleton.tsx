@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Skeleton } from '@/components/ui/Skeleton';
-import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
-import { Stack } from '@/components/ui/Stack';
 import { CONTROL_HEIGHT, RADIUS } from '@/constants/theme';
+
+import { Skeleton } from './Skeleton';
+import { SkeletonGroup } from './SkeletonGroup';
+import { Stack } from './Stack';
 
 interface FormSkeletonProps {
   count?: number;

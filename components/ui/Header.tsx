@@ -6,19 +6,20 @@ import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Collapsible } from '@/components/ui/Collapsible';
-import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
-import { HeaderTitle, type HeaderTitleProps } from '@/components/ui/HeaderTitle';
-import { HeaderWatermark } from '@/components/ui/HeaderWatermark';
-import { Icon } from '@/components/ui/Icon';
-import { Inline } from '@/components/ui/Inline';
-import { Logo } from '@/components/ui/Logo';
-import { Stack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
 import { ScreenScrolledContext } from '@/context/screenFrame';
 import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { Collapsible } from './Collapsible';
+import { FocusedStatusBar } from './FocusedStatusBar';
+import { HeaderTitle, type HeaderTitleProps } from './HeaderTitle';
+import { HeaderWatermark } from './HeaderWatermark';
+import { Icon } from './Icon';
+import { Inline } from './Inline';
+import { Logo } from './Logo';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface HeaderProps extends HeaderTitleProps {
   /** One short translated word, drawn behind the title. */

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { Inline } from '@/components/ui/Inline';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_TARGET, RADIUS, SCREEN_PADDING, SPACING } from '@/constants/theme';
+
+import { Icon } from './Icon';
+import { Inline } from './Inline';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 /** Bounds the height of this block, on which the collapse threshold in `useScreenScroll` relies. */
 const MAX_FONT_SCALE = 1.15;

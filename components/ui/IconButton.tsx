@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { CountBadge } from '@/components/ui/CountBadge';
-import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
 import type { Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { MIN_TOUCH_TARGET, RADIUS, SHADOW } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { CountBadge } from './CountBadge';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 const VARIANTS = {
   plain: { fill: 'transparent', tone: 'default' },

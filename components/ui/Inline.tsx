@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Stack, type StackProps } from '@/components/ui/Stack';
+import { Stack, type StackProps } from './Stack';
 
 interface InlineProps extends StackProps {
   wrap?: boolean;

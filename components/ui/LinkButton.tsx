@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { MIN_TOUCH_TARGET, OPACITY, SPACING } from '@/constants/theme';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
 
 interface LinkButtonProps {
   label: string;

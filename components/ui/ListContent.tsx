@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
-import { QueryBanner } from '@/components/ui/QueryBanner';
-import { type ListOptions, useListProps } from '@/components/ui/useListProps';
 import { useQueryState } from '@/hooks/useQueryState';
+
+import { QueryBanner } from './QueryBanner';
+import { type ListOptions, useListProps } from './useListProps';
 
 export interface ListContentProps<TData, TItem> extends ListOptions<TData> {
   getItems: (data: TData) => readonly TItem[];

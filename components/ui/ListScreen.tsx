@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ListContent, type ListContentProps } from '@/components/ui/ListContent';
-import { ScreenFrame, type ScreenFrameProps } from '@/components/ui/ScreenFrame';
+import { ListContent, type ListContentProps } from './ListContent';
+import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 
 /** A `ScreenFrame` around a `ListContent`. */
 export function ListScreen<TData, TItem>({

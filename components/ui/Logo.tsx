@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Circle, Path, Svg } from 'react-native-svg';
 
-import { Inline } from '@/components/ui/Inline';
-import { Text } from '@/components/ui/Text';
 import { type Tone, TONE_COLORS } from '@/constants/colors';
 import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { Inline } from './Inline';
+import { Text } from './Text';
 
 interface LogoProps {
   size?: number;

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACING } from '@/constants/theme';
+
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Text } from './Text';
 
 const MIN_TILE_WIDTH = 150;
 

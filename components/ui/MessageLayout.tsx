@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { LinkButton } from '@/components/ui/LinkButton';
-import { Stack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
-import type { LabeledAction } from '@/components/ui/types';
 import { SPACING } from '@/constants/theme';
+
+import { Button } from './Button';
+import { LinkButton } from './LinkButton';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import type { LabeledAction } from './types';
 
 export interface MessageLayoutProps {
   artwork: ReactNode;

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { LinkButton } from '@/components/ui/LinkButton';
 import { MIN_TOUCH_TARGET } from '@/constants/theme';
 import type { QueryResult } from '@/hooks/useQueryState';
+
+import { LinkButton } from './LinkButton';
 
 interface NextPageIndicatorProps {
   query: QueryResult<unknown>;

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { Inline } from '@/components/ui/Inline';
-import { Text } from '@/components/ui/Text';
 import { SCREEN_PADDING, SPACING } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { getTimeInZone } from '@/utils/dates';
+
+import { Icon } from './Icon';
+import { Inline } from './Inline';
+import { Text } from './Text';
 
 interface OfflineBannerProps {
   /** When the displayed data was fetched, in milliseconds since the epoch. */

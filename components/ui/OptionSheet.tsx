@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SelectableCard } from '@/components/ui/SelectableCard';
-import { Sheet, type SheetProps } from '@/components/ui/Sheet';
-import { Stack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
-import type { OptionValue, SelectOption } from '@/components/ui/types';
+import { SelectableCard } from './SelectableCard';
+import { Sheet, type SheetProps } from './Sheet';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import type { OptionValue, SelectOption } from './types';
 
 interface OptionSheetProps<TValue extends OptionValue> extends Omit<SheetProps, 'children'> {
   options: readonly SelectOption<TValue>[];

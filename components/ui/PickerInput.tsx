@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { FieldLayout, type FieldLayoutProps } from '@/components/ui/FieldLayout';
-import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
-import { InputContainer } from '@/components/ui/InputContainer';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACING } from '@/constants/theme';
+
+import { FieldLayout, type FieldLayoutProps } from './FieldLayout';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { InputContainer } from './InputContainer';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface PickerInputProps extends Omit<FieldLayoutProps, 'children'> {
   label: string;

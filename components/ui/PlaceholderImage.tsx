@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { StripePattern } from '@/components/ui/StripePattern';
 import { PLACEHOLDER_PALETTES } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { hashString } from '@/utils/text';
+
+import { Icon } from './Icon';
+import { StripePattern } from './StripePattern';
 
 interface PlaceholderImageProps {
   icon: IconName;

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 
-import { Text } from '@/components/ui/Text';
 import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { Text } from './Text';
 
 const STROKE_WIDTH = 5;
 

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { SCREEN_PADDING } from '@/constants/theme';
 import { type QueryResult, useQueryState } from '@/hooks/useQueryState';
+
+import { Banner } from './Banner';
+import { OfflineBanner } from './OfflineBanner';
 
 interface QueryBannerProps {
   query: QueryResult<unknown>;

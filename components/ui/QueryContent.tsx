@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { ErrorState } from '@/components/ui/ErrorState';
 import { type QueryResult, useQueryState } from '@/hooks/useQueryState';
+
+import { ErrorState } from './ErrorState';
 
 export interface QueryContentProps<TData> {
   query: QueryResult<TData>;

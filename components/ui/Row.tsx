@@ -1,15 +1,16 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { Inline } from '@/components/ui/Inline';
-import { Stack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import type { Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { Icon } from './Icon';
+import { Inline } from './Inline';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface RowProps {
   title: string;

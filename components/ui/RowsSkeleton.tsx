@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Skeleton } from '@/components/ui/Skeleton';
-import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
-import { Stack } from '@/components/ui/Stack';
 import { RADIUS } from '@/constants/theme';
+
+import { Card } from './Card';
+import { Skeleton } from './Skeleton';
+import { SkeletonGroup } from './SkeletonGroup';
+import { Stack } from './Stack';
 
 interface RowsSkeletonProps {
   count?: number;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ScreenFrame, type ScreenFrameProps } from '@/components/ui/ScreenFrame';
-import { ScrollContent, type ScrollContentProps } from '@/components/ui/ScrollContent';
+import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { ScrollContent, type ScrollContentProps } from './ScrollContent';
 
 /** A `ScreenFrame` around a `ScrollContent`. */
 export function Screen<TData>({

@@ -2,10 +2,11 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
-import { Stack } from '@/components/ui/Stack';
 import { SCREEN_PADDING, SPACING } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useBottomInset } from '@/hooks/useBottomInset';
+
+import { Stack } from './Stack';
 
 /** Pinned to the bottom of the screen, and above the keyboard while it is open. */
 export function ScreenFooter({ children }: PropsWithChildren): ReactElement {

@@ -2,10 +2,11 @@ import { type PropsWithChildren, type ReactElement, type ReactNode, useState } f
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ScreenFooter } from '@/components/ui/ScreenFooter';
-import { Stack } from '@/components/ui/Stack';
 import { ScreenFrameContext, ScreenScrolledContext } from '@/context/screenFrame';
 import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { ScreenFooter } from './ScreenFooter';
+import { Stack } from './Stack';
 
 export interface ScreenFrameProps {
   /** A `Header`, or null for a screen that draws its own top edge. */

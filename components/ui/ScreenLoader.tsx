@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
-import type { QueryContentProps } from '@/components/ui/QueryContent';
-import { Screen } from '@/components/ui/Screen';
 import { useQueryState } from '@/hooks/useQueryState';
+
+import type { QueryContentProps } from './QueryContent';
+import { Screen } from './Screen';
 
 interface ScreenLoaderProps<TData> extends QueryContentProps<TData> {
   /** Displayed with the skeleton and with the error. */

@@ -7,11 +7,12 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { QueryBanner } from '@/components/ui/QueryBanner';
-import { QueryContent, type QueryContentProps } from '@/components/ui/QueryContent';
 import { SPACING } from '@/constants/theme';
 import { useQueryRefresh } from '@/hooks/useQueryRefresh';
 import { useScreenScroll } from '@/hooks/useScreenScroll';
+
+import { QueryBanner } from './QueryBanner';
+import { QueryContent, type QueryContentProps } from './QueryContent';
 
 interface StaticContentProps {
   query?: undefined;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { TextInput, type TextInputProps } from '@/components/ui/TextInput';
+import { IconButton } from './IconButton';
+import { TextInput, type TextInputProps } from './TextInput';
 
 interface SearchInputProps extends Omit<TextInputProps, 'icon' | 'trailing'> {
   value: string;

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Inline } from '@/components/ui/Inline';
-import { LinkButton } from '@/components/ui/LinkButton';
-import { Text } from '@/components/ui/Text';
-import type { LabeledAction } from '@/components/ui/types';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
+
+import { Inline } from './Inline';
+import { LinkButton } from './LinkButton';
+import { Text } from './Text';
+import type { LabeledAction } from './types';
 
 interface SectionHeaderProps {
   title: string;

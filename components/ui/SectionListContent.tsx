@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { SectionList } from 'react-native';
 
-import type { ListContentProps } from '@/components/ui/ListContent';
-import { QueryBanner } from '@/components/ui/QueryBanner';
-import { SectionHeader } from '@/components/ui/SectionHeader';
-import type { LabeledAction } from '@/components/ui/types';
-import { useListProps } from '@/components/ui/useListProps';
 import { useQueryState } from '@/hooks/useQueryState';
+
+import type { ListContentProps } from './ListContent';
+import { QueryBanner } from './QueryBanner';
+import { SectionHeader } from './SectionHeader';
+import type { LabeledAction } from './types';
+import { useListProps } from './useListProps';
 
 export interface ListSection<TItem> {
   key: string;

@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ScreenFrame, type ScreenFrameProps } from '@/components/ui/ScreenFrame';
-import {
-  SectionListContent,
-  type SectionListContentProps,
-} from '@/components/ui/SectionListContent';
+import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { SectionListContent, type SectionListContentProps } from './SectionListContent';
 
 /** A `ScreenFrame` around a `SectionListContent`. */
 export function SectionListScreen<TData, TItem>({

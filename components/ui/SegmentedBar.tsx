@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
-import { Inline } from '@/components/ui/Inline';
 import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { Inline } from './Inline';
 
 const MAX_SEGMENT_COUNT = 16;
 

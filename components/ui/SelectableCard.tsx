@@ -1,14 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { SelectionIndicator } from '@/components/ui/SelectionIndicator';
-import { Stack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { Icon } from './Icon';
+import { SelectionIndicator } from './SelectionIndicator';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface SelectableCardProps {
   label: string;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Icon } from '@/components/ui/Icon';
+import { Icon } from './Icon';
 
 const ICONS = {
   checkbox: { checked: 'checkbox-marked', unchecked: 'checkbox-blank-outline' },

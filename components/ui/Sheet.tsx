@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { SheetModal, type SheetModalProps } from '@/components/ui/SheetModal';
+import { SheetModal, type SheetModalProps } from './SheetModal';
 
 export interface SheetProps extends SheetModalProps {
   visible: boolean;

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { Inline } from '@/components/ui/Inline';
-import { Stack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { RADIUS, SCREEN_PADDING, SPACING } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { IconButton } from './IconButton';
+import { Inline } from './Inline';
+import { Stack } from './Stack';
+import { Text } from './Text';
 
 export interface SheetContentProps {
   title: string;

@@ -4,10 +4,11 @@ import { type ReactElement, use, useEffect, useEffectEvent, useRef } from 'react
 import { BackHandler, Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SheetBackdrop } from '@/components/ui/SheetBackdrop';
-import { SheetContainer } from '@/components/ui/SheetContainer';
-import { SheetContent, type SheetContentProps } from '@/components/ui/SheetContent';
 import { SPACING } from '@/constants/theme';
+
+import { SheetBackdrop } from './SheetBackdrop';
+import { SheetContainer } from './SheetContainer';
+import { SheetContent, type SheetContentProps } from './SheetContent';
 
 export interface SheetModalProps extends SheetContentProps {
   /** Set to false when the content handles vertical drags, as a picker wheel does. */

@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { Stack } from '@/components/ui/Stack';
+import { Stack } from './Stack';
 
 const PULSE_DURATION_MS = 800;
 

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { RADIUS } from '@/constants/theme';
+
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Text } from './Text';
 
 interface StatTileProps {
   icon: IconName;

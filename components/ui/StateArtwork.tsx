@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Polygon, Svg } from 'react-native-svg';
 
-import { Icon } from '@/components/ui/Icon';
-import { Stack } from '@/components/ui/Stack';
 import type { IconName } from '@/constants/icons';
 import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { Icon } from './Icon';
+import { Stack } from './Stack';
 
 const WIDTH = 200;
 const HEIGHT = 132;

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SegmentedBar } from '@/components/ui/SegmentedBar';
-import { Stack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/utils/text';
+
+import { SegmentedBar } from './SegmentedBar';
+import { Stack } from './Stack';
+import { Text } from './Text';
 
 interface StepIndicatorProps {
   /** Starts at 1. */

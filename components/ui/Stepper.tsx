@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { Inline } from '@/components/ui/Inline';
-import { Text } from '@/components/ui/Text';
 import { MIN_TOUCH_TARGET } from '@/constants/theme';
+
+import { IconButton } from './IconButton';
+import { Inline } from './Inline';
+import { Text } from './Text';
 
 interface StepperProps {
   label: string;

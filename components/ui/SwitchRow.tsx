@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 
-import { Row } from '@/components/ui/Row';
 import type { IconName } from '@/constants/icons';
 import { OPACITY } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { Row } from './Row';
 
 interface SwitchRowProps {
   label: string;

@@ -1,10 +1,11 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const NARROW_WINDOW_WIDTH = 360;
 

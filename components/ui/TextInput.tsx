@@ -7,14 +7,15 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { FieldLayout } from '@/components/ui/FieldLayout';
-import { Icon } from '@/components/ui/Icon';
-import { InputContainer } from '@/components/ui/InputContainer';
-import { Text } from '@/components/ui/Text';
 import { FONT_FAMILY } from '@/constants/fonts';
 import type { IconName } from '@/constants/icons';
 import { SHADOW, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { FieldLayout } from './FieldLayout';
+import { Icon } from './Icon';
+import { InputContainer } from './InputContainer';
+import { Text } from './Text';
 
 export interface TextInputProps extends Omit<NativeTextInputProps, 'style' | 'editable'> {
   label: string;

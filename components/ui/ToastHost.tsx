@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { ToastMessage } from '@/components/ui/ToastMessage';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
+
+import { ToastMessage } from './ToastMessage';
 
 // The library keeps a hidden toast mounted off screen, where screen readers would still find it.
 const TOAST_CONFIG: ToastConfig = {

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
 import { SHADOW, SPACING } from '@/constants/theme';
+
+import { Banner } from './Banner';
 
 interface ToastMessageProps {
   tone: 'success' | 'error';

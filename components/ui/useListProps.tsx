@@ -1,14 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, RefreshControl, type ScrollViewProps, StyleSheet, View } from 'react-native';
 
-import { KeyboardSpacer } from '@/components/ui/KeyboardSpacer';
-import { NextPageIndicator } from '@/components/ui/NextPageIndicator';
-import { QueryContent } from '@/components/ui/QueryContent';
-import { Stack } from '@/components/ui/Stack';
 import { SPACING, type SpacingToken } from '@/constants/theme';
 import { useQueryRefresh } from '@/hooks/useQueryRefresh';
 import type { QueryResult } from '@/hooks/useQueryState';
 import { useScreenScroll } from '@/hooks/useScreenScroll';
+
+import { KeyboardSpacer } from './KeyboardSpacer';
+import { NextPageIndicator } from './NextPageIndicator';
+import { QueryContent } from './QueryContent';
+import { Stack } from './Stack';
 
 export interface ListOptions<TData> {
   /** The next page of an infinite query is fetched automatically. */

@@ -157,6 +157,15 @@ CREATE TABLE "club_listings" (
 	CONSTRAINT "club_listings_club_id_price_rank_pk" PRIMARY KEY("club_id","price_rank")
 );
 --> statement-breakpoint
+CREATE TABLE "entered_contacts" (
+	"participant_id" uuid NOT NULL,
+	"club_id" uuid NOT NULL,
+	"guardian_name" text,
+	"guardian_phone" text,
+	"guardian_email" text,
+	CONSTRAINT "entered_contacts_participant_id_club_id_pk" PRIMARY KEY("participant_id","club_id")
+);
+--> statement-breakpoint
 CREATE TABLE "billing_cursors" (
 	"membership_id" uuid PRIMARY KEY NOT NULL,
 	"next_month" date NOT NULL
@@ -435,9 +444,6 @@ CREATE TABLE "participants" (
 	"name" text NOT NULL,
 	"birth_date" date,
 	"is_self" boolean DEFAULT false NOT NULL,
-	"guardian_name" text,
-	"guardian_phone" text,
-	"guardian_email" text,
 	"erased_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
@@ -554,6 +560,8 @@ ALTER TABLE "club_photos" ADD CONSTRAINT "club_photos_club_id_clubs_id_fk" FOREI
 ALTER TABLE "club_rules" ADD CONSTRAINT "club_rules_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clubs" ADD CONSTRAINT "clubs_owner_user_id_users_id_fk" FOREIGN KEY ("owner_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "club_listings" ADD CONSTRAINT "club_listings_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entered_contacts" ADD CONSTRAINT "entered_contacts_participant_id_participants_id_fk" FOREIGN KEY ("participant_id") REFERENCES "public"."participants"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entered_contacts" ADD CONSTRAINT "entered_contacts_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "billing_cursors" ADD CONSTRAINT "billing_cursors_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -649,6 +657,8 @@ CREATE INDEX "club_listings_price_idx" ON "club_listings" USING btree ("price_ke
 CREATE INDEX "club_listings_box_idx" ON "club_listings" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "club_listings_age_idx" ON "club_listings" USING btree ("age_min","age_max");--> statement-breakpoint
 CREATE INDEX "club_listings_search_idx" ON "club_listings" USING gin ("search_vector") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "entered_contacts_club_idx" ON "entered_contacts" USING btree ("club_id");--> statement-breakpoint
+CREATE INDEX "entered_contacts_email_idx" ON "entered_contacts" USING btree ("guardian_email") WHERE "entered_contacts"."guardian_email" is not null;--> statement-breakpoint
 CREATE INDEX "charges_membership_idx" ON "charges" USING btree ("membership_id","status");--> statement-breakpoint
 CREATE INDEX "charges_club_idx" ON "charges" USING btree ("club_id","status","due_date");--> statement-breakpoint
 CREATE UNIQUE INDEX "charges_billing_month_key" ON "charges" USING btree ("membership_id","billing_month") WHERE "charges"."status" <> 'cancelled';--> statement-breakpoint
@@ -707,7 +717,6 @@ CREATE INDEX "notifications_club_idx" ON "notifications" USING btree ("club_id")
 CREATE INDEX "notifications_created_idx" ON "notifications" USING btree ("created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_pass_visits_low_key" ON "notifications" USING btree ("subject_id","user_id") WHERE "notifications"."type" = 'pass_visits_low';--> statement-breakpoint
 CREATE INDEX "guardians_user_idx" ON "guardians" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "participants_guardian_email_idx" ON "participants" USING btree ("guardian_email") WHERE "participants"."guardian_email" is not null;--> statement-breakpoint
 CREATE INDEX "participants_owner_idx" ON "participants" USING btree ("owner_user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "participants_self_key" ON "participants" USING btree ("owner_user_id") WHERE "participants"."is_self";--> statement-breakpoint
 CREATE INDEX "passes_club_idx" ON "passes" USING btree ("club_id");--> statement-breakpoint

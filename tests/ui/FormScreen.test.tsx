@@ -8,8 +8,9 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { MoneyField } from '@/components/form/MoneyField';
 import { Header } from '@/components/ui/Header';
 import { useAppForm } from '@/hooks/useAppForm';
-import { renderInStack } from '@/tests/ui/renderInStack';
 import { createMoneySchema } from '@/utils/validation';
+
+import { renderInStack } from './renderInStack';
 
 const schema = z.object({ amountMinor: createMoneySchema() });
 const saveCharge = jest.fn();
