@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { MAX_COLUMN_COUNT } from './importLimits.js';
 import { idSchema, MAX_NAME_LENGTH } from './common.js';
 import { billingModeSchema } from './enums.js';
 
-export const MAX_COLUMN_COUNT = 200;
 const MAX_GROUP_ASSIGNMENT_COUNT = 200;
 
 const importFieldSchema = z

@@ -1,4 +1,4 @@
-import { unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { beforeEach, describe, expect, it } from 'vitest';
 
@@ -175,6 +175,20 @@ describe('limits', () => {
     file.content.writeUInt32LE(1_000, file.content.lastIndexOf('PK\x01\x02') + 24);
 
     expect(await fetchRefusal(file)).toEqual([422, 'import_file_unreadable']);
+  });
+
+  it('refuses a workbook that exceeds the reader’s heap limit', async () => {
+    const { name, content } = await createXlsxFile([['Name'], ['Anna']], (sheet) =>
+      sheet.mergeCells('B1:C1'),
+    );
+    const entries = unzipSync(content);
+    const sheetPath = 'xl/worksheets/sheet1.xml';
+    entries[sheetPath] = strToU8(strFromU8(entries[sheetPath]).replace('B1:C1', 'B1:Z1048576'));
+
+    expect(await fetchRefusal({ name, content: Buffer.from(zipSync(entries)) })).toEqual([
+      413,
+      'import_workbook_too_large',
+    ]);
   });
 
   it('refuses a workbook that is not a ZIP archive', async () => {

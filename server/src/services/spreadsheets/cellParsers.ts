@@ -15,6 +15,8 @@ const CURRENCY_LABELS: Record<string, RegExp> = {
   PLN: /zł/,
 };
 
+const PAID_LABEL = /^(paid|[ос]плачено)$/;
+
 function parseWithSchema(
   schema: z.ZodType<string>,
   text: string,
@@ -28,9 +30,9 @@ export function parseText(cell: Cell): CellResult<string> {
   return parseWithSchema(nameSchema, getCellText(cell), 'text_invalid');
 }
 
-/** Capitalizes a name that is typed in one letter case. Any other text stays as it is. */
+/** Removes a list number such as `12.`, and capitalizes a name that is typed in one letter case. */
 export function parseName(cell: Cell): CellResult<string> {
-  const text = getCellText(cell);
+  const text = getCellText(cell).replace(/^\d{1,4}[.)] ?(?=\p{L})/u, '');
   const isSingleCase = /^([\p{Lu} .'’ʼ-]+|[\p{Ll} .'’ʼ-]+)$/u.test(text);
   return parseText(
     isSingleCase
@@ -64,7 +66,7 @@ export function parseAmount(cell: Cell, currency: string): CellResult<number> {
     .replace(/ (?=\d{3}(\D|$))/g, '')
     .trim();
   // The accounting format saves zero as a dash and a negative amount in parentheses.
-  if (text === '-') return { value: 0 };
+  if (text === '-' || PAID_LABEL.test(text)) return { value: 0 };
   if (/^[-−(]\d/.test(text)) return { issueCode: 'amount_negative' };
   if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(text)) return { issueCode: 'amount_ambiguous' };
   if (/^(\d+|\d{1,3}(,\d{3})+)(\.\d+)?$/.test(text) && !text.startsWith('0,')) {

@@ -20,6 +20,11 @@ const FIELD_PATTERNS: [ImportField, RegExp][] = [
     'ignored',
     /coach|teacher|тренер|викладач|педагог|place|місце|место|свідоцтв|свидетельств|кров|здоров/,
   ],
+  // The dates of documents and payments would otherwise be taken for a pass's expiry date.
+  [
+    'ignored',
+    /medical|insurance|довідк|справк|страхов|страхув|огляд|осмотр|догов[іо]р|(термін|срок) (оплат|сплат|погаш)/,
+  ],
   ['guardianEmail', /mail|пошт[аи]|почт[аы]|[еі]мейл|електронна/],
   ['guardianPhone', /phone|mobile|телефон|(^| )(tel|тел|моб)( |$)|мобільний|мобильный/],
   ['birthDate', /birth|^born$|^d ?o ?b$|народж|рожд|^дата нар$|^д ?[нр]$/],
@@ -41,6 +46,10 @@ const FIELD_PATTERNS: [ImportField, RegExp][] = [
 ];
 
 export const NAME_FIELDS: ImportField[] = ['name', 'lastName', 'firstName'];
+
+export function findNameIndex(fields: ImportField[]): number {
+  return fields.findIndex((field) => NAME_FIELDS.includes(field));
+}
 
 export function recognizeField(header: Cell = ''): ImportField {
   if (String(header).length > MAX_HEADER_LENGTH) return 'ignored';

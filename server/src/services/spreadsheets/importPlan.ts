@@ -29,11 +29,11 @@ interface PlanState {
   enrollments: Enrollment[];
 }
 
-/** A row without a group matches any stored membership of the student. */
+/** A row without a group or a target matches any stored membership of the student. */
 function hasStoredMembership(student: Student, row: ParsedRow, target: Target | null): boolean {
   if (student.state === 'new') return false;
-  if (!row.groupKey || student.groupKeys.has(row.groupKey)) return true;
-  return target !== null && student.groupIds.has(target.groupId);
+  if (target && student.groupIds.has(target.groupId)) return true;
+  return row.groupKey ? student.groupKeys.has(row.groupKey) : !target;
 }
 
 function isRepetition(row: ParsedRow, earlierRow: ParsedRow): boolean {

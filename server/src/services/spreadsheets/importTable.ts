@@ -1,47 +1,34 @@
 import { maxBy, uniq } from 'es-toolkit';
 
-import { readCsvSheet } from './csvReader.js';
-import { NAME_FIELDS, recognizeField, recognizeFields } from './headerRecognition.js';
+import { findNameIndex, recognizeFields } from './headerRecognition.js';
+import { readSheetsInChildProcess } from './readerProcess.js';
 import {
   type Cell,
   createRowLimitError,
   getCellText,
   getColumnLetter,
-  getComparisonKey,
   MAX_LEADING_ROW_COUNT,
-  MAX_ROW_COUNT,
   type Sheet,
   type SheetRow,
 } from './sheets.js';
-import { readXlsxSheets } from './xlsxReader.js';
+import { listStudentRows, type StudentRow } from './studentRows.js';
 import type { UploadedFile } from '../../schemas/files.js';
+import { MAX_ROW_COUNT } from '../../schemas/importLimits.js';
 import type { ImportField, ImportLayout, ImportOptions } from '../../schemas/imports.js';
 import { RuleError } from '../../utils/errors.js';
 
 const SAMPLE_VALUE_COUNT = 3;
 const MAX_EXCERPT_LENGTH = 120;
-const TOTAL_LABEL = /^((grand |sub)?total|разом|[ву]сього|итого|всего)($|[ :])/;
 
 export interface ImportTable {
   layout: ImportLayout;
   /** By column index. */
   fields: ImportField[];
-  rows: SheetRow[];
+  rows: StudentRow[];
 }
 
 export function getCellExcerpt(cell: Cell | undefined): string {
   return getCellText(cell).slice(0, MAX_EXCERPT_LENGTH).toWellFormed();
-}
-
-async function readSheets({ fileName, content }: UploadedFile): Promise<Sheet[]> {
-  const sheets = /\.(xls.?|ods|numbers)$/i.test(fileName)
-    ? await readXlsxSheets(content)
-    : [await readCsvSheet(content)];
-  return sheets.filter(({ rows }) => rows.length > 0);
-}
-
-function findNameIndex(fields: ImportField[]): number {
-  return fields.findIndex((field) => NAME_FIELDS.includes(field));
 }
 
 /** Returns the leading row that has a name header and the most recognized headers. */
@@ -52,15 +39,6 @@ function findHeaderRow({ rows }: Sheet): SheetRow | undefined {
     .filter(({ fields }) => findNameIndex(fields) >= 0);
   return maxBy(candidates, ({ fields }) => fields.filter((field) => field !== 'ignored').length)
     ?.row;
-}
-
-/** A row of totals and a repetition of the header do not describe a student. */
-function isStudentRow({ cells }: SheetRow, nameIndex: number): boolean {
-  const label = cells[nameIndex] || cells.find(Boolean);
-  return (
-    !TOTAL_LABEL.test(getComparisonKey(label)) &&
-    !NAME_FIELDS.includes(recognizeField(cells[nameIndex]))
-  );
 }
 
 function listSampleValues(rows: SheetRow[], columnIndex: number): string[] {
@@ -74,8 +52,9 @@ function listSampleValues(rows: SheetRow[], columnIndex: number): string[] {
 export async function readImportTable(
   file: UploadedFile,
   options: ImportOptions,
+  clubGroupNames: string[],
 ): Promise<ImportTable> {
-  const sheets = await readSheets(file);
+  const sheets = await readSheetsInChildProcess(file);
   const sheetIndex = options.sheetIndex ?? Math.max(sheets.findIndex(findHeaderRow), 0);
   const sheet = sheets[sheetIndex];
   if (!sheet) throw new RuleError('import_file_empty', `sheetIndex=${sheetIndex} has no rows`);
@@ -87,11 +66,16 @@ export async function readImportTable(
     [];
   const selectedFields = options.columnFields ?? recognizeFields(headers);
   const fields = headers.map((_, index) => selectedFields[index] ?? 'ignored');
-  const nameIndex = findNameIndex(fields);
 
   const bodyRows = sheet.rows.filter(({ rowNumber }) => rowNumber > headerRowNumber);
   if (bodyRows.length > MAX_ROW_COUNT) throw createRowLimitError();
-  const rows = bodyRows.filter((row) => isStudentRow(row, nameIndex));
+  const hasSheetPerGroup = !fields.includes('group') && sheets.filter(findHeaderRow).length > 1;
+  const rows = await listStudentRows(sheet.rows, {
+    fields,
+    headerRowNumber,
+    defaultGroupName: hasSheetPerGroup ? sheet.name : '',
+    clubGroupNames,
+  });
 
   const layout = {
     sheetNames: sheets.map(({ name }) => name),
@@ -101,7 +85,7 @@ export async function readImportTable(
       rowNumber,
       text: getCellExcerpt(cells.filter((cell) => cell !== '').join(' · ')),
     })),
-    hasNameColumn: nameIndex >= 0,
+    hasNameColumn: findNameIndex(fields) >= 0,
     columns: fields.map((field, index) => ({
       letter: getColumnLetter(index),
       header: getCellExcerpt(headers[index]),

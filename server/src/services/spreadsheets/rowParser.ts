@@ -13,13 +13,8 @@ import {
 import { inferDateOrder, parseDate } from './dateParser.js';
 import { NAME_FIELDS } from './headerRecognition.js';
 import { getCellExcerpt, type ImportTable } from './importTable.js';
-import {
-  type Cell,
-  getCellText,
-  getColumnLetter,
-  getComparisonKey,
-  type SheetRow,
-} from './sheets.js';
+import { type Cell, getCellText, getColumnLetter, getComparisonKey } from './sheets.js';
+import type { StudentRow } from './studentRows.js';
 import type { DateOrder, ImportField, ImportIssue, ImportRow } from '../../schemas/imports.js';
 import { addDays } from '../../utils/dates.js';
 
@@ -57,7 +52,7 @@ export function createIssue(
 }
 
 /** A value beyond the header's last column means that an unquoted delimiter has shifted the row. */
-function listOverflowIssues({ cells }: SheetRow, columnCount: number): RowIssue[] {
+function listOverflowIssues({ cells }: StudentRow, columnCount: number): RowIssue[] {
   const index = cells.findIndex((cell, cellIndex) => cellIndex >= columnCount && getCellText(cell));
   if (index < 0) return [];
   const value = getCellExcerpt(cells[index]);
@@ -66,7 +61,7 @@ function listOverflowIssues({ cells }: SheetRow, columnCount: number): RowIssue[
   ];
 }
 
-function parseRow(row: SheetRow, fields: ImportField[], settings: RowSettings): ParsedRow {
+function parseRow(row: StudentRow, fields: ImportField[], settings: RowSettings): ParsedRow {
   const { today, currency, passValidDays, dateOrder } = settings;
   const issues = listOverflowIssues(row, fields.length);
 
@@ -126,7 +121,7 @@ function parseRow(row: SheetRow, fields: ImportField[], settings: RowSettings): 
     };
   }
 
-  const groupName = readField('group', parseText) ?? '';
+  const groupName = readField('group', parseText) ?? row.defaultGroupName;
   return {
     rowNumber: row.rowNumber,
     name: readName(),

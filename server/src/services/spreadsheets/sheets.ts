@@ -1,6 +1,6 @@
+import { MAX_ROW_COUNT } from '../../schemas/importLimits.js';
 import { RuleError } from '../../utils/errors.js';
 
-export const MAX_ROW_COUNT = 5_000;
 /** The header is searched for among this many non-empty rows. */
 export const MAX_LEADING_ROW_COUNT = 20;
 

@@ -8,6 +8,7 @@ import { writeEnrollments } from './importWriter.js';
 import { type ParsedRow, parseRows } from './rowParser.js';
 import { runInTransaction, type UserContext } from '../../config/context.js';
 import { spreadsheets } from '../../locales/spreadsheets.js';
+import type { GroupRow } from '../../models/groups.js';
 import type { UploadedFile } from '../../schemas/files.js';
 import type { ImportOptions, ImportPreview, ImportSummary } from '../../schemas/imports.js';
 import { RuleError } from '../../utils/errors.js';
@@ -19,11 +20,16 @@ const DEFAULT_PASS_BILLING_MODE = 'pass';
 
 async function parseFile(
   { today, currency }: ClubSettings,
+  activeGroups: GroupRow[],
   file: UploadedFile,
   options: ImportOptions,
 ): Promise<Omit<ImportTable, 'rows'> & { rows: ParsedRow[] }> {
   const { dateOrder, passValidDays = DEFAULT_PASS_VALID_DAYS } = options;
-  const table = await readImportTable(file, options);
+  const table = await readImportTable(
+    file,
+    options,
+    activeGroups.map(({ name }) => name),
+  );
   const rows = table.layout.hasNameColumn
     ? await parseRows(table, { today, currency, dateOrder, passValidDays })
     : [];
@@ -70,8 +76,8 @@ export async function previewImport(
   const { passValidDays = DEFAULT_PASS_VALID_DAYS, passBillingMode = DEFAULT_PASS_BILLING_MODE } =
     options;
   const club = await getClubSettings(context, clubId);
-  const table = await parseFile(club, file, options);
   const activeGroups = await listActiveGroups(context, clubId);
+  const table = await parseFile(club, activeGroups, file, options);
   const { targets, targetsByKey } = await loadTargets(context, activeGroups, options);
   const plan = await planImport(table, await loadStudentIndex(context, clubId), targetsByKey);
 
@@ -104,7 +110,7 @@ export async function importStudents(
 ): Promise<ImportSummary> {
   const { passBillingMode = DEFAULT_PASS_BILLING_MODE } = options;
   const club = await getClubSettings(userContext, clubId);
-  const table = await parseFile(club, file, options);
+  const table = await parseFile(club, await listActiveGroups(userContext, clubId), file, options);
   if (!table.layout.hasNameColumn) {
     throw new RuleError('import_name_column_missing', 'columnFields has no name field');
   }

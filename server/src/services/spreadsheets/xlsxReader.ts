@@ -1,52 +1,49 @@
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
 
-import yauzl from 'yauzl';
+import ExcelJS from 'exceljs';
 
-import { runParserProcess } from './parserProcess.js';
-import { createRowLimitError, MAX_ROW_COUNT, type Sheet } from './sheets.js';
-import { MAX_COLUMN_COUNT } from '../../schemas/imports.js';
-import { AppError, RuleError } from '../../utils/errors.js';
+import { assertArchiveLimits } from './archiveLimits.js';
+import type { Cell, Sheet, SheetRow } from './sheets.js';
+import { MAX_COLUMN_COUNT } from '../../schemas/importLimits.js';
 
-const MAX_UNPACKED_BYTES = 50 * 1024 * 1024;
-/** Over all sheets. The exact limit applies to the selected sheet after parsing. */
-const MAX_WORKBOOK_ROW_COUNT = 2 * MAX_ROW_COUNT;
-
-/** Returns a lower bound: a row that spans two chunks of `xmlStream` can be missed. */
-async function countFilledRows(xmlStream: Readable): Promise<number> {
-  let rowCount = 0;
-  for await (const chunk of xmlStream) {
-    const rows = String(chunk).split('</row>').slice(0, -1);
-    rowCount += rows.filter((row) => row.includes('</v>') || row.includes('</is>')).length;
-  }
-  return rowCount;
+function convertValue(value: ExcelJS.CellValue): Cell {
+  if (value === null || value === undefined) return '';
+  if (typeof value === 'number') return value;
+  if (typeof value !== 'object') return String(value).trim();
+  if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '#VALUE!';
+  if ('richText' in value) return convertValue(value.richText.map(({ text }) => text).join(''));
+  if ('error' in value) return value.error;
+  return 'hyperlink' in value ? convertValue(value.text) : '';
 }
 
-/** Inflates and discards each entry: yauzl fails as soon as one exceeds its declared size. */
-async function assertArchiveLimits(content: Buffer): Promise<void> {
-  const archive = await yauzl.fromBufferPromise(content, { validateEntrySizes: true });
-  let unpackedBytes = 0;
-  let rowCount = 0;
-  for await (const entry of archive.eachEntry()) {
-    unpackedBytes += entry.uncompressedSize;
-    if (unpackedBytes > MAX_UNPACKED_BYTES) {
-      throw new AppError(
-        413,
-        'import_workbook_too_large',
-        `file exceeds maxUnpackedBytes=${MAX_UNPACKED_BYTES}`,
-      );
-    }
-    rowCount += await countFilledRows(await archive.openReadStreamPromise(entry));
-    if (rowCount > MAX_WORKBOOK_ROW_COUNT) throw createRowLimitError();
-  }
+function convertRow(row: ExcelJS.Row, columnCount: number): SheetRow {
+  const mergedIndexes: number[] = [];
+  const cells = Array.from({ length: columnCount }, (_, index) => {
+    const cell = row.findCell(index + 1);
+    if (!cell || cell.master.col !== cell.col) return '';
+    const { master } = cell;
+    if (master !== cell) mergedIndexes.push(index);
+    return convertValue(master.type === ExcelJS.ValueType.Formula ? master.result : master.value);
+  });
+  return { rowNumber: row.number, cells, mergedIndexes };
 }
 
-export async function readXlsxSheets(content: Buffer): Promise<Sheet[]> {
-  try {
-    await assertArchiveLimits(content);
-  } catch (error) {
-    if (error instanceof AppError) throw error;
-    throw new RuleError('import_file_unreadable', 'file is not a valid ZIP archive');
-  }
-  const output = await runParserProcess('xlsxProcess.js', content, [String(MAX_COLUMN_COUNT)]);
-  return JSON.parse(output) as Sheet[];
+function convertSheet(worksheet: ExcelJS.Worksheet): Sheet {
+  const columnCount = Math.min(worksheet.columnCount, MAX_COLUMN_COUNT);
+  const rows: SheetRow[] = [];
+  worksheet.eachRow((row) => rows.push(convertRow(row, columnCount)));
+  return {
+    name: worksheet.name,
+    rows: rows.filter(({ cells }) => cells.some((cell) => cell !== '')),
+  };
+}
+
+/** Returns the workbook's visible sheets. */
+export async function readSheets(content: Buffer): Promise<Sheet[]> {
+  await assertArchiveLimits(content);
+  const { worksheets } = await new ExcelJS.Workbook().xlsx.read(Readable.from(content), {
+    // ExcelJS expands a validation of a whole column into a million objects.
+    ignoreNodes: ['dataValidations', 'conditionalFormatting', 'drawing', 'picture', 'extLst'],
+  });
+  return worksheets.filter(({ state }) => !/hidden/i.test(state)).map(convertSheet);
 }
