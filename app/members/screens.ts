@@ -1,14 +1,13 @@
+import { AddMembershipScreen } from './AddMembershipScreen';
 import { AddStudentScreen } from './AddStudentScreen';
 import { CoachesScreen } from './CoachesScreen';
 import { FormerStudentsScreen } from './FormerStudentsScreen';
 import { GuardiansScreen } from './GuardiansScreen';
 import { InvitationScreen } from './InvitationScreen';
-import {
-  AddMembershipScreen,
-  ResumeMembershipScreen,
-  StudentEditorScreen,
-  TransferMembershipScreen,
-} from './membershipFormScreens';
+import { InviteFamiliesScreen } from './InviteFamiliesScreen';
+import { ResumeMembershipScreen } from './ResumeMembershipScreen';
+import { StudentEditorScreen } from './StudentEditorScreen';
+import { TransferMembershipScreen } from './TransferMembershipScreen';
 
 export type MemberParamList = {
   AddStudent: { clubId: string; groupId?: string | null };
@@ -18,6 +17,7 @@ export type MemberParamList = {
   TransferMembership: { membershipId: string };
   FormerStudents: { clubId: string };
   Invitation: { code?: string };
+  InviteFamilies: { clubId: string };
   Guardians: { participantId: string };
   Coaches: { clubId: string };
 };
@@ -30,6 +30,7 @@ export const MEMBER_SCREENS = {
   TransferMembership: TransferMembershipScreen,
   FormerStudents: FormerStudentsScreen,
   Invitation: InvitationScreen,
+  InviteFamilies: InviteFamiliesScreen,
   Guardians: GuardiansScreen,
   Coaches: CoachesScreen,
 };

@@ -9,13 +9,10 @@ import { useImportWizard } from '@/components/spreadsheets/useImportWizard';
 
 import type { ScreenProps } from '../navigation/types';
 
-export function ImportStudentsScreen({
-  route,
-  navigation,
-}: ScreenProps<'ImportStudents'>): ReactElement {
+export function ImportStudentsScreen({ route }: ScreenProps<'ImportStudents'>): ReactElement {
   const { clubId } = route.params;
   const wizard = useImportWizard(clubId);
-  const { step, setStep, fileName } = wizard;
+  const { step, setStep } = wizard;
   const summary = wizard.importMutation.data;
 
   // The header's button, Android's back button and the iOS swipe all return to the previous step.
@@ -23,15 +20,7 @@ export function ImportStudentsScreen({
     setStep(step === 'preview' ? 'columns' : 'file'),
   );
 
-  if (summary) {
-    return (
-      <ImportResult
-        fileName={fileName}
-        summary={summary}
-        onOpenRoster={() => navigation.popTo('Roster', { clubId })}
-      />
-    );
-  }
+  if (summary) return <ImportResult wizard={wizard} summary={summary} />;
   if (step === 'file') return <FileStep onPickFile={wizard.pickFile} />;
   return step === 'columns' ? <ColumnsStep wizard={wizard} /> : <PreviewStep wizard={wizard} />;
 }

@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,20 +7,23 @@ import type { ImportSummary } from '@/api/generated/api.schemas';
 import { Button } from '@/components/ui/Button';
 import { Confirmation } from '@/components/ui/Confirmation';
 import { DetailRow } from '@/components/ui/DetailRow';
+import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Stack } from '@/components/ui/Stack';
 
 import { ImportHeader } from './ImportHeader';
 import { ImportTotals } from './ImportTotals';
+import type { ImportWizard } from './useImportWizard';
 
 interface ImportResultProps {
-  fileName: string | undefined;
+  wizard: ImportWizard;
   summary: ImportSummary;
-  onOpenRoster: () => void;
 }
 
-export function ImportResult({ fileName, summary, onOpenRoster }: ImportResultProps): ReactElement {
+export function ImportResult({ wizard, summary }: ImportResultProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { clubId, fileName, nextSheetName, openNextSheet } = wizard;
   const { studentCount, rowCounts } = summary;
   return (
     <Screen
@@ -28,7 +32,7 @@ export function ImportResult({ fileName, summary, onOpenRoster }: ImportResultPr
         <Button
           variant="primary"
           label={t('spreadsheets.result.openRoster')}
-          onPress={onOpenRoster}
+          onPress={() => navigation.dispatch(StackActions.popTo('Roster', { clubId }))}
         />
       }
     >
@@ -45,6 +49,19 @@ export function ImportResult({ fileName, summary, onOpenRoster }: ImportResultPr
               tone="error"
             />
           )}
+          {nextSheetName !== undefined && (
+            <Row
+              icon="file-import-outline"
+              title={t('spreadsheets.result.nextSheet')}
+              subtitle={nextSheetName}
+              onPress={openNextSheet}
+            />
+          )}
+          <Row
+            icon="send-outline"
+            title={t('invitations.families.title')}
+            onPress={() => navigation.navigate('InviteFamilies', { clubId })}
+          />
         </Stack>
       </Confirmation>
     </Screen>

@@ -9,17 +9,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LocalFile } from '@/adapters/types/files';
-import { type ApiError, getErrorMessage } from '@/api/errors';
+import { FILE_TRANSFER_TIMEOUT_MS } from '@/api/axiosInstance';
+import type { ApiError } from '@/api/errors';
 import type { ImportOptions, ImportPreview, ImportSummary } from '@/api/generated/api.schemas';
 import { importStudents, previewImport } from '@/api/generated/imports';
+import { showFailureToast } from '@/api/mutationToasts';
 import { useAdapters } from '@/context/adapters';
 import { showErrorToast } from '@/utils/toast';
 
 import { PICKER_MIME_TYPES } from './mimeTypes';
 
 const MAX_FILE_BYTES = 5 * 1024 * 1024;
-/** The default timeout is too short for a large file on a slow mobile network. */
-const REQUEST_OPTIONS = { timeout: 60_000 };
+const REQUEST_OPTIONS = { timeout: FILE_TRANSFER_TIMEOUT_MS };
 
 export const IMPORT_STEPS = ['file', 'columns', 'preview'] as const;
 export type ImportStep = (typeof IMPORT_STEPS)[number];
@@ -32,6 +33,9 @@ export interface ImportWizard {
   pickFile: () => void;
   options: ImportOptions;
   updateOptions: (changes: ImportOptions) => void;
+  /** The sheet that follows the selected one in the workbook. */
+  nextSheetName: string | undefined;
+  openNextSheet: () => void;
   previewQuery: UseQueryResult<ImportPreview, ApiError>;
   importMutation: UseMutationResult<ImportSummary, Error, { skipsFaultyRows: boolean }>;
 }
@@ -68,7 +72,7 @@ export function useImportWizard(clubId: string): ImportWizard {
   }
 
   function pickFile(): void {
-    openPicker().catch((error) => showErrorToast(getErrorMessage(error)));
+    openPicker().catch(showFailureToast);
   }
 
   const importMutation = useMutation({
@@ -92,6 +96,16 @@ export function useImportWizard(clubId: string): ImportWizard {
     meta: { skipsPersistence: true },
   });
 
+  const layout = previewQuery.data?.layout;
+  const nextSheetIndex = (layout?.sheetIndex ?? 0) + 1;
+
+  function openNextSheet(): void {
+    const { dateOrder, passValidDays, passBillingMode } = options;
+    setOptions({ sheetIndex: nextSheetIndex, dateOrder, passValidDays, passBillingMode });
+    setStep('columns');
+    importMutation.reset();
+  }
+
   return {
     clubId,
     step,
@@ -100,6 +114,8 @@ export function useImportWizard(clubId: string): ImportWizard {
     pickFile,
     options,
     updateOptions,
+    nextSheetName: layout?.sheetNames[nextSheetIndex],
+    openNextSheet,
     previewQuery,
     importMutation,
   };

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import type { Roster } from '@/api/generated/api.schemas';
 import type { SheetAction } from '@/components/ui/ActionSheet';
 import { Header } from '@/components/ui/Header';
+import { HeaderMenu } from '@/components/ui/HeaderMenu';
 import { IconButton } from '@/components/ui/IconButton';
 import { joinDetails } from '@/utils/text';
 
-import { HeaderMenu } from './HeaderMenu';
 import { filterByGroup, type GroupFilter } from './rosterFilter';
 
 interface RosterHeaderProps {
@@ -54,6 +54,11 @@ export function RosterHeader({ clubId, groupId, roster }: RosterHeaderProps): Re
       icon: 'file-table-outline',
       label: t('students.roster.importStudents'),
       onPress: () => navigation.navigate('ImportStudents', { clubId }),
+    },
+    {
+      icon: 'send-outline',
+      label: t('invitations.families.title'),
+      onPress: () => navigation.navigate('InviteFamilies', { clubId }),
     },
     {
       icon: 'account-clock-outline',

@@ -13,6 +13,7 @@ import { filterByGroup, filterByName, type GroupFilter } from './rosterFilter';
 import { RosterGroupChips } from './RosterGroupChips';
 import { RosterHeader } from './RosterHeader';
 import { RosterRow } from './RosterRow';
+import { StudentSearchEmptyState } from './StudentSearchEmptyState';
 
 interface RosterListProps {
   query: QueryResult<Roster>;
@@ -33,17 +34,12 @@ export function RosterList({ query, clubId, groupId }: RosterListProps): ReactEl
 
   function getGroupName(student: RosterStudent): string | undefined {
     if (groupFilter !== undefined) return undefined;
-    if (student.groupId === null) return t('students.individualLessons');
+    if (student.groupId === null) return t('common.individualLessons');
     return roster?.groups.find(({ id }) => id === student.groupId)?.name;
   }
 
   const emptyState = deferredSearchText ? (
-    <EmptyState
-      icon="account-search-outline"
-      title={t('students.roster.noMatchTitle')}
-      message={t('students.roster.noMatchMessage')}
-      secondaryAction={{ label: t('common.clearSearch'), onPress: () => setSearchText('') }}
-    />
+    <StudentSearchEmptyState onClear={() => setSearchText('')} />
   ) : (
     <EmptyState
       icon="account-group-outline"

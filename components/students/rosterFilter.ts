@@ -16,7 +16,10 @@ export function filterByGroup(
 }
 
 /** Keeps the students whose name contains every word of `searchText`, in any order. */
-export function filterByName(students: RosterStudent[], searchText: string): RosterStudent[] {
+export function filterByName<Student extends { participantName: string }>(
+  students: Student[],
+  searchText: string,
+): Student[] {
   const words = normalizeSearchText(searchText).split(/\s+/);
   return students.filter(({ participantName }) => {
     const name = normalizeSearchText(participantName);

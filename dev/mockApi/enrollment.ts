@@ -8,6 +8,7 @@ import type {
   CreatedInvitation,
   FirstChargePreview,
   GuardianList,
+  InvitableStudentList,
   InvitationList,
   InvitationPreview,
   Membership,
@@ -86,7 +87,27 @@ export const SAMPLE_SIGNED_RULES: SignedRules = {
   canSign: false,
 };
 
-export const SAMPLE_INVITATION: CreatedInvitation = {
+const SAMPLE_INVITABLE_STUDENTS: InvitableStudentList = {
+  clubName: SAMPLE_CLUB.name,
+  items: [
+    {
+      membershipId: 'membership-2',
+      participantName: 'Lina Boiko',
+      guardianName: 'Iryna Boiko',
+      guardianPhone: '+380671234567',
+      isInvited: false,
+    },
+    {
+      membershipId: 'membership-3',
+      participantName: 'Taras Hnatiuk',
+      guardianName: null,
+      guardianPhone: null,
+      isInvited: true,
+    },
+  ],
+};
+
+const SAMPLE_INVITATION: CreatedInvitation = {
   id: '00000000-0000-4000-8000-00000000e300',
   kind: 'guardian',
   code: 'K7MQ-2XWD-9FHT',
@@ -97,7 +118,12 @@ export const SAMPLE_INVITATION: CreatedInvitation = {
 export const SAMPLE_INVITATION_PREVIEW: InvitationPreview = {
   kind: 'student',
   inviterName: 'Olena Koval',
-  club: { name: SAMPLE_CLUB.name, rulesVersion: 1, rulesText: SAMPLE_SIGNED_RULES.rulesText },
+  club: {
+    id: SAMPLE_CLUB.id,
+    name: SAMPLE_CLUB.name,
+    rulesVersion: 1,
+    rulesText: SAMPLE_SIGNED_RULES.rulesText,
+  },
   participant: { name: 'Sonia M.', birthDate: null },
 };
 
@@ -142,6 +168,11 @@ export const enrollmentHandlers: HttpHandler[] = [
     items: [{ ...SAMPLE_MEMBERSHIP, status: 'left' }],
     nextCursor: null,
   })),
+  createHandler<InvitableStudentList>(
+    'get',
+    '/clubs/:id/invitable-students',
+    () => SAMPLE_INVITABLE_STUDENTS,
+  ),
   createHandler<InvitationList>('get', '/invitations', () => ({ items: [] })),
   createHandler<CreatedInvitation>('post', '/invitations', () => SAMPLE_INVITATION),
   createHandler<InvitationPreview>('get', '/invitations/preview', () => SAMPLE_INVITATION_PREVIEW),

@@ -1,7 +1,7 @@
-import { createGroup, createPublishedClub } from '../support/factories';
+import { waitForText } from '../support/elements';
+import { createGroup, createUnpublishedClub } from '../support/factories';
 import { openScreen } from '../support/navigation';
 import { defineScenes } from '../support/scenes';
-import { waitForText } from '../support/screenScenes';
 import { pickCsvFile } from '../support/spreadsheets';
 
 const HEADER = 'ПІБ;Дата народження;Група;Мама;Телефон;Борг;Залишок занять;Примітка';
@@ -24,8 +24,7 @@ function createScene(name, screenName, runActions) {
     name,
     newAccount: { roles: ['coach'] },
     async openScene({ page, account, t }) {
-      const { club } = await createPublishedClub(account, { groupValues: { name: 'Юніори' } });
-      await account.api.patch(`/clubs/${club.id}`, { published: false });
+      const { club } = await createUnpublishedClub(account, { groupValues: { name: 'Юніори' } });
       await createGroup(account, club, { name: 'Старші', capacity: 1 });
       await openScreen(page, screenName, { clubId: club.id });
       await runActions(page, t);
@@ -55,6 +54,11 @@ async function openSheet(page, buttonName, optionName) {
   await page.getByRole('radio', { name: optionName }).hover();
 }
 
+async function submitImport(page, t) {
+  await page.getByRole('button', { name: t('spreadsheets.preview.submit', { count: 3 }) }).click();
+  await waitForText(page, t('spreadsheets.result.message'));
+}
+
 defineScenes('spreadsheets', [
   createScene('import-file', 'ImportStudents', (page, t) =>
     waitForText(page, t('spreadsheets.file.title')),
@@ -81,12 +85,20 @@ defineScenes('spreadsheets', [
   createPreviewScene('import-new-rows', VALID_LINES, (page) =>
     page.getByText('Бойко Данило').scrollIntoViewIfNeeded(),
   ),
-  createPreviewScene('import-result', VALID_LINES, async (page, t) => {
-    await page
-      .getByRole('button', { name: t('spreadsheets.preview.submit', { count: 3 }) })
-      .click();
-    await waitForText(page, t('spreadsheets.result.message'));
+  createPreviewScene('import-result', VALID_LINES, submitImport),
+  createPreviewScene('invite-families', VALID_LINES, async (page, t) => {
+    await submitImport(page, t);
+    await page.getByRole('button', { name: t('invitations.families.title') }).click();
+    const buttonName = t('invitations.families.invite', { name: 'Бойко Данило' });
+    await page.getByRole('button', { name: buttonName }).click();
+    await waitForText(
+      page,
+      t('invitations.families.progress', { invitedCount: 1, studentCount: 3 }),
+    );
   }),
+  createScene('invite-families-empty', 'InviteFamilies', (page, t) =>
+    waitForText(page, t('invitations.families.emptyTitle')),
+  ),
   createScene('export', 'ExportData', (page, t) =>
     waitForText(page, t('spreadsheets.export.subtitle')),
   ),

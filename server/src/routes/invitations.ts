@@ -1,8 +1,10 @@
 import { defineRoute, type Route } from './defineRoute.js';
+import { requireClubCoach } from '../policies/clubs.js';
 import { requireInvitationManager, requireInviter } from '../policies/invitations.js';
 import { requireParticipantAccess } from '../policies/participants.js';
 import { allowSignedInUser } from '../policies/users.js';
 import { idParamsSchema } from '../schemas/common.js';
+import { invitableStudentListSchema } from '../schemas/invitableStudents.js';
 import {
   acceptInvitationInputSchema,
   createdInvitationSchema,
@@ -12,6 +14,7 @@ import {
   invitationsQuerySchema,
   invitationTargetSchema,
 } from '../schemas/invitations.js';
+import { listInvitableStudents } from '../services/invitations/invitableStudents.js';
 import {
   acceptInvitation,
   previewInvitation,
@@ -80,5 +83,15 @@ export const invitationRoutes: Route[] = [
     params: idParamsSchema,
     authorize: (context, { params }) => requireInvitationManager(context, params.id),
     handle: (context, { params }) => revokeInvitation(context, params.id),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/clubs/:id/invitable-students',
+    operationId: 'listInvitableStudents',
+    summary: 'List the current students whose family has no account yet',
+    params: idParamsSchema,
+    response: invitableStudentListSchema,
+    authorize: (context, { params }) => requireClubCoach(context, params.id),
+    handle: (context, { params }) => listInvitableStudents(context, params.id),
   }),
 ];

@@ -72,6 +72,7 @@ export const ENROLLMENT_ACCESS = {
     COACHES,
     targetRecord('unclaimedMembership', { body: { name: 'Marko' } }),
   ],
+  listInvitableStudents: [COACHES, targetRecord('club')],
   listFormerStudents: [COACHES, targetRecord('club')],
   previewFirstCharge: [COACHES, targetRecord('group', { query: { startDate: TODAY } })],
 
