@@ -2,7 +2,6 @@ import { expect, it } from 'vitest';
 
 import { oneTimeCodes } from '../../src/models/auth.js';
 import {
-  collectStatuses,
   createIncorrectCode,
   EMAIL,
   getLatestCode,
@@ -11,7 +10,7 @@ import {
   submitCode,
 } from '../support/accountFactories.js';
 import { createUser } from '../support/factories.js';
-import { testServer } from '../support/testServer.js';
+import { collectStatuses, testServer } from '../support/testServer.js';
 
 it('creates a verified account without a name for an unknown e-mail', async () => {
   const { user } = await signInWithCode();

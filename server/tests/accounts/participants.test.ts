@@ -1,19 +1,18 @@
 import { describe, expect, it } from 'vitest';
 
-import { applications } from '../../src/models/applications.js';
 import { invitations } from '../../src/models/invitations.js';
 import { participants } from '../../src/models/participants.js';
-import { collectStatuses, createGuardianInvitation } from '../support/accountFactories.js';
+import { createGuardianInvitation } from '../support/accountFactories.js';
+import { createApplication } from '../support/enrollmentFactories.js';
 import {
   addGuardian,
   createCharge,
-  createGroup,
   createMembership,
   createParticipant,
   createUser,
-  insertRow,
 } from '../support/factories.js';
-import { requestAs, testServer, TODAY } from '../support/testServer.js';
+import { listRows } from '../support/tables.js';
+import { collectStatuses, requestAs, testServer } from '../support/testServer.js';
 
 function addParticipant(user, values = {}) {
   return requestAs(user)
@@ -23,10 +22,6 @@ function addParticipant(user, values = {}) {
 
 function removeParticipant(participant, user = participant.guardian) {
   return requestAs(user).delete(`/participants/${participant.id}`);
-}
-
-function selectParticipantRows() {
-  return testServer.context.database.select().from(participants);
 }
 
 describe('creation and editing', () => {
@@ -92,7 +87,7 @@ describe('removal', () => {
   it('deletes a child without club records', async () => {
     await removeParticipant(await createParticipant()).expect(204);
 
-    expect(await selectParticipantRows()).toEqual([]);
+    expect(await listRows(participants)).toEqual([]);
   });
 
   it('transfers an enrolled child to the other guardian', async () => {
@@ -132,7 +127,7 @@ describe('removal', () => {
     await removeParticipant(participant).expect(204);
 
     expect((await requestAs(guardian).get('/participants')).body.items).toEqual([]);
-    expect(await selectParticipantRows()).toMatchObject([
+    expect(await listRows(participants)).toMatchObject([
       { name: '', birthDate: null, ownerUserId: null },
     ]);
   });
@@ -155,14 +150,7 @@ describe('removal', () => {
   });
 
   it('returns 422 with a pending application', async () => {
-    const participant = await createParticipant();
-    const { id: groupId, clubId } = await createGroup();
-    await insertRow(applications, {
-      clubId,
-      groupId,
-      participantId: participant.id,
-      desiredStart: TODAY,
-    });
+    const { participant } = await createApplication();
 
     expect((await removeParticipant(participant).expect(422)).body.code).toBe(
       'participant_application_pending',

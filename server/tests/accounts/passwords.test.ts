@@ -2,7 +2,6 @@ import { describe, expect, it } from 'vitest';
 
 import { users } from '../../src/models/users.js';
 import {
-  collectStatuses,
   createUnverifiedAccount,
   createVerifiedAccount,
   PASSWORD,
@@ -12,7 +11,7 @@ import {
   signInWithPassword,
   signUp,
 } from '../support/accountFactories.js';
-import { testServer } from '../support/testServer.js';
+import { collectStatuses, testServer } from '../support/testServer.js';
 
 describe('sign-up', () => {
   it('creates an unverified user without roles in the request language', async () => {

@@ -1,8 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { collectStatuses } from '../support/accountFactories.js';
 import { createParticipant, createUser } from '../support/factories.js';
-import { requestAs } from '../support/testServer.js';
+import { collectStatuses, requestAs } from '../support/testServer.js';
 
 function updateMe(user, values) {
   return requestAs(user).patch('/me').send(values);

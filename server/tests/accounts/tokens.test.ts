@@ -5,13 +5,12 @@ import { logins, oneTimeCodes, refreshTokens as refreshTokenTable } from '../../
 import { rateLimits } from '../../src/models/rateLimits.js';
 import { cleanupJob } from '../../src/workers/cleanupJob.js';
 import {
-  collectStatuses,
   refreshTokens,
   requestCode,
   requestWithTokens,
   signInWithCode,
 } from '../support/accountFactories.js';
-import { NOW, requestAnonymously, testServer } from '../support/testServer.js';
+import { collectStatuses, NOW, requestAnonymously, testServer } from '../support/testServer.js';
 
 const REFRESH_TOKEN_LIFETIME_SECONDS = 120 * 86_400;
 

@@ -9,13 +9,10 @@ import {
   sendMark,
 } from '../support/attendanceFactories.js';
 import { addCoach, createMembership, createPass, createSession } from '../support/factories.js';
+import { listRows } from '../support/tables.js';
 import { requestAs, testServer } from '../support/testServer.js';
 
 const FUTURE_INSTANT = '2027-03-10T11:00:00Z';
-
-function selectRows(table) {
-  return testServer.context.database.select().from(table);
-}
 
 describe('conflicting marks', () => {
   it('replaces a mark with a later one', async () => {
@@ -96,13 +93,13 @@ describe('replayed marks', () => {
     async (markedAt) => {
       const sheet = await createSheet();
       await sendMark(sheet, 'present', markedAt);
-      const expectedRows = await selectRows(attendance);
+      const expectedRows = await listRows(attendance);
       testServer.context.clock.advanceSeconds(60);
 
       const result = await sendMark(sheet, 'present', markedAt);
 
       expect(result.status).toBe('applied');
-      expect(await selectRows(attendance)).toEqual(expectedRows);
+      expect(await listRows(attendance)).toEqual(expectedRows);
     },
   );
 
@@ -130,6 +127,6 @@ describe('replayed marks', () => {
 
     await Promise.all(Array.from({ length: 20 }, () => sendMark(sheet, 'present')));
 
-    expect(await selectRows(passes)).toMatchObject([{ visitsLeft: 3 }]);
+    expect(await listRows(passes)).toMatchObject([{ visitsLeft: 3 }]);
   });
 });

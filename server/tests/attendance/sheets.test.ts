@@ -2,7 +2,6 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
 import { membershipPeriods, memberships } from '../../src/models/memberships.js';
-import { absenceNotices } from '../../src/models/notices.js';
 import {
   createNamedMembership,
   createSheet,
@@ -17,6 +16,7 @@ import {
   createSession,
   insertRow,
 } from '../support/factories.js';
+import { insertAbsenceNotice } from '../support/scheduleFactories.js';
 import { requestAs, testServer, TODAY } from '../support/testServer.js';
 
 async function startPeriod(membership, startDate, values) {
@@ -34,17 +34,6 @@ async function endMembership(membership) {
     .update(memberships)
     .set({ status: 'left' })
     .where(eq(memberships.id, membership.id));
-}
-
-function reportAbsence({ id, clubId, guardian }, values) {
-  const dateRange = { startDate: TODAY, endDate: TODAY };
-  return insertRow(absenceNotices, {
-    clubId,
-    membershipId: id,
-    reportedBy: guardian.id,
-    ...dateRange,
-    ...values,
-  });
 }
 
 describe('GET /sessions/:id/attendance', () => {
@@ -110,7 +99,7 @@ describe('GET /sessions/:id/attendance', () => {
 
   it('returns an absence notice without a mark', async () => {
     const sheet = await createSheet();
-    await reportAbsence(sheet.membership, { endDate: '2027-03-14', reason: 'Flu' });
+    await insertAbsenceNotice(sheet.membership, { endDate: '2027-03-14', reason: 'Flu' });
 
     const [student] = (await fetchSheet(sheet)).items;
 
@@ -120,7 +109,7 @@ describe('GET /sessions/:id/attendance', () => {
   it('omits the absence notice for another session on the same date', async () => {
     const sheet = await createSheet();
     const otherSession = await createSession(sheet.group, { time: '19:00' });
-    await reportAbsence(sheet.membership, { sessionId: otherSession.id });
+    await insertAbsenceNotice(sheet.membership, { sessionId: otherSession.id });
 
     expect((await fetchSheet(sheet)).items[0].absenceReason).toBeUndefined();
   });

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { patchClub } from './requests.js';
 import { clubRules } from '../../src/models/clubs.js';
+import { patchClub } from '../support/clubFactories.js';
 import {
   addCoach,
   createCharge,

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { archiveGroup, MONDAY_SLOT, patchGroup, postGroup } from './requests.js';
+import { archiveGroup, MONDAY_SLOT, patchGroup, postGroup } from '../support/clubFactories.js';
 import { createApplication } from '../support/enrollmentFactories.js';
 import { createClub, createGroup, createMembership } from '../support/factories.js';
 import { requestAs } from '../support/testServer.js';

@@ -1,10 +1,8 @@
-import { readdir } from 'node:fs/promises';
-
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
 import { createClub, createUser } from '../support/factories.js';
-import { requestAnonymously, requestAs, testServer } from '../support/testServer.js';
+import { listUploadedFiles, requestAnonymously, requestAs } from '../support/testServer.js';
 
 function createImage(width = 40, height = 30) {
   return sharp({ create: { width, height, channels: 3, background: 'teal' } });
@@ -39,10 +37,6 @@ function downloadFile(url) {
 
 async function readMetadata(url) {
   return sharp((await downloadFile(url)).body).metadata();
-}
-
-function listStoredFiles() {
-  return readdir(testServer.context.environment.UPLOAD_DIRECTORY);
 }
 
 describe('POST /clubs/:id/photos', () => {
@@ -115,7 +109,7 @@ describe('POST /clubs/:id/photos', () => {
       'photo_limit_reached',
       'photo_limit_reached',
     ]);
-    expect(await listStoredFiles()).toHaveLength(20);
+    expect(await listUploadedFiles()).toHaveLength(20);
   });
 });
 
@@ -152,7 +146,7 @@ describe('DELETE /clubs/:id/photos/:photoId', () => {
 
     await deletePhoto(club, photoId).expect(204);
 
-    expect(await listStoredFiles()).toEqual([]);
+    expect(await listUploadedFiles()).toEqual([]);
   });
 
   it('keeps the next upload last', async () => {
@@ -180,7 +174,10 @@ describe('/me/photo', () => {
 
     const { body } = await uploadProfilePhoto(user);
 
-    expect(await listStoredFiles()).toEqual([`${body.id}-full.webp`, `${body.id}-thumbnail.webp`]);
+    expect(await listUploadedFiles()).toEqual([
+      `${body.id}-full.webp`,
+      `${body.id}-thumbnail.webp`,
+    ]);
   });
 
   it('deletes the files of a removed photo', async () => {
@@ -189,6 +186,6 @@ describe('/me/photo', () => {
 
     await requestAs(user).delete('/me/photo').expect(204);
 
-    expect(await listStoredFiles()).toEqual([]);
+    expect(await listUploadedFiles()).toEqual([]);
   });
 });

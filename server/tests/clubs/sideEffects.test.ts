@@ -1,16 +1,18 @@
 import { describe, expect, it } from 'vitest';
 
-import { archiveGroup, MONDAY_SLOT, patchClub, patchGroup, postGroup } from './requests.js';
+import {
+  archiveGroup,
+  MONDAY_SLOT,
+  patchClub,
+  patchGroup,
+  postGroup,
+} from '../support/clubFactories.js';
+import { fetchListings } from '../support/discoverFactories.js';
 import { createApplication } from '../support/enrollmentFactories.js';
 import { createClub, createGroup, createMembership } from '../support/factories.js';
 import { readInbox } from '../support/notificationFactories.js';
 import { createPlaces } from '../support/placeFactories.js';
 import { createScheduledGroup, readGroupSessions } from '../support/scheduleFactories.js';
-import { requestAnonymously } from '../support/testServer.js';
-
-async function listDiscoverClubs() {
-  return (await requestAnonymously().get('/clubs')).body.items;
-}
 
 describe('sessions', () => {
   it('generates sessions for a new group', async () => {
@@ -95,7 +97,7 @@ describe('Discover', () => {
 
     await patchClub(club, { published: true });
 
-    expect(await listDiscoverClubs()).toMatchObject([{ id: club.id, lowestPriceMinor: 50_000 }]);
+    expect(await fetchListings()).toMatchObject([{ id: club.id, lowestPriceMinor: 50_000 }]);
   });
 
   it('omits a club after its last group is archived', async () => {
@@ -104,6 +106,6 @@ describe('Discover', () => {
 
     await archiveGroup({ ...group, club });
 
-    expect(await listDiscoverClubs()).toEqual([]);
+    expect(await fetchListings()).toEqual([]);
   });
 });

@@ -4,8 +4,8 @@ import { seedEmptyDatabase } from '../../dev/seed/index.js';
 import { clubs } from '../../src/models/clubs.js';
 import { payments } from '../../src/models/finance.js';
 import { requestWithTokens, signInWithPassword } from '../support/accountFactories.js';
-import { listRows } from '../support/enrollmentFactories.js';
 import { createUser } from '../support/factories.js';
+import { listRows } from '../support/tables.js';
 import { testServer } from '../support/testServer.js';
 
 const SEED_TIMEOUT_MS = 180_000;

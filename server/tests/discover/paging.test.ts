@@ -31,7 +31,7 @@ function countDistinctIds(items) {
   return new Set(items.map((club) => club.id)).size;
 }
 
-it('sorts by distance on the ground rather than in degrees', async () => {
+it('sorts by distance in meters rather than in degrees', async () => {
   await createListedClub({ name: '1.1 km north', lat: 50.41, lng: 30.5 });
   await createListedClub({ name: '0.9 km east', lat: 50.4, lng: 30.513 });
 

@@ -2,8 +2,9 @@ import { describe, expect, it } from 'vitest';
 
 import { charges } from '../../src/models/finance.js';
 import { memberships } from '../../src/models/memberships.js';
-import { createApplication, listRows } from '../support/enrollmentFactories.js';
+import { createApplication } from '../support/enrollmentFactories.js';
 import { addGuardian, createGroup, createMembership } from '../support/factories.js';
+import { listRows } from '../support/tables.js';
 import { requestAs } from '../support/testServer.js';
 
 function updateApplication(application, body, user = application.club.owner) {

@@ -6,7 +6,6 @@ import { signatures } from '../../src/models/memberships.js';
 import {
   convertToPngDataUrl,
   createApplication,
-  listRows,
   SIGNATURE_INPUT,
   SIGNATURE_PNG,
 } from '../support/enrollmentFactories.js';
@@ -16,6 +15,7 @@ import {
   createMembership,
   createParticipant,
 } from '../support/factories.js';
+import { listRows } from '../support/tables.js';
 import { NOW, requestAs } from '../support/testServer.js';
 
 async function submitApplication({ group, participant, ...values } = {}) {

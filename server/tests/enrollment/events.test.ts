@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import {
   createApplication,
   createInvitation,
+  patchMembership,
   SIGNATURE_INPUT,
 } from '../support/enrollmentFactories.js';
 import {
@@ -17,10 +18,6 @@ import { requestAs, TODAY } from '../support/testServer.js';
 async function listRecipientIds(eventType) {
   const messages = await deliverNotifications();
   return messages.filter(({ type }) => type === eventType).map(({ userId }) => userId);
-}
-
-function updateMembership(membership, body, user = membership.club.owner) {
-  return requestAs(user).patch(`/memberships/${membership.id}`).send(body).expect(200);
 }
 
 async function createFullGroupWithWaitlist() {
@@ -68,7 +65,7 @@ describe('membership events', () => {
   it.each(['paused', 'left'])('reports a vacancy when the status becomes %s', async (status) => {
     const { club, membership } = await createFullGroupWithWaitlist();
 
-    await updateMembership(membership, { status });
+    await patchMembership(membership, { status }).expect(200);
 
     expect(await listRecipientIds('vacancy_opened')).toEqual([club.owner.id]);
   });
@@ -76,13 +73,13 @@ describe('membership events', () => {
   it('reports a vacancy after a transfer', async () => {
     const { club, membership } = await createFullGroupWithWaitlist();
 
-    await updateMembership(membership, { groupId: (await createGroup({ club })).id });
+    await patchMembership(membership, { groupId: (await createGroup({ club })).id }).expect(200);
 
     expect(await listRecipientIds('vacancy_opened')).toEqual([club.owner.id]);
   });
 
   it('reports no vacancy in a group without a waitlist', async () => {
-    await updateMembership(await createMembership(), { status: 'paused' });
+    await patchMembership(await createMembership(), { status: 'paused' }).expect(200);
 
     expect(await deliverNotifications()).toEqual([]);
   });
@@ -90,7 +87,7 @@ describe('membership events', () => {
   it('notifies the coach when a guardian ends a membership', async () => {
     const membership = await createMembership();
 
-    await updateMembership(membership, { status: 'left' }, membership.guardian);
+    await patchMembership(membership, { status: 'left' }, membership.guardian).expect(200);
 
     expect(await listRecipientIds('member_left')).toEqual([membership.club.owner.id]);
   });

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { invitations } from '../../src/models/invitations.js';
-import { createInvitation, listRows } from '../support/enrollmentFactories.js';
+import { createInvitation } from '../support/enrollmentFactories.js';
 import {
   addCoach,
   addGuardian,
@@ -10,6 +10,7 @@ import {
   createParticipant,
   createUser,
 } from '../support/factories.js';
+import { listRows } from '../support/tables.js';
 import { requestAs, testServer } from '../support/testServer.js';
 
 async function createCoachInvitation() {
@@ -28,10 +29,15 @@ function transferClub(club, newOwner) {
 }
 
 describe('an invitation code', () => {
-  it('is stored only as a hash', async () => {
+  it('has three segments of four characters', async () => {
     const { code } = await createCoachInvitation();
 
     expect(code).toMatch(/^\w{4}-\w{4}-\w{4}$/);
+  });
+
+  it('is stored only as a hash', async () => {
+    const { code } = await createCoachInvitation();
+
     expect(JSON.stringify(await listRows(invitations))).not.toMatch(
       new RegExp(code.replaceAll('-', '-?')),
     );
@@ -70,7 +76,7 @@ describe('an invitation code', () => {
     expect((await acceptInvitation(code)).body.code).toBe('invitation_invalid');
   });
 
-  it('returns 429 after 30 attempts, even when it is right', async () => {
+  it('returns 429 after 30 attempts, even when it is valid', async () => {
     const { code } = await createCoachInvitation();
     const user = await createUser();
     await Promise.all(

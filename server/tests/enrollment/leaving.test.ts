@@ -2,9 +2,9 @@ import { describe, expect, it } from 'vitest';
 
 import { charges } from '../../src/models/finance.js';
 import { individualLessons } from '../../src/models/lessons.js';
-import { listRows } from '../support/enrollmentFactories.js';
 import { createCharge, createMembership } from '../support/factories.js';
 import { scheduleLesson, sellPackage } from '../support/lessonFactories.js';
+import { listRows } from '../support/tables.js';
 import { requestAs } from '../support/testServer.js';
 
 function leaveClub({ id, guardian }) {

@@ -1,29 +1,22 @@
 import { describe, expect, it } from 'vitest';
 
 import { applications } from '../../src/models/applications.js';
-import { attendance } from '../../src/models/attendance.js';
 import { charges } from '../../src/models/finance.js';
 import { memberships } from '../../src/models/memberships.js';
 import { passes } from '../../src/models/passes.js';
 import { monthlyChargeJob } from '../../src/workers/monthlyChargeJob.js';
-import { createApplication, listPeriods, listRows } from '../support/enrollmentFactories.js';
+import { insertMark } from '../support/attendanceFactories.js';
+import { createApplication, listPeriods, patchMembership } from '../support/enrollmentFactories.js';
 import {
   createCharge,
   createGroup,
   createMembership,
   createPass,
   createSession,
-  insertRow,
 } from '../support/factories.js';
-import { NOW, requestAs, testServer } from '../support/testServer.js';
-
-function updateMembership(membership, body, user = membership.club.owner) {
-  return requestAs(user).patch(`/memberships/${membership.id}`).send(body);
-}
-
-function getFinance(membership) {
-  return requestAs(membership.guardian).get(`/memberships/${membership.id}/finance`);
-}
+import { getFinance } from '../support/financeFactories.js';
+import { listRows } from '../support/tables.js';
+import { requestAs, testServer } from '../support/testServer.js';
 
 function setToday(date) {
   testServer.context.clock.setNow(`${date}T10:00:00Z`);
@@ -34,7 +27,7 @@ describe('the history of a membership', () => {
     const membership = await createMembership();
     testServer.context.clock.setNow('2027-03-10T22:30:00Z');
 
-    await updateMembership(membership, { status: 'paused' });
+    await patchMembership(membership, { status: 'paused' });
 
     expect(await listPeriods(membership)).toMatchObject([
       { status: 'active', startDate: '2027-01-01', endDate: '2027-03-11' },
@@ -44,9 +37,9 @@ describe('the history of a membership', () => {
 
   it('is unchanged by a pause and a resume on the same day', async () => {
     const membership = await createMembership();
-    await updateMembership(membership, { status: 'paused' }).expect(200);
+    await patchMembership(membership, { status: 'paused' }).expect(200);
 
-    await updateMembership(membership, { status: 'active' });
+    await patchMembership(membership, { status: 'active' });
 
     expect(await listPeriods(membership)).toMatchObject([
       { status: 'active', startDate: '2027-01-01', endDate: null },
@@ -57,7 +50,7 @@ describe('the history of a membership', () => {
     const membership = await createMembership({ joinDate: '2027-04-01' });
     const group = await createGroup({ club: membership.club });
 
-    await updateMembership(membership, { groupId: group.id });
+    await patchMembership(membership, { groupId: group.id });
 
     expect(await listPeriods(membership)).toMatchObject([
       { groupId: group.id, startDate: '2027-04-01', endDate: null },
@@ -67,21 +60,16 @@ describe('the history of a membership', () => {
   it('applies a change from tomorrow when the student has a mark today', async () => {
     const membership = await createMembership();
     const session = await createSession(membership.group);
-    await insertRow(attendance, {
-      sessionId: session.id,
-      membershipId: membership.id,
-      mark: 'present',
-      markedAt: new Date(NOW),
-    });
+    await insertMark(session, membership, 'present');
 
-    const { body } = await updateMembership(membership, { status: 'left' });
+    const { body } = await patchMembership(membership, { status: 'left' });
 
     expect(body).toMatchObject({ status: 'left', periodStartDate: '2027-03-11' });
   });
 
   it.each(['paused', 'left'])('stops monthly charges once it is %s', async (status) => {
     const membership = await createMembership({ joinDate: '2027-03-05' });
-    await updateMembership(membership, { status });
+    await patchMembership(membership, { status });
     setToday('2027-04-01');
 
     await monthlyChargeJob.run(testServer.context);
@@ -95,7 +83,7 @@ describe('pausing and resuming', () => {
     const group = await createGroup({ capacity: 1 });
     const { guardian } = await createApplication({ group });
 
-    await updateMembership(await createMembership({ group }), { status: 'paused' });
+    await patchMembership(await createMembership({ group }), { status: 'paused' });
 
     const { body } = await requestAs(guardian).get('/me/applications');
     expect(body.items).toMatchObject([{ remainingCapacity: 1, waitlistPosition: null }]);
@@ -106,7 +94,7 @@ describe('pausing and resuming', () => {
     const pausedMemberships = [await createMembership(values), await createMembership(values)];
 
     const responses = await Promise.all(
-      pausedMemberships.map((membership) => updateMembership(membership, { status: 'active' })),
+      pausedMemberships.map((membership) => patchMembership(membership, { status: 'active' })),
     );
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 422]);
@@ -116,12 +104,12 @@ describe('pausing and resuming', () => {
     const membership = await createMembership();
     const group = await createGroup({ club: membership.club });
     await createPass(membership, { validTo: '2027-03-30' });
-    await updateMembership(membership, { status: 'paused' });
+    await patchMembership(membership, { status: 'paused' });
     setToday('2027-03-13');
-    await updateMembership(membership, { groupId: group.id });
+    await patchMembership(membership, { groupId: group.id });
     setToday('2027-03-17');
 
-    await updateMembership(membership, { status: 'active' });
+    await patchMembership(membership, { status: 'active' });
 
     expect(await listRows(passes)).toMatchObject([{ validTo: '2027-04-06' }]);
   });
@@ -129,7 +117,7 @@ describe('pausing and resuming', () => {
   it('creates the charge that the coach entered for the month of the resume', async () => {
     const membership = await createMembership({ status: 'paused' });
 
-    await updateMembership(membership, { status: 'active', firstChargeMinor: 80_000 });
+    await patchMembership(membership, { status: 'active', firstChargeMinor: 80_000 });
 
     expect(await listRows(charges)).toMatchObject([
       { amountMinor: 80_000, billingMonth: '2027-03-01' },
@@ -139,7 +127,7 @@ describe('pausing and resuming', () => {
   it('returns 403 for a guardian', async () => {
     const membership = await createMembership();
 
-    const response = await updateMembership(membership, { status: 'paused' }, membership.guardian);
+    const response = await patchMembership(membership, { status: 'paused' }, membership.guardian);
 
     expect(response.status).toBe(403);
   });
@@ -150,7 +138,7 @@ describe('transferring', () => {
     const membership = await createMembership();
     const group = await createGroup({ club: membership.club });
 
-    await updateMembership(membership, { groupId: group.id });
+    await patchMembership(membership, { groupId: group.id });
 
     expect(await listPeriods(membership)).toMatchObject([
       { groupId: membership.groupId, endDate: '2027-03-10' },
@@ -164,9 +152,9 @@ describe('transferring', () => {
     await createCharge(membership, { dueDate: '2027-03-01' });
     await createPass(membership);
 
-    await updateMembership(membership, { groupId: group.id }).expect(200);
+    await patchMembership(membership, { groupId: group.id }).expect(200);
 
-    expect((await getFinance(membership)).body).toMatchObject({
+    expect(await getFinance(membership, membership.guardian)).toMatchObject({
       debtMinor: 50_000,
       passes: [{ visitsLeft: 4 }],
     });
@@ -175,7 +163,7 @@ describe('transferring', () => {
   it('drops a personal price', async () => {
     const membership = await createMembership({ personalPriceMinor: 100_000 });
 
-    await updateMembership(membership, { groupId: null });
+    await patchMembership(membership, { groupId: null });
 
     expect(await listRows(memberships)).toMatchObject([{ personalPriceMinor: null }]);
   });
@@ -185,7 +173,7 @@ describe('transferring', () => {
     const group = await createGroup({ club: membership.club });
     await createApplication({ group, participant: membership.participant });
 
-    await updateMembership(membership, { groupId: group.id });
+    await patchMembership(membership, { groupId: group.id });
 
     expect(await listRows(applications)).toMatchObject([
       { status: 'accepted', membershipId: membership.id },
@@ -197,9 +185,7 @@ describe('transferring', () => {
     const group = await createGroup({ club: membership.club, capacity: 1 });
     await createMembership({ group });
 
-    expect((await updateMembership(membership, { groupId: group.id })).body.code).toBe(
-      'group_full',
-    );
+    expect((await patchMembership(membership, { groupId: group.id })).body.code).toBe('group_full');
   });
 
   it('returns 422 when the student already takes those classes', async () => {
@@ -210,15 +196,13 @@ describe('transferring', () => {
       participant: membership.participant,
     });
 
-    expect((await updateMembership(membership, { groupId: null })).body.code).toBe(
-      'already_member',
-    );
+    expect((await patchMembership(membership, { groupId: null })).body.code).toBe('already_member');
   });
 
   it('returns 422 for a group of another club', async () => {
     const group = await createGroup();
 
-    const response = await updateMembership(await createMembership(), { groupId: group.id });
+    const response = await patchMembership(await createMembership(), { groupId: group.id });
 
     expect(response.body.fieldErrors).toEqual({ groupId: 'This value is not valid' });
   });
@@ -229,16 +213,16 @@ describe('leaving', () => {
     const membership = await createMembership();
     await createCharge(membership, { dueDate: '2027-03-01' });
 
-    await updateMembership(membership, { status: 'left' }, membership.guardian).expect(200);
+    await patchMembership(membership, { status: 'left' }, membership.guardian).expect(200);
 
-    expect((await getFinance(membership)).body).toMatchObject({
+    expect(await getFinance(membership, membership.guardian)).toMatchObject({
       debtMinor: 50_000,
       paymentDetails: 'UA213223130000026007233566001',
     });
   });
 
   it('can be reverted by a coach', async () => {
-    const { body } = await updateMembership(await createMembership({ status: 'left' }), {
+    const { body } = await patchMembership(await createMembership({ status: 'left' }), {
       status: 'active',
     });
 
@@ -249,7 +233,7 @@ describe('leaving', () => {
     const membership = await createMembership({ status: 'left' });
     await createMembership({ group: membership.group, participant: membership.participant });
 
-    expect((await updateMembership(membership, { status: 'active' })).body.code).toBe(
+    expect((await patchMembership(membership, { status: 'active' })).body.code).toBe(
       'already_member',
     );
   });
@@ -263,7 +247,7 @@ describe('leaving', () => {
     const getPage = (cursor) =>
       requestAs(club.owner).get(`/clubs/${club.id}/former-students`).query({ cursor });
 
-    await updateMembership(membership, { status: 'left' });
+    await patchMembership(membership, { status: 'left' });
 
     const firstPage = (await getPage(undefined)).body;
     expect(firstPage.items[0].id).toBe(membership.id);

@@ -2,15 +2,15 @@ import { range } from 'es-toolkit';
 import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
 
-import { startServerProcess, waitUntil } from './support/serverProcess.js';
+import { startServerProcess } from './support/serverProcess.js';
 import { adoptSystemTime, signIn } from './support/writeLoad.js';
 import { charges } from '../../src/models/finance.js';
 import { addDays, getMonthStart } from '../../src/utils/dates.js';
 import { PHOTO_FILE } from '../access/support/inputs.js';
-import { collectStatuses } from '../support/accountFactories.js';
-import { listRows } from '../support/enrollmentFactories.js';
 import { createGroup, createMembership, createUser } from '../support/factories.js';
-import { testServer } from '../support/testServer.js';
+import { waitUntil } from '../support/polling.js';
+import { listRows } from '../support/tables.js';
+import { collectStatuses, testServer } from '../support/testServer.js';
 
 /** Starts both at once, on a database without the job queue's schema. */
 async function startTwoInstances() {

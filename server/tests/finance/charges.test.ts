@@ -109,7 +109,7 @@ describe('POST /charges/:id/cancel', () => {
     });
   });
 
-  it('moves the freed money to another unpaid charge', async () => {
+  it('reallocates its payments to another unpaid charge', async () => {
     const membership = await createMembership();
     const charge = await createCharge(membership);
     await createCharge(membership, { amountMinor: 30_000 });

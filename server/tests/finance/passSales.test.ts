@@ -152,7 +152,7 @@ describe('a pass bought after class', () => {
     expect((await sellPassFromMarch1(membership, { billingMode: 'pass' })).visitsLeft).toBe(4);
   });
 
-  it('is previewed with the visits and charges that it would take over', async () => {
+  it('is previewed with the visits and charges that it would replace', async () => {
     const membership = await createPerVisitMembership();
     const passType = await createPassType(membership.group);
     await attendSessions(membership, ['2027-03-03', '2027-03-08']);

@@ -64,13 +64,18 @@ it('posts once for a repeated id', async () => {
   expect(await deliverNotifications()).toHaveLength(1);
 });
 
-it("returns 422 for another club's group or announcement id", async () => {
-  const otherGroup = await createGroup();
-  const { body: otherAnnouncement } = await postAnnouncement(otherGroup.club);
-  const club = await createClub();
+it("returns 422 for another club's group", async () => {
+  const { id: groupId } = await createGroup();
 
-  expect((await postAnnouncement(club, { groupId: otherGroup.id })).status).toBe(422);
-  expect((await postAnnouncement(club, { id: otherAnnouncement.id })).status).toBe(422);
+  expect((await postAnnouncement(await createClub(), { groupId })).status).toBe(422);
+});
+
+it("returns 422 for the id of another club's announcement", async () => {
+  const { body } = await postAnnouncement(await createClub());
+
+  const response = await postAnnouncement(await createClub(), { id: body.id }).expect(422);
+
+  expect(response.body.code).toBe('record_id_in_use');
 });
 
 it('removes a deleted announcement from the inbox', async () => {

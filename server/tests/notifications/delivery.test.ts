@@ -8,6 +8,7 @@ import { createInboxPushService } from '../../src/services/notifications/inboxPu
 import { startDeliveryWorker } from '../../src/workers/deliveryWorker.js';
 import { createGroup, createMembership, createSession, createUser } from '../support/factories.js';
 import { deliverNotifications, readInbox } from '../support/notificationFactories.js';
+import { listRows } from '../support/tables.js';
 import { requestAs, testServer } from '../support/testServer.js';
 
 async function cancelSessionForMembers(memberCount = 1) {
@@ -103,26 +104,25 @@ describe('production PushService', () => {
     expect(await readInbox(guardian)).toHaveLength(1);
   });
 
-  it('moves a device token to the latest sign-in and deletes it with that sign-in', async () => {
-    const { database } = testServer.context;
-    const [firstUser, secondUser] = [await createUser(), await createUser()];
+  function registerToken({ loginId }) {
+    return createPushService().register({ value: 'a1', platform: 'ios', loginId });
+  }
 
-    await createPushService().register({
-      value: 'a1',
-      platform: 'ios',
-      loginId: firstUser.loginId,
-    });
-    await createPushService().register({
-      value: 'a1',
-      platform: 'ios',
-      loginId: secondUser.loginId,
-    });
+  it('moves a device token to the latest sign-in', async () => {
+    await registerToken(await createUser());
+    const user = await createUser();
 
-    expect(await database.select().from(deviceTokens)).toMatchObject([
-      { loginId: secondUser.loginId },
-    ]);
-    await database.delete(logins);
-    expect(await database.$count(deviceTokens)).toBe(0);
+    await registerToken(user);
+
+    expect(await listRows(deviceTokens)).toMatchObject([{ loginId: user.loginId }]);
+  });
+
+  it('deletes a device token with its sign-in', async () => {
+    await registerToken(await createUser());
+
+    await testServer.context.database.delete(logins);
+
+    expect(await listRows(deviceTokens)).toEqual([]);
   });
 });
 

@@ -1,10 +1,10 @@
 import { describe, expect, it, vi } from 'vitest';
 
 import { runInTransaction } from '../../src/config/context.js';
-import { applications } from '../../src/models/applications.js';
 import { charges } from '../../src/models/finance.js';
 import { progressNotes } from '../../src/models/progressNotes.js';
 import { publishEvents } from '../../src/services/notifications/publishEvents.js';
+import { createApplication } from '../support/enrollmentFactories.js';
 import {
   addGuardian,
   createCharge,
@@ -25,13 +25,6 @@ function cancelSession(coach, session) {
     .patch(`/sessions/${session.id}`)
     .send({ status: 'cancelled', cancelReason: 'Pool closed' })
     .expect(200);
-}
-
-async function insertApplication(group, values = {}) {
-  const participant = await createParticipant({ name: 'Anna Bondar' });
-  const ids = { clubId: group.clubId, groupId: group.id, participantId: participant.id };
-  const application = await insertRow(applications, { ...ids, desiredStart: TODAY, ...values });
-  return { ...application, guardian: participant.guardian };
 }
 
 describe('schedule events', () => {
@@ -165,7 +158,8 @@ describe('schedule events', () => {
 describe('enrollment events', () => {
   it('quotes the reason of a rejection', async () => {
     const group = await createGroup();
-    const { id, guardian } = await insertApplication(group, {
+    const { id, guardian } = await createApplication({
+      group,
       status: 'rejected',
       rejectReason: 'Too young',
     });
@@ -186,7 +180,7 @@ describe('enrollment events', () => {
     async (memberStatus, applicationStatus, expectedBodies) => {
       const group = await createGroup({ capacity: 1 });
       await createMembership({ group, status: memberStatus });
-      await insertApplication(group, { status: applicationStatus });
+      await createApplication({ group, status: applicationStatus });
 
       await publishAs(group.club.owner, { type: 'vacancy_opened', groupId: group.id });
 
@@ -211,25 +205,26 @@ describe('member events', () => {
     expect(message.body).toMatch(/^1\s200,50\s₴, due 10 March\.\n.*March 2027/);
   });
 
-  it('reports the visits left on a pass and the text of a progress note', async () => {
+  it('reports the visits left on a pass', async () => {
     const membership = await createMembership();
     const pass = await createPass(membership, { visitsLeft: 1 });
+
+    await publishAs(membership.club.owner, { type: 'pass_visits_low', passId: pass.id });
+
+    expect(await deliverNotifications()).toMatchObject([{ body: 'Visits left: 1.\n4-visit pass' }]);
+  });
+
+  it('quotes a progress note without interpolating it', async () => {
+    const { id: membershipId, clubId, club } = await createMembership();
     const note = await insertRow(progressNotes, {
-      clubId: membership.clubId,
-      membershipId: membership.id,
+      clubId,
+      membershipId,
       text: 'Swam {{count}} $t(laps)',
     });
 
-    await publishAs(
-      membership.club.owner,
-      { type: 'pass_visits_low', passId: pass.id },
-      { type: 'progress_note_added', progressNoteId: note.id },
-    );
+    await publishAs(club.owner, { type: 'progress_note_added', progressNoteId: note.id });
 
-    expect(await deliverNotifications()).toMatchObject([
-      { body: 'Visits left: 1.\n4-visit pass' },
-      { body: 'Swam {{count}} $t(laps)' },
-    ]);
+    expect(await deliverNotifications()).toMatchObject([{ body: 'Swam {{count}} $t(laps)' }]);
   });
 
   it('reports a pass as running out once', async () => {

@@ -60,13 +60,19 @@ it("renders an entry in the reader's language", async () => {
   expect(await readInbox(guardian, 'uk')).toMatchObject([{ title: 'Нове нарахування' }]);
 });
 
-it('marks one entry and then all entries as read', async () => {
+it('marks one entry as read', async () => {
   const { guardian, entries } = await createInbox(3);
 
   await requestAs(guardian).post(`/notifications/${entries[0].id}/read`).expect(204);
+
   expect(await getUnreadCount(guardian)).toBe(2);
+});
+
+it('marks all entries as read', async () => {
+  const { guardian } = await createInbox(3);
 
   await requestAs(guardian).post('/notifications/read').expect(204);
+
   expect(await getUnreadCount(guardian)).toBe(0);
 });
 

@@ -7,16 +7,13 @@ import {
   readInbox,
   reportPayment,
 } from '../support/notificationFactories.js';
+import { listRows } from '../support/tables.js';
 import { requestAs, testServer, TODAY } from '../support/testServer.js';
 
 const PAID_CHARGE = { status: 'paid', paidMinor: 50_000 } as const;
 
 function decideNotice(notice, decision) {
   return requestAs(notice.coach).patch(`/payment-notices/${notice.id}`).send(decision);
-}
-
-function listRows(table) {
-  return testServer.context.database.select().from(table);
 }
 
 describe('reporting a payment', () => {
@@ -34,10 +31,15 @@ describe('reporting a payment', () => {
     expect(await listRows(charges)).toMatchObject([{ status: 'due', paidMinor: 0 }]);
   });
 
-  it('returns the first notice for a repeated id and 422 for a second notice', async () => {
+  it('returns the first notice for a repeated id', async () => {
     const { id, guardian, charge } = await createPendingPaymentNotice();
 
     expect((await reportPayment(guardian, charge, { id })).body.id).toBe(id);
+  });
+
+  it('returns 422 for a second pending notice', async () => {
+    const { guardian, charge } = await createPendingPaymentNotice();
+
     expect((await reportPayment(guardian, charge)).body.code).toBe('payment_notice_pending');
   });
 
@@ -105,7 +107,7 @@ describe('deciding a notice', () => {
     expect(await listRows(charges)).toMatchObject([{ status: 'cancelled', paidMinor: 0 }]);
   });
 
-  it('tells the family of a declined notice and lets it report again', async () => {
+  it('notifies the family of a declined notice and sets canReport', async () => {
     const notice = await createPendingPaymentNotice();
 
     await decideNotice(notice, { status: 'declined' }).expect(200);
@@ -126,13 +128,15 @@ describe('deciding a notice', () => {
     expect(await readInbox(notice.guardian)).toEqual([]);
   });
 
-  it('returns 422 for declining or withdrawing a confirmed notice', async () => {
+  it.each([
+    ['declining', (notice) => decideNotice(notice, { status: 'declined' })],
+    ['withdrawing', ({ id, guardian }) => requestAs(guardian).delete(`/payment-notices/${id}`)],
+  ])('returns 422 for %s a confirmed notice', async (_action, sendRequest) => {
     const notice = await createPendingPaymentNotice();
     await decideNotice(notice, { status: 'confirmed' }).expect(200);
 
-    expect((await decideNotice(notice, { status: 'declined' })).body.code).toBe(
-      'payment_notice_decided',
-    );
-    await requestAs(notice.guardian).delete(`/payment-notices/${notice.id}`).expect(422);
+    const response = await sendRequest(notice).expect(422);
+
+    expect(response.body.code).toBe('payment_notice_decided');
   });
 });

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { clubGridCells } from '../../src/models/discover.js';
 import { participants } from '../../src/models/participants.js';
 import { refreshClubListings } from '../../src/services/discover/clubListings.js';
-import { createApplication, listRows } from '../support/enrollmentFactories.js';
+import { createApplication } from '../support/enrollmentFactories.js';
 import {
   addCoach,
   createCharge,
@@ -16,10 +16,10 @@ import { readInbox } from '../support/notificationFactories.js';
 import {
   createFamilyWithHistory,
   findStoredValues,
-  listUploadedFiles,
   uploadPhoto,
 } from '../support/privacyFactories.js';
-import { requestAs, testServer } from '../support/testServer.js';
+import { listRows } from '../support/tables.js';
+import { listUploadedFiles, requestAs, testServer } from '../support/testServer.js';
 
 function deleteClub(club) {
   return requestAs(club.owner).delete(`/clubs/${club.id}`).expect(204);

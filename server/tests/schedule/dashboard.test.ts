@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { applications } from '../../src/models/applications.js';
 import { paymentNotices } from '../../src/models/notices.js';
+import { createApplication } from '../support/enrollmentFactories.js';
 import {
   createCharge,
   createClub,
@@ -41,13 +41,13 @@ it("falls back to the caller's club when the chosen one is not theirs", async ()
 
 it('totals the applications, students, debts and payment notices of that club only', async () => {
   const membership = await createMembership();
-  const { club, clubId, groupId, participant, participantId } = membership;
+  const { club, clubId, group, participant } = membership;
   await createMembership({ club, participant });
   await createMembership({ club, status: 'left' });
   await createCharge(await createMembership(), { dueDate: '2027-03-01' });
   await createCharge(membership);
   const charge = await createCharge(membership, { dueDate: '2027-03-09', paidMinor: 20_000 });
-  await insertRow(applications, { clubId, groupId, participantId, desiredStart: TODAY });
+  await createApplication({ group, participant });
   await insertRow(paymentNotices, {
     clubId,
     membershipId: membership.id,

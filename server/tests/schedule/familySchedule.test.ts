@@ -1,21 +1,16 @@
 import { expect, it } from 'vitest';
 
-import { applications } from '../../src/models/applications.js';
+import { insertMark } from '../support/attendanceFactories.js';
+import { createApplication } from '../support/enrollmentFactories.js';
 import {
-  createGroup,
   createMembership,
   createParticipant,
   createPass,
   createSession,
-  insertRow,
 } from '../support/factories.js';
 import { scheduleLesson, sellPackage } from '../support/lessonFactories.js';
-import {
-  createRejoinedMembership,
-  insertAbsenceNotice,
-  insertMark,
-} from '../support/scheduleFactories.js';
-import { requestAs, TODAY } from '../support/testServer.js';
+import { createRejoinedMembership, insertAbsenceNotice } from '../support/scheduleFactories.js';
+import { requestAs } from '../support/testServer.js';
 
 async function getSchedule(user, query = {}) {
   const response = await requestAs(user)
@@ -122,14 +117,7 @@ it('finds the next planned entry beyond the requested week', async () => {
 });
 
 it('counts the pending applications of a child without a membership', async () => {
-  const group = await createGroup();
-  const { id, guardian } = await createParticipant();
-  await insertRow(applications, {
-    clubId: group.clubId,
-    groupId: group.id,
-    participantId: id,
-    desiredStart: TODAY,
-  });
+  const { guardian } = await createApplication();
 
   expect(await getSchedule(guardian)).toEqual({
     items: [],

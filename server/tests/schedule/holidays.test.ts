@@ -44,7 +44,7 @@ it('leaves a held session', async () => {
   expect(await readCancelledDates(group)).toEqual([]);
 });
 
-it('holds beyond the 12 generated weeks', async () => {
+it('applies beyond the 12 generated weeks', async () => {
   const group = await createScheduledGroup();
   await postHoliday(group.club, { startDate: '2027-07-01', endDate: '2027-07-14' });
   testServer.context.clock.setNow('2027-05-20');

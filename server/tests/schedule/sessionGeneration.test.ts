@@ -5,6 +5,7 @@ import { groups, scheduleSlots } from '../../src/models/groups.js';
 import { sessions } from '../../src/models/sessions.js';
 import { syncGroupSessions } from '../../src/services/schedule/sessionGeneration.js';
 import { sessionGenerationJob } from '../../src/workers/sessionGenerationJob.js';
+import { insertMark } from '../support/attendanceFactories.js';
 import {
   createClub,
   createGroup,
@@ -12,11 +13,7 @@ import {
   createSession,
   insertRow,
 } from '../support/factories.js';
-import {
-  createScheduledGroup,
-  insertMark,
-  readGroupSessions,
-} from '../support/scheduleFactories.js';
+import { createScheduledGroup, readGroupSessions } from '../support/scheduleFactories.js';
 import { NOW, requestAs, testServer } from '../support/testServer.js';
 
 function listStarts(sessionRows, count) {
@@ -213,16 +210,14 @@ describe('sessionGenerationJob', () => {
       .insert(groups)
       .values(Array.from({ length: 501 }, () => ({ ...template, id: undefined })))
       .returning();
-    await database
-      .insert(scheduleSlots)
-      .values(
-        groupRows.map(({ id }) => ({
-          groupId: id,
-          weekday: 1,
-          startTime: '17:00',
-          durationMin: 60,
-        })),
-      );
+    await database.insert(scheduleSlots).values(
+      groupRows.map(({ id }) => ({
+        groupId: id,
+        weekday: 1,
+        startTime: '17:00',
+        durationMin: 60,
+      })),
+    );
 
     await sessionGenerationJob.run(testServer.context);
 

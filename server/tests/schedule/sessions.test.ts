@@ -12,7 +12,9 @@ import {
   createSession,
   createUser,
 } from '../support/factories.js';
+import { createPerVisitMembership, markSession } from '../support/financeFactories.js';
 import { createRejoinedMembership, readGroupSessions } from '../support/scheduleFactories.js';
+import { listRows } from '../support/tables.js';
 import { NOW, requestAs, testServer } from '../support/testServer.js';
 
 const WEEK = { startDate: '2027-03-08', endDate: '2027-03-14' };
@@ -27,19 +29,12 @@ function patchSession(group, session, values) {
   return requestAs(group.club.owner).patch(`/sessions/${session.id}`).send(values);
 }
 
-function readRows(table) {
-  return testServer.context.database.select().from(table);
-}
-
 async function createAttendedSession({ hasPass }) {
-  const group = await createGroup({ priceUnit: 'visit', priceMinor: 20_000 });
-  const membership = await createMembership({ group });
+  const membership = await createPerVisitMembership();
+  const { group } = membership;
   if (hasPass) await createPass(membership);
   const session = await createSession(group);
-  const marks = [
-    { sessionId: session.id, membershipId: membership.id, mark: 'present', markedAt: NOW },
-  ];
-  await requestAs(group.club.owner).put('/attendance').send({ marks }).expect(200);
+  await markSession(membership, session);
   return { group, membership, session };
 }
 
@@ -97,7 +92,7 @@ describe('PATCH /sessions/:id', () => {
 
     await patchSession(group, session, { status: 'cancelled' });
 
-    expect(await readRows(passes)).toMatchObject([{ visitsLeft: 4 }]);
+    expect(await listRows(passes)).toMatchObject([{ visitsLeft: 4 }]);
   });
 
   it('cancels the visit charge on cancellation', async () => {
@@ -105,7 +100,7 @@ describe('PATCH /sessions/:id', () => {
 
     await patchSession(group, session, { status: 'cancelled' });
 
-    expect(await readRows(charges)).toMatchObject([{ status: 'cancelled' }]);
+    expect(await listRows(charges)).toMatchObject([{ status: 'cancelled' }]);
   });
 
   it('applies the marks again on restoration', async () => {
@@ -115,7 +110,7 @@ describe('PATCH /sessions/:id', () => {
     const response = await patchSession(group, session, { status: 'planned' });
 
     expect(response.body).toMatchObject({ status: 'held', cancelReason: null });
-    expect(await readRows(passes)).toMatchObject([{ visitsLeft: 3 }]);
+    expect(await listRows(passes)).toMatchObject([{ visitsLeft: 3 }]);
   });
 
   it('refuses to move an attended session to a future day', async () => {

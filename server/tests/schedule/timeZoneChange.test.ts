@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { patchClub } from '../clubs/requests.js';
+import { patchClub } from '../support/clubFactories.js';
 import { createGroup, createSession } from '../support/factories.js';
 import { scheduleLesson, sellPackage } from '../support/lessonFactories.js';
 import { createPlaces } from '../support/placeFactories.js';

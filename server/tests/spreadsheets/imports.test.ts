@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { applications } from '../../src/models/applications.js';
 import { memberships } from '../../src/models/memberships.js';
 import { participants } from '../../src/models/participants.js';
-import { createApplication, listRows } from '../support/enrollmentFactories.js';
+import { createApplication } from '../support/enrollmentFactories.js';
 import { createGroup, createMembership } from '../support/factories.js';
 import {
   createCsvFile,
@@ -11,6 +11,7 @@ import {
   fetchRoster,
   postImport,
 } from '../support/spreadsheetFactories.js';
+import { listRows } from '../support/tables.js';
 import { testServer } from '../support/testServer.js';
 
 const SOFIA_ROW = 'Sofia Melnyk;20.05.2016;Dolphins;0671234567;300;4;31.03.2027';

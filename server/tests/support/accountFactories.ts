@@ -72,11 +72,3 @@ export function createGuardianInvitation({ id, guardian }) {
     expiresAt: new Date('2027-04-01'),
   });
 }
-
-/** Sends `requestCount` requests at once and returns their statuses in ascending order. */
-export async function collectStatuses(requestCount, sendRequest) {
-  const responses = await Promise.all(
-    Array.from({ length: requestCount }, (_, index) => sendRequest(index)),
-  );
-  return responses.map(({ status }) => status).sort();
-}

@@ -1,5 +1,5 @@
 import { createMembership, createParticipant, createSession, insertRow } from './factories.js';
-import { NOW, requestAs } from './testServer.js';
+import { NOW, requestAs, testServer } from './testServer.js';
 import { attendance } from '../../src/models/attendance.js';
 
 /** Creates a session whose sheet has one student. */
@@ -41,11 +41,15 @@ export async function createMarkHistory(membership, marksByDate, sessionValues =
       status: 'held',
       ...sessionValues,
     });
-    await insertRow(attendance, {
-      sessionId: session.id,
-      membershipId: membership.id,
-      mark,
-      markedAt: new Date(NOW),
-    });
+    await insertMark(session, membership, mark);
   }
+}
+
+export function insertMark(session, membership, mark) {
+  return insertRow(attendance, {
+    sessionId: session.id,
+    membershipId: membership.id,
+    mark,
+    markedAt: testServer.context.clock.getNow(),
+  });
 }

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
 
 import sharp from 'sharp';
 
@@ -41,10 +40,6 @@ export async function uploadPhoto(request) {
   const image = sharp({ create: { width: 40, height: 30, channels: 3, background: 'teal' } });
   const content = await image.jpeg().toBuffer();
   await request.attach('file', content, 'photo.jpg');
-}
-
-export function listUploadedFiles() {
-  return readdir(testServer.context.environment.UPLOAD_DIRECTORY);
 }
 
 /** Searches every table of every schema. Returns the names of the matching tables by key of `values`. */

@@ -2,7 +2,6 @@ import { eq } from 'drizzle-orm';
 
 import { createGroup, createMembership, insertRow } from './factories.js';
 import { requestAs, testServer, TODAY } from './testServer.js';
-import { attendance } from '../../src/models/attendance.js';
 import { absenceNotices } from '../../src/models/notices.js';
 import { sessions } from '../../src/models/sessions.js';
 import { syncGroupSessions } from '../../src/services/schedule/sessionGeneration.js';
@@ -22,22 +21,14 @@ export async function createScheduledGroup(values = {}) {
   return { ...group, sessions: await readGroupSessions(group) };
 }
 
-export function insertMark(session, membership, mark) {
-  return insertRow(attendance, {
-    sessionId: session.id,
-    membershipId: membership.id,
-    mark,
-    markedAt: testServer.context.clock.getNow(),
-  });
-}
-
-export function insertAbsenceNotice(membership, date = TODAY) {
+export function insertAbsenceNotice(membership, values = {}) {
   return insertRow(absenceNotices, {
     clubId: membership.clubId,
     membershipId: membership.id,
-    startDate: date,
-    endDate: date,
+    startDate: TODAY,
+    endDate: TODAY,
     reportedBy: membership.guardian.id,
+    ...values,
   });
 }
 

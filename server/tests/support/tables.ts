@@ -1,3 +1,5 @@
+import { testServer } from './testServer.js';
+
 export async function listTableNames(pool) {
   const { rows } = await pool.query(
     "select tablename from pg_tables where schemaname = 'public' order by tablename",
@@ -11,4 +13,8 @@ export async function deleteAllRows(pool) {
     (tableName) => `deleted_${tableName} as (delete from "${tableName}")`,
   );
   await pool.query({ name: 'delete_all_rows', text: `with ${deletions.join(', ')} select` });
+}
+
+export function listRows(table) {
+  return testServer.context.database.select().from(table);
 }

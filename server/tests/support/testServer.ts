@@ -1,3 +1,4 @@
+import { readdir } from 'node:fs/promises';
 import type { Server } from 'node:http';
 
 import supertest from 'supertest';
@@ -26,4 +27,16 @@ export function requestAnonymously() {
 export function requestAs(user) {
   const accessToken = signAccessToken(testServer.context, user, user.loginId);
   return requestAnonymously().auth(accessToken, { type: 'bearer' });
+}
+
+/** Sends `requestCount` requests at once and returns their statuses in ascending order. */
+export async function collectStatuses(requestCount, sendRequest) {
+  const responses = await Promise.all(
+    Array.from({ length: requestCount }, (_, index) => sendRequest(index)),
+  );
+  return responses.map(({ status }) => status).sort();
+}
+
+export function listUploadedFiles() {
+  return readdir(testServer.context.environment.UPLOAD_DIRECTORY);
 }

@@ -4,7 +4,8 @@ import { pipeline } from 'node:stream';
 
 import { onTestFinished } from 'vitest';
 
-import { APPLICATION_NAME, waitUntil } from './serverProcess.js';
+import { APPLICATION_NAME } from './serverProcess.js';
+import { waitForBlockedQuery } from '../../support/polling.js';
 import { testServer } from '../../support/testServer.js';
 
 /** Terminates the server processes' connections to this test's database, and returns their count. */
@@ -25,14 +26,7 @@ export async function lockTable(tableName) {
   await client.query(`begin; lock table ${tableName} in share mode`);
   return {
     release: () => client.query('rollback'),
-    waitForBlockedWrite: () =>
-      waitUntil(async () => {
-        const { rowCount } = await pool.query(
-          'select from pg_stat_activity where $1 = any(pg_blocking_pids(pid))',
-          [client.processID],
-        );
-        return rowCount > 0;
-      }),
+    waitForBlockedWrite: () => waitForBlockedQuery(client),
   };
 }
 

@@ -3,19 +3,16 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 
-import { onTestFinished, vi } from 'vitest';
+import { onTestFinished } from 'vitest';
 
 import { startMailSink } from '../../../dev/mailSink.js';
+import { waitUntil } from '../../support/polling.js';
 import { testServer } from '../../support/testServer.js';
 
 /** Distinguishes the server processes' database connections from the test's own. */
 export const APPLICATION_NAME = 'gurtok-fault-test';
 
 const SERVER_DIRECTORY = new URL('../../../', import.meta.url);
-
-export function waitUntil(predicate) {
-  return vi.waitUntil(predicate, { timeout: 50_000, interval: 20 });
-}
 
 /** Runs a production entry point on the test's database. It is killed when the test ends. */
 export function spawnEntryPoint(entryPath, variables = {}) {

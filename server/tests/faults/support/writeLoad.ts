@@ -3,16 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { delay, range, sumBy } from 'es-toolkit';
 import { onTestFinished } from 'vitest';
 
-import { waitUntil } from './serverProcess.js';
 import { runInTransaction } from '../../../src/config/context.js';
 import { attendance } from '../../../src/models/attendance.js';
 import { charges, payments } from '../../../src/models/finance.js';
 import { passes } from '../../../src/models/passes.js';
 import { createLogin } from '../../../src/services/auth/logins.js';
 import { addDays, DEFAULT_TIME_ZONE, getDateInZone } from '../../../src/utils/dates.js';
-import { listRows } from '../../support/enrollmentFactories.js';
 import { createCharge, createPass, createSession } from '../../support/factories.js';
 import { createPerVisitMembership } from '../../support/financeFactories.js';
+import { waitUntil } from '../../support/polling.js';
+import { listRows } from '../../support/tables.js';
 import { testServer } from '../../support/testServer.js';
 
 const CLIENT_COUNT = 8;

@@ -1,4 +1,4 @@
-import { requestAs } from '../support/testServer.js';
+import { requestAs } from './testServer.js';
 
 export const MONDAY_SLOT = { weekday: 1, startTime: '17:00', durationMin: 60 };
 

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { setUpFixture } from './access/support/fixture.js';
-import { replaceField, sendOperation } from './access/support/operations.js';
-import { ACCESS_ROWS } from './access/tables/index.js';
-import { listFields } from './badInput/mutations.js';
-import { listTableNames } from './support/tables.js';
-import { testServer } from './support/testServer.js';
+import { setUpFixture } from './support/fixture.js';
+import { replaceField, sendOperation } from './support/operations.js';
+import { ACCESS_ROWS } from './tables/index.js';
+import { listFields } from '../badInput/mutations.js';
+import { listTableNames } from '../support/tables.js';
+import { testServer } from '../support/testServer.js';
 
 const fixture = setUpFixture();
 
