@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
+import { FlatList, ScrollView } from 'react-native';
 
 import type { MarkInput, MarkResults, RecordAttendanceInput } from '@/api/generated/api.schemas';
 import { QUERY_CACHE_STORAGE_KEY } from '@/api/queryPersistence';
@@ -19,7 +20,15 @@ import {
 } from '@/dev/mockApi/handlers';
 import { getToday } from '@/utils/dates';
 
-import { mockApi } from '../support/mockApi';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  pressElement,
+  pressLabel,
+  pressText,
+} from '../support/interactions';
+import { mockApi, mockRoute } from '../support/mockApi';
 import { renderApp, renderScreen } from '../support/renderApp';
 
 const COACH = { roles: ['coach'] };
@@ -46,22 +55,9 @@ jest.mock('expo-linking', () => ({
   openURL: jest.fn(async () => true),
 }));
 
-/** The discard guard updates its provider in a microtask after the press. */
-function pressElement(element) {
-  return act(async () => fireEvent.press(element));
-}
-
-async function pressText(text) {
-  await pressElement(await screen.findByText(text));
-}
-
-async function pressLabel(label) {
-  await pressElement(await screen.findByLabelText(label));
-}
-
 async function switchClub(clubName) {
-  fireEvent.press(await screen.findByRole('button', { name: /Dnipro Swim School/ }));
-  fireEvent.press(await screen.findByRole('radio', { name: clubName }));
+  await pressButton(/Dnipro Swim School/);
+  await pressControl('radio', clubName);
 }
 
 function openSheet() {
@@ -134,9 +130,7 @@ describe('attendance sheet', () => {
 
   it('allows only excused before the day of the class', async () => {
     const session = { ...SHEET_SESSION, id: 'session-future', date: '2099-01-01' };
-    mockApi.use(
-      createHandler('get', '/sessions/:id/attendance', () => ({ ...ATTENDANCE_SHEET, session })),
-    );
+    mockRoute('get', '/sessions/:id/attendance', { ...ATTENDANCE_SHEET, session });
 
     await renderScreen('AttendanceSheet', { sessionId: session.id }, COACH);
 
@@ -167,7 +161,7 @@ describe('attendance sheet', () => {
 
   it('shows a rejected mark with its reason', async () => {
     const results = [{ status: 'rejected', message: 'This class was cancelled' }];
-    mockApi.use(createHandler('put', '/attendance', () => ({ results })));
+    mockRoute('put', '/attendance', { results });
     await renderScreen('AttendanceSheet', SHEET_PARAMS, COACH);
 
     await pressText('Save attendance');
@@ -242,12 +236,10 @@ describe('offline use', () => {
     const items = [
       { session, entries: [{ studentIndex: 0, mark: 'present' }, { studentIndex: 1 }] },
     ];
-    mockApi.use(
-      createHandler('get', '/attendance/sheets', () => ({
-        items,
-        students: ATTENDANCE_SHEET.items,
-      })),
-    );
+    mockRoute('get', '/attendance/sheets', {
+      items,
+      students: ATTENDANCE_SHEET.items,
+    });
 
     await renderScreen('AttendanceSheets', undefined, COACH);
 
@@ -256,15 +248,46 @@ describe('offline use', () => {
 });
 
 describe('roster', () => {
-  it('re-renders only newly matching rows while searching 1,200 students', async () => {
+  async function renderLargeRoster() {
     const students = Array.from({ length: 1_200 }, (_value, index) =>
       createStudentSummary(
         `membership-${index}`,
         `${index % 600 === 0 ? 'Zlata' : 'Anna'} ${index}`,
       ),
     );
-    mockApi.use(createHandler('get', '/clubs/:id/roster', () => createRoster(students)));
+    mockRoute('get', '/clubs/:id/roster', createRoster(students));
     await renderScreen('Roster', { clubId: 'club-rytm' }, COACH);
+  }
+
+  it('renders only the rows that enter the window while scrolling 1,200 students', async () => {
+    const viewport = { width: 390, height: 200 };
+    const rowHeight = 100;
+    await renderLargeRoster();
+    const rows = await screen.findAllByText(/^(Anna|Zlata) \d+$/);
+    const list = screen.UNSAFE_getByType(FlatList).findByType(ScrollView);
+    mockOnRowRender.mockClear();
+
+    rows.forEach((row, index) => {
+      const layout = { x: 0, y: index * rowHeight, width: viewport.width, height: rowHeight };
+      fireEvent(row, 'layout', { nativeEvent: { layout } });
+    });
+    fireEvent(list, 'contentSizeChange', viewport.width, 1_200 * rowHeight);
+    fireEvent.scroll(list, {
+      nativeEvent: {
+        contentOffset: { x: 0, y: 1_000 },
+        contentSize: { width: viewport.width, height: 1_200 * rowHeight },
+        layoutMeasurement: viewport,
+      },
+    });
+    await screen.findByText('Anna 30');
+
+    expect(mockOnRowRender.mock.calls.flat()).toEqual(
+      Array.from({ length: 17 }, (_value, index) => `Anna ${15 + index}`),
+    );
+  });
+
+  it('re-renders only newly matching rows while searching 1,200 students', async () => {
+    await renderLargeRoster();
     const searchInput = await screen.findByLabelText('Search by name');
     mockOnRowRender.mockClear();
 
@@ -278,10 +301,10 @@ describe('roster', () => {
     const students = ['Дар’я Коваль', 'Дарина Коваль'].map((name) =>
       createStudentSummary(name, name),
     );
-    mockApi.use(createHandler('get', '/groups/:id/roster', () => createRoster(students)));
+    mockRoute('get', '/groups/:id/roster', createRoster(students));
     await renderScreen('Roster', { clubId: 'club-rytm', groupId: 'group-juniors' }, COACH);
 
-    fireEvent.changeText(await screen.findByLabelText('Search by name'), "ков дар'я");
+    await fillField('Search by name', "ков дар'я");
 
     expect(screen.getByText('Дар’я Коваль')).toBeOnTheScreen();
     expect(screen.queryByText('Дарина Коваль')).toBeNull();
@@ -309,7 +332,7 @@ describe('student page', () => {
   it("keeps a note's text when saving fails offline", async () => {
     await renderScreen('ProgressNoteEditor', STUDENT_PARAMS, COACH);
     mockApi.use(createNetworkErrorHandler());
-    fireEvent.changeText(await screen.findByLabelText('Note'), 'Keeps the rhythm.');
+    await fillField('Note', 'Keeps the rhythm.');
 
     await pressText('Save note');
 

@@ -7,6 +7,7 @@ import { useLocationStore } from '@/context/location';
 import { SAMPLE_LISTING } from '@/dev/mockApi/discover';
 import { createErrorHandler, createHandler } from '@/dev/mockApi/handlers';
 
+import { fillField, pressButton, pressControl } from '../support/interactions';
 import { mockApi } from '../support/mockApi';
 import { renderApp } from '../support/renderApp';
 
@@ -25,7 +26,7 @@ beforeEach(() =>
 );
 
 /** Serves `getClubs(query)` as the list and as the pins. Returns the queries that were sent. */
-function serveClubs(getClubs = (_query) => [SAMPLE_LISTING]) {
+function mockClubs(getClubs = (_query) => [SAMPLE_LISTING]) {
   const queries = [];
   function recordQuery(query) {
     queries.push(Object.fromEntries(query));
@@ -45,10 +46,6 @@ function serveClubs(getClubs = (_query) => [SAMPLE_LISTING]) {
   return queries;
 }
 
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function renderMap() {
   await renderApp();
   await pressControl('tab', 'Map');
@@ -60,7 +57,7 @@ describe('list', () => {
     Location.hasServicesEnabledAsync.mockReturnValueOnce(
       new Promise((resolve) => (resolveLocation = resolve)),
     );
-    const queries = serveClubs();
+    const queries = mockClubs();
 
     await renderApp();
 
@@ -72,33 +69,33 @@ describe('list', () => {
   });
 
   it('clears a search that matches no club', async () => {
-    serveClubs(({ q }) => (q ? [] : [SAMPLE_LISTING]));
+    mockClubs(({ q }) => (q ? [] : [SAMPLE_LISTING]));
     await renderApp();
-    fireEvent.changeText(await screen.findByLabelText('Club or activity'), 'curling');
+    await fillField('Club or activity', 'curling');
     await screen.findByText('No clubs match');
 
-    await pressControl('button', 'Clear filters');
+    await pressButton('Clear filters');
 
     expect(await screen.findByText('Ippon Dojo')).toBeOnTheScreen();
   });
 
   it('renders only the new row when the user types', async () => {
-    serveClubs(({ q }) => (q ? [SECOND_LISTING, SAMPLE_LISTING] : [SAMPLE_LISTING]));
+    mockClubs(({ q }) => (q ? [SECOND_LISTING, SAMPLE_LISTING] : [SAMPLE_LISTING]));
     await renderApp();
     await screen.findByText('Ippon Dojo');
     ClubSummary.mockClear();
 
-    fireEvent.changeText(screen.getByLabelText('Club or activity'), 'judo');
+    await fillField('Club or activity', 'judo');
     await screen.findByText('Gambit');
 
     expect(ClubSummary.mock.calls.map(([props]) => props.club.name)).toEqual(['Gambit']);
   });
 
   it('limits the price sort to the area around the origin', async () => {
-    const queries = serveClubs(({ bbox }) => (bbox ? [SECOND_LISTING] : [SAMPLE_LISTING]));
+    const queries = mockClubs(({ bbox }) => (bbox ? [SECOND_LISTING] : [SAMPLE_LISTING]));
     await renderApp();
 
-    await pressControl('button', 'Sort by: Nearest');
+    await pressButton('Sort by: Nearest');
     await pressControl('radio', /Cheapest/);
 
     await screen.findByText('Gambit');
@@ -111,15 +108,15 @@ describe('list', () => {
 
 describe('filters', () => {
   it('sends the filters of the sheet with the request for pins', async () => {
-    const queries = serveClubs();
+    const queries = mockClubs();
     await renderApp();
 
-    await pressControl('button', 'Filters');
-    await pressControl('button', 'Show more');
+    await pressButton('Filters');
+    await pressButton('Show more');
     for (const name of ['Saturday', 'Online', 'Judo', 'Per visit'])
       await pressControl('checkbox', name);
-    await pressControl('button', 'Decrease: Up to');
-    await pressControl('button', 'Show clubs');
+    await pressButton('Decrease: Up to');
+    await pressButton('Show clubs');
     await pressControl('tab', 'Map');
 
     await screen.findByRole('button', { name: 'Ippon Dojo' });
@@ -134,13 +131,13 @@ describe('filters', () => {
   });
 
   it('removes a filter with its chip', async () => {
-    serveClubs(({ weekdays }) => (weekdays ? [] : [SAMPLE_LISTING]));
+    mockClubs(({ weekdays }) => (weekdays ? [] : [SAMPLE_LISTING]));
     await renderApp();
-    await pressControl('button', 'Filters');
+    await pressButton('Filters');
     await pressControl('checkbox', 'Saturday');
     await screen.findByText('No clubs match');
 
-    await pressControl('button', 'Remove filter: Sat');
+    await pressButton('Remove filter: Sat');
 
     expect(await screen.findByText('Ippon Dojo')).toBeOnTheScreen();
   });
@@ -150,8 +147,8 @@ describe('map', () => {
   it('opens the club page from the preview of a pin', async () => {
     await renderMap();
 
-    await pressControl('button', 'Ippon Dojo');
-    await pressControl('button', 'View club');
+    await pressButton('Ippon Dojo');
+    await pressButton('View club');
 
     expect(navigationRef.getCurrentRoute()).toMatchObject({
       name: 'Club',
@@ -160,10 +157,10 @@ describe('map', () => {
   });
 
   it('zooms in on a tapped cluster', async () => {
-    serveClubs(() => [SAMPLE_LISTING, { ...SECOND_LISTING, lat: 50.456 }]);
+    mockClubs(() => [SAMPLE_LISTING, { ...SECOND_LISTING, lat: 50.456 }]);
     await renderMap();
 
-    await pressControl('button', '2 clubs');
+    await pressButton('2 clubs');
 
     const { initialRegion } = screen.getByLabelText('Map of clubs').props;
     expect(animateToRegion).toHaveBeenLastCalledWith(
@@ -175,18 +172,26 @@ describe('map', () => {
   });
 
   it('lists the clubs that share an address', async () => {
-    serveClubs(() => [SAMPLE_LISTING, SECOND_LISTING]);
+    mockClubs(() => [SAMPLE_LISTING, SECOND_LISTING]);
     await renderMap();
 
-    await pressControl('button', '2 clubs');
+    await pressButton('2 clubs');
 
     expect(await screen.findAllByRole('button', { name: /Ippon Dojo|Gambit/ })).toHaveLength(2);
   });
 
-  it('renders only the new pin after a pan', async () => {
+  it('renders only the new pin after a pan over 500 pins', async () => {
+    const gridListings = Array.from({ length: 499 }, (_value, index) => ({
+      ...SAMPLE_LISTING,
+      id: `club-${index}`,
+      name: `Club ${index}`,
+      lat: 50.4 + Math.floor(index / 25) * 0.0015,
+      lng: 30.53 + (index % 25) * 0.0015,
+    }));
+    mockClubs(() => [SAMPLE_LISTING, ...gridListings]);
     await renderMap();
     await screen.findByRole('button', { name: 'Ippon Dojo' });
-    serveClubs(() => [{ ...SECOND_LISTING, lng: 30.6 }, SAMPLE_LISTING]);
+    mockClubs(() => [{ ...SECOND_LISTING, lng: 30.6 }, SAMPLE_LISTING, ...gridListings]);
     Marker.mockClear();
 
     const map = screen.getByLabelText('Map of clubs');
@@ -202,9 +207,9 @@ describe('map', () => {
     );
     await renderMap();
     await screen.findByText('Could not load the clubs');
-    serveClubs();
+    mockClubs();
 
-    await pressControl('button', 'Retry');
+    await pressButton('Retry');
 
     expect(await screen.findByRole('button', { name: 'Ippon Dojo' })).toBeOnTheScreen();
   });
@@ -215,7 +220,7 @@ describe('location', () => {
     await renderMap();
     Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: true });
 
-    await pressControl('button', 'Use my location');
+    await pressButton('Use my location');
 
     await screen.findByLabelText('You are here');
     expect(animateToRegion).toHaveBeenLastCalledWith(
@@ -226,7 +231,7 @@ describe('location', () => {
   it('offers the settings when the permission stays denied', async () => {
     await renderMap();
 
-    await pressControl('button', 'Use my location');
+    await pressButton('Use my location');
 
     expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
   });
@@ -242,7 +247,7 @@ describe('location', () => {
   it('names the region of a city in English', async () => {
     await renderMap();
 
-    await pressControl('button', 'Choose city');
+    await pressButton('Choose city');
 
     expect(await screen.findByText('Lviv Oblast')).toBeOnTheScreen();
   });
@@ -250,8 +255,8 @@ describe('location', () => {
   it('centers the map on the chosen city', async () => {
     await renderMap();
 
-    await pressControl('button', 'Choose city');
-    await pressControl('button', /Lviv/);
+    await pressButton('Choose city');
+    await pressButton(/Lviv/);
 
     expect(animateToRegion).toHaveBeenLastCalledWith(
       expect.objectContaining({ latitude: 49.838, longitude: 24.023 }),

@@ -2,6 +2,7 @@ import { onlineManager, useQuery } from '@tanstack/react-query';
 import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ApiError } from '@/api/errors';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -9,7 +10,8 @@ import { Header } from '@/components/ui/Header';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { Row } from '@/components/ui/Row';
 import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
-import { renderInStack } from '@/tests/ui/renderInStack';
+
+import { renderInStack } from './renderInStack';
 
 const fetchNames = jest.fn<Promise<string[]>, []>();
 
@@ -43,7 +45,14 @@ async function pullToRefresh(): Promise<void> {
   await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
 }
 
+function setKeyboardHeight(height: number): void {
+  (useKeyboardState as jest.Mock).mockImplementation((selector) =>
+    selector({ isVisible: height > 0, height }),
+  );
+}
+
 beforeEach(() => {
+  setKeyboardHeight(0);
   fetchNames.mockReset();
   onlineManager.setOnline(true);
 });
@@ -116,4 +125,12 @@ it('hides cached items after a 403 response', async () => {
 
   expect(await screen.findByText('No access')).toBeOnTheScreen();
   expect(screen.queryByText('Anna')).toBeNull();
+});
+
+it('extends the list by the height of the open keyboard', async () => {
+  setKeyboardHeight(300);
+
+  await renderList(['Anna']);
+
+  expect(screen.getByTestId('keyboard-spacer')).toHaveStyle({ height: 300 });
 });
