@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { and, eq, inArray, ne } from 'drizzle-orm';
-import { chunk, keyBy, uniqBy } from 'es-toolkit';
+import { chunk, keyBy } from 'es-toolkit';
 
 import { allocatePayments, INSERT_BATCH_SIZE } from './allocation.js';
 import type { AppContext } from '../../config/context.js';
@@ -36,13 +36,9 @@ async function addChargeBatch(context: AppContext, newCharges: NewCharge[]): Pro
     context,
     insertedCharges.map((charge) => charge.membershipId),
   );
-  // A series of lessons notifies once; each later charge has its own due-date reminder.
-  const notifiedCharges = uniqBy(insertedCharges, ({ id, chargeType, membershipId }) =>
-    chargeType === 'lesson' ? membershipId : id,
-  );
   await publishEvents(
     context,
-    notifiedCharges.map((charge) => ({ type: 'charge_created', chargeId: charge.id })),
+    insertedCharges.map((charge) => ({ type: 'charge_created', chargeId: charge.id })),
   );
   const paidChargesById = keyBy(paidCharges, (charge) => charge.id);
   return insertedCharges.map((charge) => paidChargesById[charge.id] ?? charge);

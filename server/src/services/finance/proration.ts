@@ -25,6 +25,9 @@ interface ProratedCharge {
   totalSessionCount: number;
 }
 
+/** The days between a regular monthly charge's creation on the 1st and its due date. */
+const PAYMENT_TERM_DAYS = 6;
+
 /** Lists the slot occurrences among `dates` that precede or follow the group's generated sessions. */
 async function listUngeneratedSessionDates(
   { database }: AppContext,
@@ -145,7 +148,8 @@ export async function addProratedCharge(
 ): Promise<void> {
   const { today } = await getClubSettings(context, membership.clubId);
   const billingMonth = getMonthStart(startDate);
-  const dueDate = getLaterDate(getMonthlyDueDate(billingMonth), getLaterDate(startDate, today));
+  const earliestDueDate = getLaterDate(startDate, addDays(today, PAYMENT_TERM_DAYS));
+  const dueDate = getLaterDate(getMonthlyDueDate(billingMonth), earliestDueDate);
   await addCharges(context, [
     {
       clubId: membership.clubId,
