@@ -12,8 +12,10 @@ import { FamilyScheduleSection } from '@/components/schedule/FamilyScheduleSecti
 import { ParticipantSwitcher } from '@/components/schedule/ParticipantSwitcher';
 import { useNextEntryText } from '@/components/schedule/useNextEntryText';
 import { Header } from '@/components/ui/Header';
+import { Row } from '@/components/ui/Row';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { TabStrip } from '@/components/ui/TabStrip';
+import { useHasRole } from '@/context/auth';
 import { useToday } from '@/hooks/useToday';
 import { getWeekRange } from '@/utils/schedule';
 
@@ -27,7 +29,9 @@ export function MyClassesScreen({ route, navigation }: TabScreenProps<'MyClasses
   const section = route.params?.section ?? 'schedule';
   const selectedDate = route.params?.date ?? today;
 
-  const participants = useListParticipants().data?.items ?? [];
+  const isParent = useHasRole('parent');
+  const participantsQuery = useListParticipants();
+  const participants = participantsQuery.data?.items ?? [];
   // The chosen child may have been removed from the account.
   const participantId = participants.find(({ id }) => id === route.params?.participantId)?.id;
   const scheduleQuery = useGetFamilySchedule(
@@ -40,6 +44,13 @@ export function MyClassesScreen({ route, navigation }: TabScreenProps<'MyClasses
       participants={participants}
       participantId={participantId}
       onChange={(id) => navigation.setParams({ participantId: id })}
+    />
+  );
+  const addChildRow = isParent && participantsQuery.isSuccess && (
+    <Row
+      icon="account-plus-outline"
+      title={t('profile.children.add')}
+      onPress={() => navigation.navigate('ChildEditor', {})}
     />
   );
 
@@ -65,7 +76,7 @@ export function MyClassesScreen({ route, navigation }: TabScreenProps<'MyClasses
         <FamilyScheduleSection
           query={scheduleQuery}
           participantNames={participants.map(({ name }) => name)}
-          topContent={switcher}
+          topContent={switcher || addChildRow}
           selectedDate={selectedDate}
           onSelectDate={(date) => navigation.setParams({ date: date === today ? undefined : date })}
         />

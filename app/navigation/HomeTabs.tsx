@@ -2,6 +2,7 @@ import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,6 +17,8 @@ import { DiscoverScreen } from '../discover/DiscoverScreen';
 import { ManageScreen } from '../manage/ManageScreen';
 import { PaymentsScreen } from '../payments/PaymentsScreen';
 import { ProfileScreen } from '../profile/ProfileScreen';
+
+const TAB_DATA_MAX_AGE_MS = 60_000;
 
 const Tab = createBottomTabNavigator<HomeTabParamList>();
 
@@ -39,12 +42,22 @@ function createTabOptions(
 export function HomeTabs(): ReactElement {
   const { t } = useTranslation();
   const isCoach = useHasRole('coach');
+  const queryClient = useQueryClient();
+
+  // A visited tab stays mounted, so returning to it does not refetch on mount.
+  function refetchOutdatedQueries(): void {
+    void queryClient.refetchQueries(
+      { type: 'active', predicate: (query) => query.isStaleByTime(TAB_DATA_MAX_AGE_MS) },
+      { cancelRefetch: false },
+    );
+  }
 
   return (
     <Tab.Navigator
       initialRouteName={isCoach ? 'Manage' : 'Discover'}
       backBehavior="initialRoute"
       tabBar={(props) => <FloatingTabBar {...props} />}
+      screenListeners={{ focus: refetchOutdatedQueries }}
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen

@@ -22,6 +22,8 @@ export function ClubSummary({ club }: { club: ClubListing }): ReactElement {
   const { formatAgeRange, formatDistance } = useFormatters();
   const getActivityName = useActivityName();
   const isFree = club.lowestPriceMinor === 0;
+  const priceUnit =
+    club.format === 'individual' && club.priceUnit === 'visit' ? 'lesson' : club.priceUnit;
 
   return (
     <Inline gap="md" align="stretch">
@@ -68,7 +70,7 @@ export function ClubSummary({ club }: { club: ClubListing }): ReactElement {
             </Text>
             {!isFree && (
               <Text variant="caption" tone="secondary">
-                {t(`discover.price.${club.priceUnit}`)}
+                {t(`discover.price.${priceUnit}`)}
               </Text>
             )}
           </Inline>

@@ -14,6 +14,7 @@ import { Stack } from '@/components/ui/Stack';
 import { useFormatters } from '@/hooks/useFormatters';
 import { addYears, getAge, getToday } from '@/utils/dates';
 
+import { ExistingEnrollmentBanner } from './ExistingEnrollmentBanner';
 import { NEW_PARTICIPANT, ParticipantField } from './ParticipantField';
 import { SigningFormScreen } from './SigningFormScreen';
 import { type ApplyFormOptions, isOutsideAgeRange, useApplyForm } from './useApplyForm';
@@ -74,6 +75,7 @@ export function ApplyForm({
         hint={applicantOptions.find(({ value }) => value === groupId)?.description}
         options={applicantOptions}
       />
+      {group && participant && <ExistingEnrollmentBanner participant={participant} group={group} />}
       {group && isOutsideAgeRange(age, group) && (
         <Banner
           tone="warning"

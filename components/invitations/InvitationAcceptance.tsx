@@ -12,6 +12,7 @@ import { FormSkeleton } from '@/components/ui/FormSkeleton';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenLoader } from '@/components/ui/ScreenLoader';
+import { useSelectedClub } from '@/context/selectedClub';
 import { useNotificationPermissionPrompt } from '@/hooks/useNotificationPermissionPrompt';
 import { showErrorToast } from '@/utils/toast';
 
@@ -29,6 +30,7 @@ export function InvitationAcceptance({
 }: InvitationAcceptanceProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { selectClub } = useSelectedClub();
   const promptForNotifications = useNotificationPermissionPrompt();
   // Each request counts as an attempt, and one after acceptance would fail, so none is automatic.
   const query = usePreviewInvitation(
@@ -54,6 +56,7 @@ export function InvitationAcceptance({
 
   async function submitCode(claim?: StudentClaim): Promise<void> {
     await acceptInvitation.mutateAsync({ data: { code, claim } });
+    if (query.data?.kind === 'coach' && query.data.club) selectClub(query.data.club.id);
     void promptForNotifications();
   }
 

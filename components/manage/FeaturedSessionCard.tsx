@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ClubSessionEntry } from '@/api/generated/api.schemas';
 import { MarkAttendanceButton } from '@/components/attendance/MarkAttendanceButton';
 import { useSessionCountsText } from '@/components/schedule/useSessionCountsText';
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Inline } from '@/components/ui/Inline';
 import { Stack } from '@/components/ui/Stack';
@@ -31,6 +32,7 @@ export function FeaturedSessionCard({
   const navigation = useNavigation();
   const { formatDuration, formatTime, formatZoneName } = useFormatters();
   const formatCounts = useSessionCountsText();
+  const { presentCount, studentCount } = session.counts;
 
   function formatCountdown(): string {
     const minutesUntilStart = getMinutesUntilStart(session, now);
@@ -65,6 +67,14 @@ export function FeaturedSessionCard({
           </Stack>
         </Inline>
       </Touchable>
+      {session.status === 'held' && (
+        <Inline>
+          <Badge
+            label={t('schedule.presentCount', { presentCount, studentCount })}
+            tone="success"
+          />
+        </Inline>
+      )}
       <MarkAttendanceButton sessionId={session.id} />
     </Card>
   );

@@ -34,6 +34,12 @@ interface AddStudentFormProps {
   initialGroupId?: string | null;
 }
 
+function getDefaultGroupOption(club: Club, initialGroupId?: string | null): string {
+  const [firstGroup, secondGroup] = club.groups.filter(({ groupType }) => groupType === 'group');
+  if (initialGroupId === null || !firstGroup) return INDIVIDUAL_LESSONS;
+  return initialGroupId ?? (secondGroup ? '' : firstGroup.id);
+}
+
 /** Stays open after each student and keeps the group and the date, for adding several in a row. */
 export function AddStudentForm({
   header,
@@ -46,14 +52,12 @@ export function AddStudentForm({
   const [membershipId, setMembershipId] = useState(randomUUID);
   const [addedNames, setAddedNames] = useState<string[]>([]);
   const hasAddedStudent = addedNames.length > 0;
-  const isIndividual =
-    initialGroupId === null || club.groups.every(({ groupType }) => groupType === 'individual');
 
   const form = useAppForm({
     schema: addStudentSchema,
     defaultValues: {
       ...BLANK_VALUES,
-      groupId: isIndividual ? INDIVIDUAL_LESSONS : (initialGroupId ?? ''),
+      groupId: getDefaultGroupOption(club, initialGroupId),
       joinDate: getToday(club.timeZone),
     },
     onSubmit: async (values): Promise<void> => {

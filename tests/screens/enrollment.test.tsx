@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Share } from 'react-native';
 
@@ -33,6 +34,18 @@ async function signForSofia() {
 }
 
 describe('Apply', () => {
+  it.each([
+    { items: [SAMPLE_MEMBERSHIP], expectedText: /is already enrolled/ },
+    { items: [], expectedText: /has already applied/ },
+  ])('warns before signing: $expectedText', async ({ items, expectedText }) => {
+    mockRoute('get', '/me/memberships', { items });
+    await renderScreen('Apply', GROUP_PARAMS);
+
+    await pressControl('radio', /Sofia Melnyk/);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('disables Submit again after the signature is cleared', async () => {
     await renderScreen('Apply', GROUP_PARAMS);
     await signForSofia();
@@ -150,6 +163,12 @@ describe('memberships', () => {
 
     await screen.findByText('Rules signed');
     expect(bodies[0]).toEqual({ ...SIGNATURE, rulesVersion: 1 });
+  });
+
+  it('preselects the only group of the club', async () => {
+    await renderScreen('AddStudent', CLUB_PARAMS);
+
+    expect(await screen.findByText(SAMPLE_GROUP.name)).toBeOnTheScreen();
   });
 
   it('adds several students in a row, each under its own id', async () => {
@@ -281,7 +300,7 @@ describe('invitations', () => {
     expect(await screen.findByRole('tab', { name: 'Discover' })).toBeSelected();
   });
 
-  it('opens the Manage tab after a coach invitation is accepted', async () => {
+  it('opens the inviting club in Manage after a coach invitation is accepted', async () => {
     mockRoute('get', '/invitations/preview', {
       ...SAMPLE_INVITATION_PREVIEW,
       kind: 'coach',
@@ -294,6 +313,7 @@ describe('invitations', () => {
     await pressButton('Continue');
 
     expect(await screen.findByRole('tab', { name: 'Manage' })).toBeSelected();
+    expect(await AsyncStorage.getItem('selected-clubs')).toContain(SAMPLE_CLUB.id);
   });
 
   it('transfers the club after a confirmation', async () => {

@@ -52,6 +52,15 @@ describe('Manage', () => {
 });
 
 describe('My classes', () => {
+  it('opens the child form for a parent without children', async () => {
+    mockRoute('get', '/participants', { items: [] });
+    await renderScreen('Home', { screen: 'MyClasses' }, { roles: ['parent'] });
+
+    await pressButton('Add a child');
+
+    expect(await screen.findByLabelText('Child’s name')).toBeOnTheScreen();
+  });
+
   it("shows the time in the club's zone and names the zone", async () => {
     await renderMyClasses({});
 

@@ -45,7 +45,7 @@ export const invitationPreviewSchema = z
     kind: invitationKindSchema,
     inviterName: z.string(),
     club: z
-      .object({ name: z.string(), rulesVersion: z.int(), rulesText: z.string() })
+      .object({ id: z.uuid(), name: z.string(), rulesVersion: z.int(), rulesText: z.string() })
       .meta({ id: 'InvitationClub' })
       .nullable(),
     participant: z
