@@ -5,14 +5,15 @@ import type { AppContext } from '../config/context.js';
 import { type ClubRow, clubs } from '../models/clubs.js';
 import { type GroupRow, groups } from '../models/groups.js';
 import { type MembershipRow, memberships } from '../models/memberships.js';
+import { type ParticipantRow, participants } from '../models/participants.js';
 import { type SessionRow, sessions } from '../models/sessions.js';
 import { type UserRow, users } from '../models/users.js';
 import { NotFoundError } from '../utils/errors.js';
 import { definePreparedQuery } from '../utils/queries.js';
 
-// Row locks last until the transaction ends. To rule out deadlocks, a transaction takes the ones it
-// needs in this order: club, groups, sessions, memberships. `no key update` leaves inserts of rows
-// that reference the locked one unblocked.
+// Row locks last until the transaction ends. To avoid deadlocks, a transaction takes the ones it
+// needs in this order: user, club, groups, sessions, memberships, participants. `no key update`
+// leaves inserts of rows that reference the locked one unblocked.
 
 /** Guards a user's e-mail, password, logins and number of participants. */
 export async function lockUser(context: AppContext, userId: string): Promise<UserRow> {
@@ -110,4 +111,17 @@ export async function lockMembership(
   const [membership] = await lockMemberships(context, [membershipId]);
   if (!membership) throw new NotFoundError('membership', membershipId);
   return membership;
+}
+
+/** Guards a participant's guardians and their invitations. Returns undefined for a deleted one. */
+export async function lockParticipant(
+  context: AppContext,
+  participantId: string,
+): Promise<ParticipantRow | undefined> {
+  const [participant] = await context.database
+    .select()
+    .from(participants)
+    .where(eq(participants.id, participantId))
+    .for('no key update');
+  return participant;
 }

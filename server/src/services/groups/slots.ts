@@ -4,6 +4,7 @@ import type { AppContext } from '../../config/context.js';
 import { type ScheduleSlotRow, scheduleSlots } from '../../models/groups.js';
 import type { ScheduleSlotInput } from '../../schemas/groups.js';
 import { RuleError } from '../../utils/errors.js';
+import { lockMatchingSessions } from '../locks.js';
 
 type SlotPredicate = (first: ScheduleSlotInput, second: ScheduleSlotInput) => boolean;
 
@@ -57,10 +58,11 @@ function matchSlotRows(
 
 /** Makes `slots` the schedule of a locked group. Returns whether any row changed. */
 export async function saveSlots(
-  { database }: AppContext,
+  context: AppContext,
   groupId: string,
   slots: ScheduleSlotInput[],
 ): Promise<boolean> {
+  const { database } = context;
   assertNoOverlap(slots);
   const rows = await database
     .select()
@@ -70,7 +72,11 @@ export async function saveSlots(
   const { rowsBySlot, unmatchedRows } = matchSlotRows(slots, rows);
 
   const deletedIds = unmatchedRows.map((row) => row.id);
-  await database.delete(scheduleSlots).where(inArray(scheduleSlots.id, deletedIds));
+  if (deletedIds.length > 0) {
+    // The foreign key's `set null` would lock the slots' sessions in an arbitrary order.
+    await lockMatchingSessions(context, eq(sessions.groupId, groupId));
+    await database.delete(scheduleSlots).where(inArray(scheduleSlots.id, deletedIds));
+  }
   let hasChanged = deletedIds.length > 0;
 
   for (const slot of slots) {

@@ -12,7 +12,7 @@ import type { AcceptInvitationInput, InvitationPreview } from '../../schemas/inv
 import { RuleError } from '../../utils/errors.js';
 import { addCoach } from '../clubs/coaches.js';
 import { isCurrentRulesVersion } from '../conditions.js';
-import { lockClub } from '../locks.js';
+import { lockClub, lockParticipant, lockUser } from '../locks.js';
 import { addGuardian } from '../participants/guardians.js';
 
 function hasUsableCode(context: AppContext, code: string): SQL | undefined {
@@ -68,7 +68,9 @@ export function acceptInvitation(
       .where(hasUsableCode(context, code));
     if (!invitation) throw createInvalidCodeError();
     const { clubId, participantId } = invitation;
+    await lockUser(context, userId);
     const club = clubId ? await lockClub(context, clubId) : null;
+    if (!club && participantId) await lockParticipant(context, participantId);
     // Of parallel requests with one code, only one deletes the row.
     const { rowCount } = await database.delete(invitations).where(hasUsableCode(context, code));
     if (rowCount === 0) throw createInvalidCodeError();

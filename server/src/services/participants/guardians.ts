@@ -1,11 +1,12 @@
 import { and, eq } from 'drizzle-orm';
 
-import { createUserContact } from '../userContacts.js';
 import { type AppContext, runInTransaction } from '../../config/context.js';
 import { guardians, participants } from '../../models/participants.js';
 import { users } from '../../models/users.js';
 import type { GuardianList } from '../../schemas/guardians.js';
 import { NotFoundError, RuleError } from '../../utils/errors.js';
+import { lockParticipant } from '../locks.js';
+import { createUserContact } from '../userContacts.js';
 
 export async function listGuardians(
   context: AppContext,
@@ -50,19 +51,15 @@ export function removeGuardian(
   participantId: string,
   userId: string,
 ): Promise<void> {
-  return runInTransaction(appContext, async ({ database }) => {
-    const [participant] = await database
-      .select({ ownerUserId: participants.ownerUserId })
-      .from(participants)
-      .where(eq(participants.id, participantId))
-      .for('no key update');
+  return runInTransaction(appContext, async (context) => {
+    const participant = await lockParticipant(context, participantId);
     if (participant?.ownerUserId === userId) {
       throw new RuleError(
         'primary_guardian_required',
         `userId=${userId} is the primary guardian of participantId=${participantId}`,
       );
     }
-    await database
+    await context.database
       .delete(guardians)
       .where(and(eq(guardians.participantId, participantId), eq(guardians.userId, userId)));
   });

@@ -8,7 +8,7 @@ import { invitations } from '../../models/invitations.js';
 import { memberships } from '../../models/memberships.js';
 import { guardians, participants } from '../../models/participants.js';
 import { NotFoundError, RuleError } from '../../utils/errors.js';
-import { eraseParticipants, lockParticipants } from '../privacy/participantErasure.js';
+import { eraseParticipants, lockParticipantsForErasure } from '../privacy/participantErasure.js';
 
 /** Returns why the participant's last guardian cannot remove it, if there is a reason. */
 async function findRefusalCode(
@@ -59,7 +59,7 @@ async function unlinkGuardian(
 export function removeParticipant(userContext: UserContext, participantId: string): Promise<void> {
   return runInTransaction(userContext, async (context) => {
     const { database, userId } = context;
-    const [participant] = await lockParticipants(context, [participantId]);
+    const [participant] = await lockParticipantsForErasure(context, [participantId]);
     if (!participant) throw new NotFoundError('participant', participantId);
     const { name, isSelf, ownerUserId } = participant;
     if (isSelf && ownerUserId === userId) {
