@@ -2,6 +2,7 @@ import { eq, inArray } from 'drizzle-orm';
 
 import type { AppContext } from '../../config/context.js';
 import { type ScheduleSlotRow, scheduleSlots } from '../../models/groups.js';
+import { sessions } from '../../models/sessions.js';
 import type { ScheduleSlotInput } from '../../schemas/groups.js';
 import { RuleError } from '../../utils/errors.js';
 import { lockMatchingSessions } from '../locks.js';
