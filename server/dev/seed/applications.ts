@@ -8,6 +8,7 @@ import { applications } from '../../src/models/applications.js';
 import type { GroupRow } from '../../src/models/groups.js';
 import { type ParticipantRow, participants } from '../../src/models/participants.js';
 import { getMembershipGroupId } from '../../src/services/memberships/admission.js';
+import { saveEnteredContact } from '../../src/services/memberships/enteredContacts.js';
 import { insertMemberships } from '../../src/services/memberships/membershipCreation.js';
 import { setMembershipState } from '../../src/services/memberships/membershipPeriods.js';
 import { addGuardian } from '../../src/services/participants/guardians.js';
@@ -90,12 +91,18 @@ async function insertUnclaimedStudents(context: SeedContext, { clubs }: SeedData
       .values({
         name: createChildName(familyIndex),
         birthDate: addMonths(context.today, -12 * group.ageMin - 15),
-        guardianName: createAdultName(familyIndex),
-        guardianPhone: createSamplePhone(1000 + familyIndex),
         createdAt: context.clock.getNow(),
       })
       .returning();
     const participantId = getSingleRow(participantRows).id;
+    await saveEnteredContact(
+      context,
+      { clubId: group.clubId, participantId },
+      {
+        guardianName: createAdultName(familyIndex),
+        guardianPhone: createSamplePhone(1000 + familyIndex),
+      },
+    );
     await insertMemberships(context, [
       { clubId: group.clubId, groupId: getMembershipGroupId(group), participantId, joinDate },
     ]);

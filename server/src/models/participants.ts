@@ -12,7 +12,6 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { createdAt, id, INSTANT } from './columns.js';
-import { createPartialIndex } from './indexes.js';
 import { users } from './users.js';
 
 export const participants = pgTable(
@@ -25,16 +24,11 @@ export const participants = pgTable(
     birthDate: date(),
     /** True when the participant is the owner user in person. */
     isSelf: boolean().notNull().default(false),
-    /** The contact that a coach entered for a student without an account. */
-    guardianName: text(),
-    guardianPhone: text(),
-    guardianEmail: text(),
     /** Set once the personal data is erased. The row stays for its clubs' amounts and marks. */
     erasedAt: timestamp(INSTANT),
     createdAt,
   },
   (table) => [
-    createPartialIndex('participants_guardian_email_idx', table.guardianEmail),
     index('participants_owner_idx').on(table.ownerUserId),
     uniqueIndex('participants_self_key')
       .on(table.ownerUserId)

@@ -130,7 +130,9 @@ describe('GET /memberships/:id/profile', () => {
 
   async function fetchContacts(participantValues) {
     const participant = await createParticipant(participantValues);
-    return (await fetchProfile(await createMembership({ participant }))).contacts;
+    return (
+      await fetchProfile(await createMembership({ participant, enteredContact: ENTERED_CONTACT }))
+    ).contacts;
   }
 
   it('returns the age, the group and the totals of the whole history', async () => {
@@ -147,7 +149,7 @@ describe('GET /memberships/:id/profile', () => {
   });
 
   it('returns the coach-entered contact of a student without an account', async () => {
-    expect(await fetchContacts({ guardian: null, ...ENTERED_CONTACT })).toEqual([
+    expect(await fetchContacts({ guardian: null })).toEqual([
       { contactType: 'coachEntered', name: 'Oksana', phone: '+380501112233', email: null },
     ]);
   });
@@ -155,13 +157,13 @@ describe('GET /memberships/:id/profile', () => {
   it('replaces the coach-entered contact with a guardian who has a phone', async () => {
     const guardian = await createUser({ phone: '+380671234567' });
 
-    expect(await fetchContacts({ guardian, ...ENTERED_CONTACT })).toMatchObject([
+    expect(await fetchContacts({ guardian })).toMatchObject([
       { contactType: 'guardian', name: 'Iryna Melnyk', phone: '+380671234567' },
     ]);
   });
 
   it('keeps the coach-entered contact while no account has a phone', async () => {
-    expect(await fetchContacts({ isSelf: true, ...ENTERED_CONTACT })).toMatchObject([
+    expect(await fetchContacts({ isSelf: true })).toMatchObject([
       { contactType: 'self', phone: null },
       { contactType: 'coachEntered', phone: '+380501112233' },
     ]);

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
+import { enteredContacts } from '../../src/models/enteredContacts.js';
 import { charges } from '../../src/models/finance.js';
-import { participants } from '../../src/models/participants.js';
-import { createApplication, listRows } from '../support/enrollmentFactories.js';
+import { createApplication } from '../support/enrollmentFactories.js';
 import { createGroup, createMembership, createParticipant } from '../support/factories.js';
+import { listRows } from '../support/tables.js';
 import { NOW, requestAs } from '../support/testServer.js';
 
 function addStudent(group, values = {}) {
@@ -51,7 +52,7 @@ describe('POST /students', () => {
       guardianEmail: ' Olha@Example.com',
     });
 
-    expect(await listRows(participants)).toMatchObject([
+    expect(await listRows(enteredContacts)).toMatchObject([
       { guardianPhone: '+380671234567', guardianEmail: 'olha@example.com' },
     ]);
   });
@@ -80,7 +81,7 @@ describe('POST /students', () => {
     expect((await addStudent(group, { name: 'іван бойко' })).body.code).toBe('student_name_taken');
   });
 
-  it('adds a namesake with another birth date', async () => {
+  it('adds a student with the same name and another birth date', async () => {
     const group = await createGroup();
     await addStudent(group, { birthDate: '2015-02-01' });
 

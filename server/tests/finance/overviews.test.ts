@@ -213,15 +213,17 @@ describe('GET /clubs/:id/debts', () => {
       participant: await createParticipant({ guardian }),
     });
     const { group } = membership;
-    const unclaimedParticipant = await createParticipant({
-      guardian: null,
-      guardianPhone: '+380501112233',
-    });
+    const unclaimedParticipant = await createParticipant({ guardian: null });
     await createCharge(membership, { dueDate: '2027-03-07' });
     await createCharge(membership, { dueDate: TODAY });
     await createCharge(await createMembership({ group }), { dueDate: TODAY });
     await createCharge(
-      await createMembership({ group, participant: unclaimedParticipant, status: 'left' }),
+      await createMembership({
+        group,
+        participant: unclaimedParticipant,
+        enteredContact: { guardianPhone: '+380501112233' },
+        status: 'left',
+      }),
       { amountMinor: 10_000, dueDate: '2027-02-28' },
     );
 

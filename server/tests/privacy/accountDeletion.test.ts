@@ -1,10 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
 import { applications } from '../../src/models/applications.js';
+import { enteredContacts } from '../../src/models/enteredContacts.js';
 import { individualLessons } from '../../src/models/lessons.js';
 import { memberships } from '../../src/models/memberships.js';
 import { participants } from '../../src/models/participants.js';
-import { createApplication, listRows } from '../support/enrollmentFactories.js';
+import { createApplication } from '../support/enrollmentFactories.js';
 import {
   addCoach,
   addGuardian,
@@ -17,10 +18,10 @@ import { deliverNotifications, readInbox } from '../support/notificationFactorie
 import {
   createFamilyWithHistory,
   findStoredValues,
-  listUploadedFiles,
   PERSONAL_VALUES,
 } from '../support/privacyFactories.js';
-import { requestAs, testServer } from '../support/testServer.js';
+import { listRows } from '../support/tables.js';
+import { listUploadedFiles, requestAs, testServer } from '../support/testServer.js';
 
 function deleteAccount(user) {
   return requestAs(user).delete('/me').expect(204);
@@ -165,17 +166,20 @@ describe('DELETE /me', () => {
   });
 
   it.each([
-    { emailVerifiedAt: new Date(0), expectedName: null },
-    { emailVerifiedAt: null, expectedName: 'Iryna' },
+    { emailVerifiedAt: new Date(0), expectedCount: 0 },
+    { emailVerifiedAt: null, expectedCount: 1 },
   ])(
-    "sets an unclaimed student's contact to $expectedName with emailVerifiedAt=$emailVerifiedAt",
-    async ({ emailVerifiedAt, expectedName }) => {
+    "leaves $expectedCount entered contacts that have the user's e-mail with emailVerifiedAt=$emailVerifiedAt",
+    async ({ emailVerifiedAt, expectedCount }) => {
       const user = await createUser({ emailVerifiedAt });
-      await createParticipant({ guardian: null, guardianName: 'Iryna', guardianEmail: user.email });
+      await createMembership({
+        participant: await createParticipant({ guardian: null }),
+        enteredContact: { guardianEmail: user.email },
+      });
 
       await deleteAccount(user);
 
-      expect(await listRows(participants)).toMatchObject([{ guardianName: expectedName }]);
+      expect(await listRows(enteredContacts)).toHaveLength(expectedCount);
     },
   );
 });

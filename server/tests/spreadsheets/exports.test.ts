@@ -26,11 +26,15 @@ async function createRunningClub() {
     guardian: null,
     name: '=1+1',
     birthDate: null,
-    guardianPhone: '+380671234567',
   });
-  await createPass(await createMembership({ club, group: null, participant, status: 'paused' }), {
-    visits: null,
+  const pausedMembership = await createMembership({
+    club,
+    group: null,
+    participant,
+    enteredContact: { guardianPhone: '+380671234567' },
+    status: 'paused',
   });
+  await createPass(pausedMembership, { visits: null });
   return club;
 }
 

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { testServer, TODAY } from './testServer.js';
 import { logins } from '../../src/models/auth.js';
 import { clubCoaches, clubRules, clubs } from '../../src/models/clubs.js';
+import { enteredContacts } from '../../src/models/enteredContacts.js';
 import { charges } from '../../src/models/finance.js';
 import { groups, passTypes, scheduleSlots } from '../../src/models/groups.js';
 import { membershipPeriods, memberships } from '../../src/models/memberships.js';
@@ -113,7 +114,13 @@ export function createPassType(group, values = {}) {
 }
 
 /** `group: null` creates a membership for individual lessons. */
-export async function createMembership({ club, group, participant, ...values } = {}) {
+export async function createMembership({
+  club,
+  group,
+  participant,
+  enteredContact,
+  ...values
+} = {}) {
   club ??= group?.club ?? (await createClub());
   if (group === undefined) group = await createGroup({ club });
   participant ??= await createParticipant();
@@ -130,6 +137,13 @@ export async function createMembership({ club, group, participant, ...values } =
     status: membership.status,
     startDate: membership.joinDate,
   });
+  if (enteredContact) {
+    await insertRow(enteredContacts, {
+      clubId: club.id,
+      participantId: participant.id,
+      ...enteredContact,
+    });
+  }
   return { ...membership, club, group, participant, guardian: participant.guardian };
 }
 

@@ -7,6 +7,7 @@ import {
   sumUnpaidMinor,
 } from './sqlFragments.js';
 import type { AppContext } from '../../config/context.js';
+import { enteredContacts, isContactOfMembership } from '../../models/enteredContacts.js';
 import { charges } from '../../models/finance.js';
 import { groups } from '../../models/groups.js';
 import { memberships } from '../../models/memberships.js';
@@ -32,7 +33,7 @@ const contactPhone = sql<string | null>`coalesce(
   (select ${users.phone} from ${guardians} join ${users} on ${users.id} = ${guardians.userId}
     where ${guardians.participantId} = ${participants.id} and ${users.phone} is not null
     order by ${guardians.createdAt} limit 1),
-  ${participants.guardianPhone})`;
+  (select ${enteredContacts.guardianPhone} from ${enteredContacts} where ${isContactOfMembership}))`;
 
 const getDebtorsQuery = definePreparedQuery((database) => {
   const overdueDayCount = sql<number>`${sql.placeholder('today')}::date - min(${charges.dueDate})`;

@@ -9,6 +9,7 @@ import { RuleError } from '../../utils/errors.js';
 import { acceptFulfilledApplications } from '../applications/applicationFulfillment.js';
 import { getClubSettings } from '../clubSettings.js';
 import { assertNotMember } from '../memberships/admission.js';
+import { getEnteredContact, saveEnteredContact } from '../memberships/enteredContacts.js';
 import { getUnclaimedStudent } from '../memberships/unclaimedStudents.js';
 import { publishEvents } from '../notifications/publishEvents.js';
 import { assertBirthDateNotFuture } from '../participants/birthDates.js';
@@ -40,6 +41,7 @@ async function assignStudent(
 /** Moves the student's memberships, with their history, to `participantId` and deletes the student. */
 async function mergeStudent(
   context: UserContext,
+  clubId: string,
   student: ParticipantRow,
   studentMemberships: MembershipRow[],
   participantId: string,
@@ -53,13 +55,8 @@ async function mergeStudent(
     .set({ participantId })
     .where(eq(memberships.participantId, student.id));
   // The guardian's account may have no phone number, so the coach keeps the one they entered.
-  const { guardianName, guardianPhone } = student;
-  if (guardianPhone) {
-    await database
-      .update(participants)
-      .set({ guardianName, guardianPhone })
-      .where(eq(participants.id, participantId));
-  }
+  const contact = await getEnteredContact(context, { clubId, participantId: student.id });
+  if (contact.guardianPhone) await saveEnteredContact(context, { clubId, participantId }, contact);
   await database.delete(participants).where(eq(participants.id, student.id));
 }
 
@@ -79,7 +76,7 @@ export async function claimStudent(
     .for('no key update');
 
   if (claim.participantId)
-    await mergeStudent(context, student, studentMemberships, claim.participantId);
+    await mergeStudent(context, club.id, student, studentMemberships, claim.participantId);
   else await assignStudent(context, club.id, student, claim);
 
   const participantId = claim.participantId ?? studentId;

@@ -1,5 +1,6 @@
 import { and, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
 
+import { getEnteredContact } from './enteredContacts.js';
 import type { AppContext, UserContext } from '../../config/context.js';
 import { clubs } from '../../models/clubs.js';
 import { groups } from '../../models/groups.js';
@@ -100,11 +101,14 @@ export async function getMembershipDetails(
   );
   const startDate = getProrationStartDate(context, summary);
   const isRemoved = participant.erasedAt !== null;
+  const isUnclaimed = participant.ownerUserId === null && !isRemoved;
   const canResume = status !== 'active' && !isRemoved;
   return {
     ...summary,
     canResume,
-    unclaimedStudent: participant.ownerUserId === null && !isRemoved ? participant : null,
+    unclaimedStudent: isUnclaimed
+      ? { ...participant, ...(await getEnteredContact(context, summary)) }
+      : null,
     firstChargeOffer:
       groupId && canResume
         ? await calculateProratedCharge(context, { groupId, startDate, membershipId })

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import { isCurrentMemberOf } from './admission.js';
+import { saveEnteredContact } from './enteredContacts.js';
 import { getMembership } from './membershipQueries.js';
 import { assertParticipantNotRemoved } from './removedParticipants.js';
 import { type AppContext, runInTransaction } from '../../config/context.js';
@@ -15,7 +16,7 @@ import { assertBirthDateNotFuture } from '../participants/birthDates.js';
 
 // An unclaimed student is a participant that a coach entered and that has no guardian yet.
 
-type StudentValues = Pick<ParticipantRow, keyof UnclaimedStudentInput>;
+type StudentValues = Pick<ParticipantRow, 'name' | 'birthDate'>;
 
 async function prepareStudentValues(
   context: AppContext,
@@ -24,13 +25,7 @@ async function prepareStudentValues(
 ): Promise<StudentValues> {
   const { today } = await getClubSettings(context, clubId);
   assertBirthDateNotFuture(input.birthDate, today);
-  return {
-    name: input.name,
-    birthDate: input.birthDate ?? null,
-    guardianName: input.guardianName ?? null,
-    guardianPhone: input.guardianPhone ?? null,
-    guardianEmail: input.guardianEmail ?? null,
-  };
+  return { name: input.name, birthDate: input.birthDate ?? null };
 }
 
 /** Throws unless the participant is unclaimed. The caller holds the club's lock. */
@@ -77,7 +72,9 @@ export async function insertUnclaimedStudent(
     .insert(participants)
     .values({ ...values, createdAt: context.clock.getNow() })
     .returning({ id: participants.id });
-  return getSingleRow(participantRows).id;
+  const participantId = getSingleRow(participantRows).id;
+  await saveEnteredContact(context, { clubId: target.clubId, participantId }, input);
+  return participantId;
 }
 
 export function updateUnclaimedStudent(
@@ -93,6 +90,7 @@ export function updateUnclaimedStudent(
       .update(participants)
       .set(await prepareStudentValues(context, clubId, input))
       .where(eq(participants.id, student.id));
+    await saveEnteredContact(context, { clubId, participantId }, input);
     return getMembership(context, membershipId);
   });
 }

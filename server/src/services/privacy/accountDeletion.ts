@@ -1,11 +1,12 @@
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 
 import { listParticipantOutcomes } from './deletionPreviews.js';
-import { ERASED_CONTACT, eraseParticipants, lockParticipants } from './participantErasure.js';
+import { eraseParticipants, lockParticipantsForErasure } from './participantErasure.js';
 import { type AppContext, runInTransaction, type UserContext } from '../../config/context.js';
 import { applications } from '../../models/applications.js';
 import { oneTimeCodes } from '../../models/auth.js';
 import { clubs } from '../../models/clubs.js';
+import { enteredContacts } from '../../models/enteredContacts.js';
 import { signatures } from '../../models/memberships.js';
 import { guardians, participants } from '../../models/participants.js';
 import { type UserRow, users } from '../../models/users.js';
@@ -33,16 +34,12 @@ async function eraseUserTexts({ database }: AppContext, user: UserRow): Promise<
     .where(eq(guardians.userId, user.id))
     .union(database.select({ id: signatures.participantId }).from(signatures).where(isSigner));
   await database
-    .update(participants)
-    .set(ERASED_CONTACT)
-    .where(inArray(participants.id, participantIds));
+    .delete(enteredContacts)
+    .where(inArray(enteredContacts.participantId, participantIds));
 
   // An unverified address can be another person's.
   if (user.emailVerifiedAt) {
-    await database
-      .update(participants)
-      .set(ERASED_CONTACT)
-      .where(eq(participants.guardianEmail, user.email));
+    await database.delete(enteredContacts).where(eq(enteredContacts.guardianEmail, user.email));
   }
 }
 
@@ -86,7 +83,7 @@ export async function deleteAccount(userContext: UserContext): Promise<void> {
     const user = await lockUser(context, context.userId);
     await eraseClubPhones(context, user);
     const participantIds = (await listParticipantOutcomes(context)).map(({ id }) => id);
-    await lockParticipants(context, participantIds);
+    await lockParticipantsForErasure(context, participantIds);
     // Read again under the locks: another guardian's account can have been deleted meanwhile.
     const outcomes = await listParticipantOutcomes(context);
     const erasedIds = outcomes.filter(({ isErased }) => isErased).map(({ id }) => id);

@@ -5,6 +5,7 @@ import { announcements } from '../../models/announcements.js';
 import { applications } from '../../models/applications.js';
 import { attendance } from '../../models/attendance.js';
 import { clubCoaches, clubs } from '../../models/clubs.js';
+import { enteredContacts } from '../../models/enteredContacts.js';
 import { charges, payments } from '../../models/finance.js';
 import { groups } from '../../models/groups.js';
 import { individualLessons, individualPackages } from '../../models/lessons.js';
@@ -75,6 +76,10 @@ async function readFamilySections({ database, userId }: UserContext): Promise<Ex
       .select()
       .from(participants)
       .where(inArray(participants.id, participantIds)),
+    enteredContacts: await database
+      .select()
+      .from(enteredContacts)
+      .where(inArray(enteredContacts.participantId, participantIds)),
     attendance: await database
       .select({
         membershipId: attendance.membershipId,

@@ -3,6 +3,7 @@ import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { ERASED_NAME } from './erasedNames.js';
 import type { AppContext } from '../../config/context.js';
 import { applications } from '../../models/applications.js';
+import { enteredContacts } from '../../models/enteredContacts.js';
 import { charges } from '../../models/finance.js';
 import { importedMemberships } from '../../models/imports.js';
 import { invitations } from '../../models/invitations.js';
@@ -14,8 +15,6 @@ import { progressNotes } from '../../models/progressNotes.js';
 import { lockGroups, lockMemberships } from '../locks.js';
 import { endMemberships } from '../memberships/membershipEnding.js';
 import { publishEvents } from '../notifications/publishEvents.js';
-
-export const ERASED_CONTACT = { guardianName: null, guardianPhone: null, guardianEmail: null };
 
 function matchPendingApplications(participantIds: string[]): SQL | undefined {
   return and(
@@ -38,7 +37,7 @@ function listMemberships(
  * Locks the participants after the groups and memberships that their erasure changes. `for update`
  * also blocks inserts of applications, memberships and guardians that reference them.
  */
-export async function lockParticipants(
+export async function lockParticipantsForErasure(
   context: AppContext,
   participantIds: string[],
 ): Promise<ParticipantRow[]> {
@@ -97,7 +96,7 @@ export async function deleteOrphanedParticipants(
 
 /**
  * Ends the participants' enrollment and erases all text about them. Clubs keep their amounts and
- * marks. The caller has called `lockParticipants`.
+ * marks. The caller has called `lockParticipantsForErasure`.
  */
 export async function eraseParticipants(
   context: AppContext,
@@ -114,13 +113,12 @@ export async function eraseParticipants(
     .set({ note: '', rejectReason: null })
     .where(inArray(applications.participantId, participantIds));
   await eraseMemberships(context, participantIds);
-  for (const table of [signatures, invitations, guardians]) {
+  for (const table of [signatures, invitations, guardians, enteredContacts]) {
     await database.delete(table).where(inArray(table.participantId, participantIds));
   }
   await database
     .update(participants)
     .set({
-      ...ERASED_CONTACT,
       name: ERASED_NAME,
       birthDate: null,
       ownerUserId: null,

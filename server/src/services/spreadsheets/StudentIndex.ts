@@ -2,13 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import type { ParsedRow } from './rowParser.js';
 import { getComparisonKey } from './sheets.js';
+import type { EnteredContact } from '../../models/enteredContacts.js';
 import type { ParticipantRow } from '../../models/participants.js';
 import { calculateSha256 } from '../../utils/hashing.js';
 
-type StudentDetails = Pick<
-  ParticipantRow,
-  'name' | 'birthDate' | 'guardianName' | 'guardianPhone' | 'guardianEmail'
->;
+type StudentDetails = Pick<ParticipantRow, 'name' | 'birthDate'> & EnteredContact;
 
 /** A student of the club, or one that the file adds. */
 export interface Student {

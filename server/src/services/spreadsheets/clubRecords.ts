@@ -4,6 +4,11 @@ import { iterateInBatches } from './batches.js';
 import { getComparisonKey } from './sheets.js';
 import { createStudent, type Student, StudentIndex } from './StudentIndex.js';
 import type { AppContext } from '../../config/context.js';
+import {
+  ENTERED_CONTACT_COLUMNS,
+  enteredContacts,
+  isContactOfMembership,
+} from '../../models/enteredContacts.js';
 import { type GroupRow, groups } from '../../models/groups.js';
 import { importedMemberships } from '../../models/imports.js';
 import { membershipPeriods, memberships } from '../../models/memberships.js';
@@ -26,6 +31,7 @@ export async function loadStudentIndex(
   const periodRows = await database
     .select({
       participant: participants,
+      ...ENTERED_CONTACT_COLUMNS,
       status: memberships.status,
       signatureId: memberships.signatureId,
       groupId: membershipPeriods.groupId,
@@ -34,6 +40,7 @@ export async function loadStudentIndex(
     })
     .from(memberships)
     .innerJoin(participants, eq(participants.id, memberships.participantId))
+    .leftJoin(enteredContacts, isContactOfMembership)
     .innerJoin(membershipPeriods, eq(membershipPeriods.membershipId, memberships.id))
     .leftJoin(groups, eq(groups.id, membershipPeriods.groupId))
     .leftJoin(importedMemberships, eq(importedMemberships.membershipId, memberships.id))
@@ -46,7 +53,8 @@ export async function loadStudentIndex(
     const { participant, status, signatureId, groupId, groupName, source } = periodRow;
     let student = studentsById.get(participant.id);
     if (!student) {
-      student = { ...createStudent(participant, participant.id), state: 'former' };
+      const details = { ...periodRow, ...participant };
+      student = { ...createStudent(details, participant.id), state: 'former' };
       studentsById.set(participant.id, student);
       index.addStudent(student);
     }

@@ -4,9 +4,10 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { chunk, uniq } from 'es-toolkit';
 
 import type { Enrollment } from './importPlan.js';
-import { hashStudent } from './StudentIndex.js';
+import { hashStudent, type Student } from './StudentIndex.js';
 import type { UserContext } from '../../config/context.js';
 import { applications } from '../../models/applications.js';
+import { enteredContacts } from '../../models/enteredContacts.js';
 import { importedMemberships } from '../../models/imports.js';
 import { membershipPeriods, type MembershipRow, memberships } from '../../models/memberships.js';
 import { participants } from '../../models/participants.js';
@@ -28,6 +29,28 @@ interface WriteSettings {
 }
 
 type NewEnrollment = Enrollment & { membershipId: string };
+
+async function writeStudents(
+  { database, clock }: UserContext,
+  clubId: string,
+  students: Student[],
+): Promise<void> {
+  const createdAt = clock.getNow();
+  const rows = students.map(({ participantId, details: { name, birthDate, ...contact } }) => ({
+    participant: { id: participantId, name, birthDate, createdAt },
+    contact: { ...contact, participantId, clubId },
+  }));
+  await insertRowsInBulk(
+    database,
+    participants,
+    rows.map((row) => row.participant),
+  );
+  await insertRowsInBulk(
+    database,
+    enteredContacts,
+    rows.map((row) => row.contact),
+  );
+}
 
 async function writeMemberships(
   context: UserContext,
@@ -136,14 +159,8 @@ export async function writeEnrollments(
   enrollments: Enrollment[],
 ): Promise<void> {
   const students = uniq(enrollments.map(({ student }) => student));
-  const createdAt = context.clock.getNow();
-  await insertRowsInBulk(
-    context.database,
-    participants,
-    students
-      .filter(({ state }) => state === 'new')
-      .map(({ participantId, details }) => ({ ...details, id: participantId, createdAt })),
-  );
+  const newStudents = students.filter(({ state }) => state === 'new');
+  await writeStudents(context, settings.clubId, newStudents);
   const newEnrollments = enrollments.map((enrollment) => ({
     ...enrollment,
     membershipId: randomUUID(),

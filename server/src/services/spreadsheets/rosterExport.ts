@@ -4,6 +4,7 @@ import { createDateCell, createMoneyCell, createTextCell, writeWorkbook } from '
 import type { RequestContext } from '../../config/context.js';
 import { spreadsheets } from '../../locales/spreadsheets.js';
 import { clubs } from '../../models/clubs.js';
+import { enteredContacts, isContactOfMembership } from '../../models/enteredContacts.js';
 import { groups } from '../../models/groups.js';
 import { memberships } from '../../models/memberships.js';
 import { participants } from '../../models/participants.js';
@@ -42,6 +43,7 @@ export async function exportRoster(context: RequestContext, clubId: string): Pro
   const students = await database
     .select({
       participant: participants,
+      contact: enteredContacts,
       account: { email: users.email, name: users.displayName, phone: users.phone },
       groupName: groups.name,
       status: memberships.status,
@@ -51,6 +53,7 @@ export async function exportRoster(context: RequestContext, clubId: string): Pro
     })
     .from(memberships)
     .innerJoin(participants, eq(participants.id, memberships.participantId))
+    .leftJoin(enteredContacts, isContactOfMembership)
     .innerJoin(clubs, eq(clubs.id, memberships.clubId))
     .leftJoin(groups, eq(groups.id, memberships.groupId))
     .leftJoin(users, eq(users.id, participants.ownerUserId))
@@ -74,13 +77,13 @@ export async function exportRoster(context: RequestContext, clubId: string): Pro
         { header: headers.passValidTo, width: 'regular' },
         { header: headers.status, width: 'regular' },
       ],
-      rows: students.map(({ participant, account, ...student }) => [
+      rows: students.map(({ participant, account, contact, ...student }) => [
         createTextCell(participant.name),
         createDateCell(participant.birthDate),
         createTextCell(student.groupName ?? individualLessons),
-        createTextCell(account?.name || participant.guardianName),
-        createTextCell(account?.phone ?? participant.guardianPhone),
-        createTextCell(account?.email ?? participant.guardianEmail),
+        createTextCell(account?.name || contact?.guardianName),
+        createTextCell(account?.phone ?? contact?.guardianPhone),
+        createTextCell(account?.email ?? contact?.guardianEmail),
         createMoneyCell(student.debtMinor),
         student.visitsLeft,
         createDateCell(student.validTo),

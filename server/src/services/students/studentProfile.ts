@@ -3,6 +3,12 @@ import { eq, sql } from 'drizzle-orm';
 import { createStudentSummary, studentSummaryColumns } from './studentSummary.js';
 import type { AppContext } from '../../config/context.js';
 import { clubs } from '../../models/clubs.js';
+import {
+  ENTERED_CONTACT_COLUMNS,
+  type EnteredContact,
+  enteredContacts,
+  isContactOfMembership,
+} from '../../models/enteredContacts.js';
 import { groups } from '../../models/groups.js';
 import { memberships, signatures } from '../../models/memberships.js';
 import { guardians, participants } from '../../models/participants.js';
@@ -22,15 +28,12 @@ const getProfileQuery = definePreparedQuery((database) =>
       birthDate: participants.birthDate,
       currency: clubs.currency,
       timeZone: clubs.timeZone,
-      enteredContact: {
-        name: participants.guardianName,
-        phone: participants.guardianPhone,
-        email: participants.guardianEmail,
-      },
+      ...ENTERED_CONTACT_COLUMNS,
       signature: { rulesVersion: signatures.rulesVersion, createdAt: signatures.createdAt },
     })
     .from(memberships)
     .innerJoin(participants, eq(participants.id, memberships.participantId))
+    .leftJoin(enteredContacts, isContactOfMembership)
     .innerJoin(clubs, eq(clubs.id, memberships.clubId))
     .leftJoin(groups, eq(groups.id, memberships.groupId))
     .leftJoin(signatures, eq(signatures.id, memberships.signatureId))
@@ -60,8 +63,9 @@ const getAccountContactsQuery = definePreparedQuery((database) =>
 /** The coach-entered contact stays listed until an account supplies a phone number. */
 function mergeContacts(
   accountContacts: StudentContact[],
-  enteredContact: Omit<StudentContact, 'contactType'>,
+  { guardianName, guardianPhone, guardianEmail }: EnteredContact,
 ): StudentContact[] {
+  const enteredContact = { name: guardianName, phone: guardianPhone, email: guardianEmail };
   const isEmpty = !Object.values(enteredContact).some(Boolean);
   if (isEmpty || accountContacts.some(({ phone }) => phone)) return accountContacts;
   return [...accountContacts, { contactType: 'coachEntered', ...enteredContact }];
@@ -83,7 +87,7 @@ export async function getStudentProfile(
     ...createStudentSummary(row),
     age: row.birthDate ? calculateAge(row.birthDate, row.today) : null,
     hasGuardianAccount: accountContacts.length > 0,
-    contacts: mergeContacts(accountContacts, row.enteredContact),
+    contacts: mergeContacts(accountContacts, row),
     attendanceTotals,
   };
 }

@@ -6,6 +6,7 @@ import { signatures } from '../../../src/models/memberships.js';
 import { absenceNotices } from '../../../src/models/notices.js';
 import { progressNotes } from '../../../src/models/progressNotes.js';
 import { refreshClubListings } from '../../../src/services/discover/clubListings.js';
+import { insertMark } from '../../support/attendanceFactories.js';
 import { convertToPngDataUrl, createInvitation } from '../../support/enrollmentFactories.js';
 import {
   addCoach,
@@ -23,7 +24,6 @@ import {
 import { postPass, postPayment } from '../../support/financeFactories.js';
 import { scheduleLesson, sellPackage } from '../../support/lessonFactories.js';
 import { readInbox, reportPayment } from '../../support/notificationFactories.js';
-import { insertMark } from '../../support/scheduleFactories.js';
 import { testServer, TODAY } from '../../support/testServer.js';
 
 // Every private text is unique, so that a test can search responses for it.
@@ -112,12 +112,17 @@ async function createOtherMembers(label, { group }) {
   const unclaimedStudent = await createParticipant({
     guardian: null,
     name: `${label} unclaimed student`,
-    guardianPhone: createUniquePhone(),
   });
+  const enteredContact = { guardianPhone: createUniquePhone() };
   return {
+    enteredContact,
     otherMembership: await createMember(`${label} other`),
     formerMembership: await createMember(`${label} former`, { status: 'left' }),
-    unclaimedMembership: await createMembership({ group, participant: unclaimedStudent }),
+    unclaimedMembership: await createMembership({
+      group,
+      participant: unclaimedStudent,
+      enteredContact,
+    }),
   };
 }
 

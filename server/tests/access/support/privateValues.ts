@@ -21,7 +21,7 @@ function listClubValues(records) {
     [['otherFamily', ...COACHES], listFamilyValues(records.otherMembership)],
     [FORMER_MEMBER_AND_COACHES, listFamilyValues(records.formerMembership)],
     [MEMBERS_AND_COACHES, [records.club.paymentDetails, records.announcement.text]],
-    [COACHES, [unclaimedStudent.name, unclaimedStudent.guardianPhone]],
+    [COACHES, [unclaimedStudent.name, records.enteredContact.guardianPhone]],
     [COACHES, [records.owner.email, records.owner.phone, records.unpublishedClub.name]],
   ];
   return valuesByReaders.flatMap(([readers, values]) =>
