@@ -155,6 +155,7 @@ const uk: typeof en = {
   },
   originalTime: 'Було: {{startsAt}}.',
   laterLessons: 'Також скасовано наступних занять: {{count}}.',
+  chargeTotal: 'Усього нових нарахувань: {{count}}, на суму {{total}}.',
   emailFooter:
     'Час указано за місцем гуртка. Вимкнути ці листи можна в Gurtok: Профіль → Налаштування сповіщень.',
   errors: {

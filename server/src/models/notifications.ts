@@ -64,6 +64,8 @@ export interface NotificationValues {
   date?: string;
   endDate?: string;
   amountMinor?: number;
+  /** The sum of the `count` charges that one action added. */
+  totalMinor?: number;
   count?: number;
   chargeType?: ChargeRow['chargeType'];
   billingMonth?: string | null;

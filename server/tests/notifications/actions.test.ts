@@ -243,6 +243,16 @@ describe("a coach's request", () => {
     ]);
     expect(testServer.context.mailer.sentMessages).toHaveLength(1);
   });
+
+  it('sends one message for the charges of weekly lessons', async () => {
+    const { id: packageId, coach } = await sellPackage();
+    const input = { packageId, startsAt: STARTS_AT, weekCount: 3 };
+
+    const messages = await collectMessages(coach, ['post', '/lessons', input]);
+
+    expect(messages).toMatchObject([{ type: 'charge_created', target: { date: '2027-03-13' } }]);
+    expect(messages[0].body).toMatch(/^200\s₴, due .*New charges in all: 3, for 600\s₴\.$/s);
+  });
 });
 
 describe("a guardian's request", () => {

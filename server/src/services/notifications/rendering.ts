@@ -1,11 +1,12 @@
 import { compact } from 'es-toolkit';
 
-import { formatDates, formatDateTime, formatMoney } from './formatting.js';
 import { NOTIFICATION_RULES } from './notificationRules.js';
 import type { ResolvedNotification } from './resolution.js';
 import type { MailMessage } from '../../config/mailer.js';
 import { getTranslator, type Language } from '../../locales/index.js';
+import { notifications } from '../../locales/notifications.js';
 import type { NotificationContent } from '../../schemas/notifications.js';
+import { formatDates, formatDateTime, formatMoney } from '../../utils/formatting.js';
 import { describeCharge } from '../finance/descriptions.js';
 import { getParticipantName } from '../privacy/erasedNames.js';
 
@@ -35,11 +36,13 @@ function renderBody(notification: ResolvedNotification, language: Language): str
   const isMove = type === 'session_moved' || type === 'lesson_moved';
   const originalTime = isMove && formatInstant(values.originalStartsAt);
   const laterLessonCount = type === 'lesson_cancelled' && values.count;
+  const total = values.totalMinor && currency && formatMoney(values.totalMinor, currency);
   return compact([
     summary,
     originalTime && t('notifications.originalTime', { startsAt: originalTime }),
     laterLessonCount && t('notifications.laterLessons', { replace: { count: laterLessonCount } }),
     describeSubject(notification, language),
+    total && t('notifications.chargeTotal', { replace: { count: values.count, total } }),
   ]).join('\n');
 }
 
@@ -57,7 +60,7 @@ export function renderNotification(
   ];
   return {
     type,
-    title: getTranslator(language)(`notifications.titles.${type}`),
+    title: notifications[language].titles[type],
     subtitle: compact(names).join(' · '),
     body: renderBody(notification, language),
     target: {

@@ -8,6 +8,7 @@ import {
 import {
   loadChargeDrafts,
   loadDebtDrafts,
+  loadNewChargeDrafts,
   loadPassDrafts,
   loadPaymentDrafts,
   loadPaymentNoticeDrafts,
@@ -53,7 +54,7 @@ const DRAFT_LOADERS: DraftLoaders = {
   lesson_cancelled: loadLessonDrafts,
   lesson_moved: loadLessonDrafts,
   lesson_restored: loadLessonDrafts,
-  charge_created: loadChargeDrafts,
+  charge_created: loadNewChargeDrafts,
   charge_due_tomorrow: loadChargeDrafts,
   charge_overdue: loadChargeDrafts,
   debt_reminder: loadDebtDrafts,
