@@ -1,7 +1,20 @@
-import { File, Paths } from 'expo-file-system';
+import { type Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 
 import type { FileAdapter } from './types/files';
+
+/** The cache subdirectories of the pickers and the cropper. Libraries are using the others. */
+const PICKER_DIRECTORY_NAMES = ['DocumentPicker', 'ImagePicker', 'react-native-image-crop-picker'];
+
+/** expo-asset's copies, which include the registered fonts. */
+const ASSET_FILE_PREFIX = 'ExponentAsset-';
+
+function isUserContent(entry: File | Directory): boolean {
+  return entry instanceof File
+    ? !entry.name.startsWith(ASSET_FILE_PREFIX)
+    : PICKER_DIRECTORY_NAMES.includes(entry.name);
+}
 
 export const nativeFiles: FileAdapter = {
   async createFormDataPart({ uri, name, mimeType }) {
@@ -14,7 +27,8 @@ export const nativeFiles: FileAdapter = {
     file.write(new Uint8Array(content));
     await shareAsync(file.uri, { mimeType });
   },
-  deleteSharedFiles() {
-    for (const entry of Paths.cache.list()) if (entry instanceof File) entry.delete();
+  async deleteCachedFiles() {
+    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+    for (const entry of Paths.cache.list().filter(isUserContent)) entry.delete();
   },
 };

@@ -5,6 +5,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import type { NativeAdapters } from '@/adapters/types';
 import { startConnectivityMonitor } from '@/api/connectivity';
 import { DesignProvider } from '@/components/ui/DesignProvider';
+import { OverlayProvider } from '@/components/ui/OverlayProvider';
 import { FONT_ASSETS } from '@/constants/fonts';
 import { AccountQueryProvider } from '@/context/AccountQueryProvider';
 import { AdaptersContext } from '@/context/adapters';
@@ -40,15 +41,18 @@ export function App({ adapters, children }: AppProps): ReactElement | null {
       onError={adapters.crashReporter.reportError}
     >
       <AdaptersContext value={adapters}>
-        <AccountQueryProvider key={userId}>
-          <DesignProvider>
-            <RootNavigator />
-            {userId && <AttendanceSync />}
-            {userId && <NotificationSync />}
-            {userId && <LanguageSync />}
-            {children}
-          </DesignProvider>
-        </AccountQueryProvider>
+        <DesignProvider>
+          {/* A new key closes sheets and dialogs. Toasts are outside it and survive a sign-out. */}
+          <AccountQueryProvider key={userId}>
+            <OverlayProvider>
+              <RootNavigator />
+              {userId && <AttendanceSync />}
+              {userId && <NotificationSync />}
+              {userId && <LanguageSync />}
+              {children}
+            </OverlayProvider>
+          </AccountQueryProvider>
+        </DesignProvider>
       </AdaptersContext>
     </ErrorBoundary>
   );

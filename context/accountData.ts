@@ -13,5 +13,5 @@ export async function clearAccountData(userId: string, files: FileAdapter): Prom
   clearSelectedClub(userId);
   await Promise.all([signOut(), clearQueue(userId)]);
   useLocationStore.setState({ devicePosition: null, city: null, prefersCity: false });
-  files.deleteSharedFiles();
+  await files.deleteCachedFiles();
 }

@@ -16,6 +16,6 @@ export interface FileAdapter {
   createFormDataPart: (file: LocalFile) => Promise<Blob>;
   /** Opens the share sheet with `file`. */
   shareFile: (file: DownloadedFile) => Promise<void>;
-  /** Deletes the copies that `shareFile` has left in the cache directory. */
-  deleteSharedFiles: () => void;
+  /** Deletes the app's copies of shared and picked files, and the downloaded images. */
+  deleteCachedFiles: () => Promise<void>;
 }

@@ -11,5 +11,5 @@ export const webFiles: FileAdapter = {
     link.download = name;
     link.click();
   },
-  deleteSharedFiles: () => undefined,
+  deleteCachedFiles: () => Promise.resolve(),
 };

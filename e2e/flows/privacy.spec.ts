@@ -22,6 +22,7 @@ test('an owner deletes her club and then her account', async ({ createAccount, o
   await getButton(page, 'Delete my account').click();
   await getButton(page, 'Delete permanently').click();
 
+  await expect(page.getByText('Account deleted')).toBeVisible();
   await expect(getButton(page, 'Create account')).toBeVisible();
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))

@@ -3,6 +3,7 @@ import { captureException } from '@sentry/react-native';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 import { nativeFiles } from '@/adapters/nativeFiles';
 import { tokenStore } from '@/api/tokens';
@@ -74,21 +75,30 @@ describe('Delete account', () => {
     await pressText('Delete permanently');
 
     expect(await screen.findByText('Create account')).toBeOnTheScreen();
+    expect(await screen.findByText('Account deleted')).toBeOnTheScreen();
     await waitFor(async () => expect(await readDeviceStorage()).not.toContain(USER_ID));
     expect(await readDeviceStorage()).not.toMatch(/Own Student|Lviv/);
     expect(await readDeviceStorage()).toContain('Other Student');
   });
 
-  it('deletes a downloaded file from the cache directory', async () => {
+  it('deletes downloaded files, picked files and cached images, but no font', async () => {
     const file = new File(Paths.cache, 'gurtok-data.json');
-    jest.mocked(Paths.cache.list).mockReturnValueOnce([file]);
+    const pickerDirectory = { name: 'DocumentPicker', delete: jest.fn() };
+    const fontFile = Object.assign(new File(Paths.cache, 'ExponentAsset-1.ttf'), {
+      delete: jest.fn(),
+    });
+    jest.mocked(Paths.cache.list).mockReturnValueOnce([file, pickerDirectory, fontFile]);
+    const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
     await renderScreen('DeleteAccount');
 
     await pressText('Delete my account');
     await pressText('Delete permanently');
 
-    await screen.findByText('Create account');
-    await waitFor(() => expect(file.delete).toHaveBeenCalled());
+    await screen.findByText('Account deleted');
+    expect(file.delete).toHaveBeenCalled();
+    expect(pickerDirectory.delete).toHaveBeenCalled();
+    expect(fontFile.delete).not.toHaveBeenCalled();
+    expect(clearDiskCache).toHaveBeenCalled();
   });
 
   it('stays signed in and displays the reason after a refusal', async () => {

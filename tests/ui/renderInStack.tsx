@@ -5,6 +5,7 @@ import { renderAsync } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
 
 import { DesignProvider } from '@/components/ui/DesignProvider';
+import { OverlayProvider } from '@/components/ui/OverlayProvider';
 import { Text } from '@/components/ui/Text';
 import { i18n } from '@/locales/i18n';
 
@@ -24,12 +25,16 @@ export async function renderInStack(component: ComponentType): Promise<void> {
   await renderAsync(
     <QueryClientProvider client={queryClient}>
       <DesignProvider>
-        <NavigationContainer initialState={{ routes: [{ name: 'Previous' }, { name: 'Current' }] }}>
-          <TestStack.Navigator screenOptions={{ headerShown: false }}>
-            <TestStack.Screen name="Previous" component={PreviousScreen} />
-            <TestStack.Screen name="Current" component={component} />
-          </TestStack.Navigator>
-        </NavigationContainer>
+        <OverlayProvider>
+          <NavigationContainer
+            initialState={{ routes: [{ name: 'Previous' }, { name: 'Current' }] }}
+          >
+            <TestStack.Navigator screenOptions={{ headerShown: false }}>
+              <TestStack.Screen name="Previous" component={PreviousScreen} />
+              <TestStack.Screen name="Current" component={component} />
+            </TestStack.Navigator>
+          </NavigationContainer>
+        </OverlayProvider>
       </DesignProvider>
     </QueryClientProvider>,
   );

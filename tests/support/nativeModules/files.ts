@@ -9,6 +9,7 @@ jest.mock('expo-document-picker', () => ({
 jest.mock('expo-file-system', () => {
   function File(...segments) {
     this.uri = segments.join('/');
+    this.name = segments.at(-1);
   }
   Object.assign(File.prototype, { create: jest.fn(), write: jest.fn(), delete: jest.fn() });
   return { File, Paths: { cache: { toString: () => 'file:///cache', list: jest.fn(() => []) } } };
