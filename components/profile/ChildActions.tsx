@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Participant } from '@/api/generated/api.schemas';
+import { useListGuardians } from '@/api/generated/guardians';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { useConfirmedAction } from '@/hooks/useConfirmedAction';
@@ -18,12 +19,16 @@ export function ChildActions({ child, isRemoving, onRemove }: ChildActionsProps)
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runConfirmedAction = useConfirmedAction();
+  const guardians = useListGuardians(child.id, { query: { staleTime: 0 } });
+  // Without a current list of guardians, the confirmation names the worse outcome.
+  const hasOtherGuardian = guardians.isSuccess && guardians.data.items.length > 1;
+  const outcome = hasOtherGuardian ? 'unlink' : 'erase';
 
   function confirmRemoval(): Promise<void> {
     return runConfirmedAction({
-      title: t('profile.children.removeTitle'),
-      message: t('profile.children.removeMessage', { name: child.name }),
-      confirmLabel: t('common.remove'),
+      title: t(`profile.children.${outcome}.title`),
+      message: t(`profile.children.${outcome}.message`, { name: child.name }),
+      confirmLabel: t(hasOtherGuardian ? 'common.remove' : 'account.deletePermanently'),
       runAction: onRemove,
       successMessage: t('profile.children.removed'),
     });
@@ -42,7 +47,7 @@ export function ChildActions({ child, isRemoving, onRemove }: ChildActionsProps)
         title={t('profile.children.remove')}
         titleTone="error"
         showChevron={false}
-        disabled={isRemoving}
+        disabled={isRemoving || guardians.isFetching}
         onPress={() => void confirmRemoval()}
       />
     </Stack>

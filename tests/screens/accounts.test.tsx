@@ -175,13 +175,40 @@ describe('profile', () => {
 });
 
 describe('child removal', () => {
+  function mockGuardianCount(guardianCount) {
+    const items = Array.from({ length: guardianCount }, (_, index) => ({
+      userId: `user-${index}`,
+    }));
+    mockApi.use(createHandler('get', '/participants/:id/guardians', () => ({ items })));
+  }
+
+  function waitUntilRemovable() {
+    return waitFor(() => expect(screen.getByText('Remove child')).toBeEnabled());
+  }
+
+  beforeEach(() => mockGuardianCount(1));
+
+  it.each([
+    [1, /erased for good/],
+    [2, /other guardians keep/],
+  ])('names the consequence with guardianCount=%i', async (guardianCount, expectedText) => {
+    mockGuardianCount(guardianCount);
+    await renderScreen('ChildEditor', { participantId: SAMPLE_CHILD.id });
+    await waitUntilRemovable();
+
+    await pressText('Remove child');
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('closes an edited form without asking to discard it', async () => {
     mockApi.use(createHandler('delete', '/participants/:id', () => undefined));
     await renderScreen('ChildEditor', { participantId: SAMPLE_CHILD.id });
     await fillField('Child’s name', 'Sofiia');
 
+    await waitUntilRemovable();
     await pressText('Remove child');
-    await pressText('Remove');
+    await pressText('Delete permanently');
 
     await waitForRoute('Discover');
   });
@@ -195,8 +222,9 @@ describe('child removal', () => {
     );
     await renderScreen('ChildEditor', { participantId: SAMPLE_CHILD.id });
 
+    await waitUntilRemovable();
     await pressText('Remove child');
-    await pressText('Remove');
+    await pressText('Delete permanently');
 
     expect(await screen.findByText('Still enrolled')).toBeOnTheScreen();
   });
