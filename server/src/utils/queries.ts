@@ -13,16 +13,18 @@ export function getSingleRow<Row>(rows: Row[]): Row {
 }
 
 /**
- * Builds a query once per pool or transaction. With Drizzle's `prepare(name)` and placeholders,
+ * Builds a query once per pool or connection. With Drizzle's `prepare(name)` and placeholders,
  * neither Drizzle nor PostgreSQL compiles a frequent read again on each request.
  */
 export function definePreparedQuery<Query>(
   buildQuery: (database: Database) => Query,
 ): (database: Database) => Query {
-  const queriesByDatabase = new WeakMap<Database, Query>();
+  const queriesBySession = new WeakMap<object, Query>();
   return (database) => {
-    const query = queriesByDatabase.get(database) ?? buildQuery(database);
-    queriesByDatabase.set(database, query);
+    // The transactions of one pooled connection share a Drizzle session.
+    const { session } = database._;
+    const query = queriesBySession.get(session) ?? buildQuery(database);
+    queriesBySession.set(session, query);
     return query;
   };
 }

@@ -8,6 +8,7 @@ import { attendance } from '../../models/attendance.js';
 import { sessions } from '../../models/sessions.js';
 import { requireAnySessionCoach } from '../../policies/attendance.js';
 import type { MarkInput, MarkResult, MarkResults } from '../../schemas/attendance.js';
+import { definePreparedQuery } from '../../utils/queries.js';
 import { reconcileVisits, type VisitKey } from '../finance/visitBilling.js';
 
 /** The state of one request, which `applyMark` reads and updates. */
@@ -55,28 +56,33 @@ function applyMark(batch: MarkBatch, input: MarkInput): MarkOutcome {
   return { status: 'applied' };
 }
 
-async function saveBatch(context: UserContext, batch: MarkBatch): Promise<void> {
-  const { database, userId } = context;
-  const changedMarks = [...batch.changedMarks.values()];
-  if (changedMarks.length === 0) return;
-
-  // One JSON parameter is cheaper to build and plan than six per mark. Columns follow the model's order.
-  await database
+// One JSON parameter is cheaper to build and plan than six per mark. Columns follow the model's order.
+const getMarksUpsert = definePreparedQuery((database) =>
+  database
     .insert(attendance)
     .select(
-      sql`select "sessionId", "membershipId", mark, ${userId}::uuid, "markedAt", "futureTimestamps", null
-        from json_to_recordset(${JSON.stringify(changedMarks)}) as marks("sessionId" uuid,
+      sql`select "sessionId", "membershipId", mark, ${sql.placeholder('userId')}::uuid, "markedAt", "futureTimestamps", null
+        from json_to_recordset(${sql.placeholder('marksJson')}) as marks("sessionId" uuid,
           "membershipId" uuid, mark attendance_mark, "markedAt" timestamptz, "futureTimestamps" timestamptz[])`,
     )
     .onConflictDoUpdate({
       target: [attendance.sessionId, attendance.membershipId],
       set: {
         mark: sql`excluded.mark`,
-        markedBy: userId,
+        markedBy: sql`excluded.marked_by`,
         markedAt: sql`excluded.marked_at`,
         futureTimestamps: sql`excluded.future_timestamps`,
       },
-    });
+    })
+    .prepare('upsert_marks'),
+);
+
+async function saveBatch(context: UserContext, batch: MarkBatch): Promise<void> {
+  const { database, userId } = context;
+  const changedMarks = [...batch.changedMarks.values()];
+  if (changedMarks.length === 0) return;
+
+  await getMarksUpsert(database).execute({ userId, marksJson: JSON.stringify(changedMarks) });
   if (batch.heldSessionIds.size > 0) {
     await database
       .update(sessions)

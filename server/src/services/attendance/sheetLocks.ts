@@ -8,6 +8,7 @@ import { type SessionRow, sessions } from '../../models/sessions.js';
 import type { SessionAccess } from '../../policies/attendance.js';
 import type { MarkInput } from '../../schemas/attendance.js';
 import { convertToInstant } from '../../utils/dates.js';
+import { definePreparedQuery } from '../../utils/queries.js';
 import { lockMemberships, lockSessions } from '../locks.js';
 
 export interface LockedSheet {
@@ -17,6 +18,24 @@ export interface LockedSheet {
   /** Has a key for each member of the sheet. The value is null for an unmarked one. */
   versionsByMembershipId: Map<string, MarkVersion | null>;
 }
+
+const getMarkVersionsQuery = definePreparedQuery((database) =>
+  database
+    .select({
+      sessionId: sessions.id,
+      membershipId: sheetMembers.membershipId,
+      version: {
+        mark: attendance.mark,
+        markedAt: attendance.markedAt,
+        futureTimestamps: attendance.futureTimestamps,
+      },
+    })
+    .from(sessions)
+    .crossJoinLateral(sheetMembers)
+    .leftJoin(attendance, isSheetMemberMark)
+    .where(sql`${sessions.id} = any(${sql.placeholder('sessionIds')})`)
+    .prepare('list_sheet_mark_versions'),
+);
 
 /** Locks `coachedSessions` and the memberships that `marks` name in them. Returns sheets by session id. */
 export async function lockSheets(
@@ -44,22 +63,7 @@ export async function lockSheets(
     ...new Set(coachedMarks.map(({ membershipId }) => membershipId)),
   ]);
 
-  const memberRows = await context.database
-    .select({
-      sessionId: sessions.id,
-      membershipId: sheetMembers.membershipId,
-      version: {
-        mark: attendance.mark,
-        markedAt: attendance.markedAt,
-        futureTimestamps: attendance.futureTimestamps,
-      },
-    })
-    .from(sessions)
-    .crossJoinLateral(sheetMembers)
-    .leftJoin(attendance, isSheetMemberMark)
-    .where(sql`${sessions.id} = any(${sql.placeholder('sessionIds')})`)
-    .prepare('list_sheet_mark_versions')
-    .execute({ sessionIds });
+  const memberRows = await getMarkVersionsQuery(context.database).execute({ sessionIds });
   for (const { sessionId, membershipId, version } of memberRows) {
     sheets.get(sessionId)?.versionsByMembershipId.set(membershipId, version);
   }

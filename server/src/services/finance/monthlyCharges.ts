@@ -14,7 +14,8 @@ import { lockMemberships } from '../locks.js';
 
 const MONTHLY_DUE_DAY = 7;
 const CLUB_BATCH_SIZE = 100;
-const MEMBERSHIP_BATCH_SIZE = 1_000;
+/** Bounds the time for which building one statement blocks the event loop. */
+const MEMBERSHIP_BATCH_SIZE = 200;
 
 interface ZoneDate {
   timeZone: string;

@@ -1,5 +1,6 @@
 import { and, between, eq, gt, inArray, isNull, lte, notExists, type SQL } from 'drizzle-orm';
 import { alias, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import { chunk } from 'es-toolkit';
 
 import { isDaytime } from './daytime.js';
 import type { DomainEvent } from './events.js';
@@ -15,7 +16,8 @@ import { passes } from '../../models/passes.js';
 import { addDays, getDateInZone } from '../../utils/dates.js';
 import { isPassUsableOn } from '../conditions.js';
 
-const BATCH_SIZE = 1_000;
+const BATCH_SIZE = 200;
+const CLUB_BATCH_SIZE = 100;
 const PASS_EXPIRY_NOTICE_DAYS = 3;
 /** Covers an outage, without announcing old debts that a coach has just entered. */
 const OVERDUE_LOOKBACK_DAYS = 7;
@@ -75,13 +77,10 @@ function createPassSource(database: Database, today: string): ReminderSource {
   };
 }
 
-/** Returns the number of candidates, including those that another instance recorded first. */
-async function queueReminderBatch(
-  context: AppContext,
-  timeZone: string,
+function matchUnsent(
+  database: Database,
   { type, columns, condition }: ReminderSource,
-): Promise<number> {
-  const { database } = context;
+): SQL | undefined {
   const earlierReminders = database
     .select({ subjectId: sentReminders.subjectId })
     .from(sentReminders)
@@ -93,14 +92,35 @@ async function queueReminderBatch(
         eq(sentReminders.subjectId, columns.subjectId),
       ),
     );
-  const clubsInZone = database
-    .select({ id: clubs.id })
-    .from(clubs)
-    .where(eq(clubs.timeZone, timeZone));
+  return and(condition, notExists(earlierReminders));
+}
+
+async function listClubIdsToRemind(
+  { database }: AppContext,
+  timeZone: string,
+  source: ReminderSource,
+): Promise<string[]> {
+  const { clubId } = source.columns;
+  const rows = await database
+    .selectDistinct({ id: clubs.id })
+    .from(clubId.table)
+    .innerJoin(clubs, eq(clubs.id, clubId))
+    .where(and(eq(clubs.timeZone, timeZone), matchUnsent(database, source)));
+  return rows.map(({ id }) => id);
+}
+
+/** Returns the number of candidates, including those that another instance recorded first. */
+async function queueReminderBatch(
+  context: AppContext,
+  clubIds: string[],
+  source: ReminderSource,
+): Promise<number> {
+  const { database } = context;
+  const { type, columns } = source;
   const candidates = await database
     .select(columns)
     .from(columns.subjectId.table)
-    .where(and(inArray(columns.clubId, clubsInZone), condition, notExists(earlierReminders)))
+    .where(and(inArray(columns.clubId, clubIds), matchUnsent(database, source)))
     .limit(BATCH_SIZE);
   if (candidates.length === 0) return 0;
 
@@ -116,6 +136,25 @@ async function queueReminderBatch(
   return candidates.length;
 }
 
+/** Only the list of clubs scans the source's table, so the work grows linearly with the reminders. */
+async function queueReminders(
+  context: AppContext,
+  timeZone: string,
+  source: ReminderSource,
+): Promise<void> {
+  for (const clubIds of chunk(
+    await listClubIdsToRemind(context, timeZone, source),
+    CLUB_BATCH_SIZE,
+  )) {
+    let candidateCount: number;
+    do {
+      candidateCount = await runInTransaction(context, (transactionContext) =>
+        queueReminderBatch(transactionContext, clubIds, source),
+      );
+    } while (candidateCount === BATCH_SIZE);
+  }
+}
+
 /** Queues the unsent reminders of every club in whose time zone it is daytime. */
 export async function queueScheduledReminders(context: AppContext): Promise<void> {
   const { database } = context;
@@ -127,12 +166,7 @@ export async function queueScheduledReminders(context: AppContext): Promise<void
       ...createChargeSources(database, today),
       createPassSource(database, today),
     ]) {
-      let candidateCount: number;
-      do {
-        candidateCount = await runInTransaction(context, (transactionContext) =>
-          queueReminderBatch(transactionContext, timeZone, source),
-        );
-      } while (candidateCount === BATCH_SIZE);
+      await queueReminders(context, timeZone, source);
     }
   }
 }

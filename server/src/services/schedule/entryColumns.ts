@@ -21,9 +21,17 @@ function countParticipants(periodCondition: SQL | undefined): SQL<number> {
     where ${periodCondition})`;
 }
 
+/** Two index scans that spare most members the lookup of `isAbsenceReported`. */
+const mayHaveNotice = sql`${membershipPeriods.membershipId} = any(array(
+  select ${absenceNotices.membershipId} from ${absenceNotices}
+  where ${absenceNotices.clubId} = ${sessions.clubId} and ${absenceNotices.endDate} >= ${sessions.date}
+  union all
+  select ${absenceNotices.membershipId} from ${absenceNotices}
+  where ${absenceNotices.sessionId} = ${sessions.id}))`;
+
 export const sessionCounts = {
   studentCount: countParticipants(isPeriodOnSheet),
-  reportedAbsenceCount: countParticipants(and(isPeriodOnSheet, isAbsenceReported)),
+  reportedAbsenceCount: countParticipants(and(isPeriodOnSheet, mayHaveNotice, isAbsenceReported)),
   presentCount: sql<number>`(select count(*)::integer from ${attendance}
     where ${and(eq(attendance.sessionId, sessions.id), eq(attendance.mark, 'present'))})`,
 };

@@ -1,18 +1,17 @@
 import { sql } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 
-import { attendance } from '../../models/attendance.js';
+import { hasConsecutiveAbsences } from './absenceWarning.js';
 import { charges } from '../../models/finance.js';
 import { memberships } from '../../models/memberships.js';
 import { participants } from '../../models/participants.js';
 import { passes } from '../../models/passes.js';
-import { sessions } from '../../models/sessions.js';
 import type { MembershipWarning, StudentSummary } from '../../schemas/studentSummary.js';
 import { countDaysBetween } from '../../utils/dates.js';
 import { collateUkrainian } from '../../utils/queries.js';
 import { clubToday, isChargeOverdue, isPassUsableOn } from '../conditions.js';
+import { totalUnpaidMinor } from '../finance/sqlFragments.js';
 
-const WARNING_ABSENCE_COUNT = 2;
 const WARNING_VISITS_LEFT = 1;
 const WARNING_DAYS_TO_EXPIRY = 3;
 
@@ -26,7 +25,7 @@ export const studentSummaryColumns = {
   hasSignedRules: sql<boolean>`${memberships.signatureId} is not null`,
   today: clubToday,
   debtMinor: sql`(
-    select coalesce(sum(${charges.amountMinor} - ${charges.paidMinor}), 0) from ${charges}
+    select ${totalUnpaidMinor} from ${charges}
     where ${charges.membershipId} = ${memberships.id} and ${isChargeOverdue(clubToday)}
   )`.mapWith(Number),
   paidMonth: sql<string | null>`(
@@ -41,14 +40,7 @@ export const studentSummaryColumns = {
     ) from ${passes}
     where ${passes.membershipId} = ${memberships.id} and ${isPassUsableOn(clubToday)}
   )`,
-  recentAbsenceCount: sql`(
-    select count(*) from (
-      select ${attendance.mark} from ${attendance}
-      join ${sessions} on ${sessions.id} = ${attendance.sessionId}
-      where ${attendance.membershipId} = ${memberships.id} and ${sessions.status} <> 'cancelled'
-      order by ${sessions.startsAt} desc limit ${WARNING_ABSENCE_COUNT}
-    ) as recent_marks where recent_marks.mark = 'absent'
-  )`.mapWith(Number),
+  hasConsecutiveAbsences,
 };
 
 export const studentNameOrder = [collateUkrainian(participants.name), memberships.id];
@@ -58,7 +50,7 @@ type StudentSummaryRow = SelectResultFields<typeof studentSummaryColumns>;
 function listWarnings(row: StudentSummaryRow): MembershipWarning[] {
   const { visitsLeft, validTo } = row.usablePasses;
   const warnings: MembershipWarning[] = [];
-  if (row.recentAbsenceCount === WARNING_ABSENCE_COUNT) warnings.push('consecutive_absences');
+  if (row.hasConsecutiveAbsences) warnings.push('consecutive_absences');
   if (visitsLeft === WARNING_VISITS_LEFT) warnings.push('pass_visits_low');
   if (validTo && countDaysBetween(row.today, validTo) <= WARNING_DAYS_TO_EXPIRY) {
     warnings.push('pass_expiring');
