@@ -1,7 +1,7 @@
 import { memoize, upperFirst } from 'es-toolkit';
 
-import type { Language } from '../locales/index.js';
 import { getDateInZone, getTimeInZone } from './dates.js';
+import type { Language } from '../locales/index.js';
 
 const LOCALES = { en: 'en-GB', uk: 'uk-UA' };
 const MINOR_UNITS_PER_MAJOR = 100;

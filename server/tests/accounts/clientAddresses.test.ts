@@ -1,9 +1,9 @@
 import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
 
-import { testServer } from '../support/testServer.js';
 import { createApp } from '../../src/app.js';
 import { rateLimits } from '../../src/models/rateLimits.js';
+import { testServer } from '../support/testServer.js';
 
 function submitCodeFrom(forwardedFor, trustedProxyCount = 1) {
   const environment = { ...testServer.context.environment, TRUSTED_PROXY_COUNT: trustedProxyCount };

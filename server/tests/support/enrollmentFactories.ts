@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm';
 import { createGroup, createParticipant, insertRow } from './factories.js';
 import { requestAs, testServer, TODAY } from './testServer.js';
 import { applications } from '../../src/models/applications.js';
-import { membershipPeriods, memberships, signatures } from '../../src/models/memberships.js';
+import { membershipPeriods, signatures } from '../../src/models/memberships.js';
 
 export function convertToPngDataUrl(content) {
   return `data:image/png;base64,${content.toString('base64')}`;

@@ -1,8 +1,5 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 
-import { getClubSettings } from '../clubSettings.js';
-import { lockClub } from '../locks.js';
-import { createUserContact } from '../userContacts.js';
 import { type AppContext, runInTransaction, type UserContext } from '../../config/context.js';
 import { clubCoaches, clubs } from '../../models/clubs.js';
 import { users } from '../../models/users.js';
@@ -10,6 +7,9 @@ import { requireClubOwner } from '../../policies/clubs.js';
 import type { CoachList } from '../../schemas/coaches.js';
 import { RuleError } from '../../utils/errors.js';
 import { collateUkrainian } from '../../utils/queries.js';
+import { getClubSettings } from '../clubSettings.js';
+import { lockClub } from '../locks.js';
+import { createUserContact } from '../userContacts.js';
 
 function isCoachRow(clubId: string, userId: string): SQL | undefined {
   return and(eq(clubCoaches.clubId, clubId), eq(clubCoaches.userId, userId));
