@@ -39,3 +39,16 @@ export function shortenParticipantName(name: string, familyNames: readonly strin
   ).length;
   return familyNames.length > 1 && matchCount === 1 ? firstWord : name;
 }
+
+/** Keyboards and spreadsheets write the Ukrainian apostrophe in several ways, so it is ignored. */
+function normalizeSearchText(text: string): string {
+  return text.toLowerCase().replace(/['`\u2019\u02BC]/g, '');
+}
+
+/** Returns whether `text` contains every word of `searchText`, in any order. */
+export function matchesSearchText(text: string, searchText: string): boolean {
+  const normalizedText = normalizeSearchText(text);
+  return normalizeSearchText(searchText)
+    .split(/\s+/)
+    .every((word) => normalizedText.includes(word));
+}

@@ -13,12 +13,10 @@ import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
 import { SearchInput } from '@/components/ui/SearchInput';
 import type { Tone } from '@/constants/colors';
 import { formatMoney } from '@/utils/money';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, matchesSearchText } from '@/utils/text';
 
 function matchesSearch({ participantName, groupName }: MemberBalance, searchText: string): boolean {
-  return joinDetails(participantName, groupName)
-    .toLowerCase()
-    .includes(searchText.trim().toLowerCase());
+  return matchesSearchText(joinDetails(participantName, groupName), searchText);
 }
 
 function getBalanceTone(balanceMinor: number): Tone {
