@@ -6,8 +6,14 @@ import { notifications } from '../../src/models/notifications.js';
 import { guardians } from '../../src/models/participants.js';
 import { users } from '../../src/models/users.js';
 import { reminderJob } from '../../src/workers/reminderJob.js';
-import { createCharge, createMembership, createUser } from '../support/factories.js';
-import { publishAs, readInbox } from '../support/notificationFactories.js';
+import { createApplication } from '../support/enrollmentFactories.js';
+import { addCoach, createCharge, createMembership, createUser } from '../support/factories.js';
+import {
+  createPendingPaymentNotice,
+  publishAs,
+  readInbox,
+  reportPayment,
+} from '../support/notificationFactories.js';
 import { requestAs, testServer, TODAY } from '../support/testServer.js';
 
 async function createInbox(entryCount = 1) {
@@ -27,6 +33,17 @@ async function createAbsenceEntry() {
     .expect(201);
   expect(await readInbox(club.owner)).toHaveLength(1);
   return { guardian, coach: club.owner };
+}
+
+async function createApplicationEntry() {
+  const application = await createApplication();
+  const assistant = await addCoach(application.club);
+  await publishAs(application.guardian, {
+    type: 'application_received',
+    applicationId: application.id,
+  });
+  expect(await readInbox(assistant)).toMatchObject([{ isRead: false }]);
+  return { ...application, assistant };
 }
 
 async function deleteClub(club) {
@@ -74,6 +91,41 @@ it('marks all entries as read', async () => {
   await requestAs(guardian).post('/notifications/read').expect(204);
 
   expect(await getUnreadCount(guardian)).toBe(0);
+});
+
+it.each([{ status: 'accepted' }, { status: 'rejected', rejectReason: 'Full' }])(
+  'reports an entry as read after another coach sets its application to $status',
+  async (decision) => {
+    const { id, club, assistant } = await createApplicationEntry();
+
+    await requestAs(club.owner).patch(`/applications/${id}`).send(decision).expect(200);
+
+    expect(await readInbox(assistant)).toMatchObject([{ isRead: true }]);
+    expect(await getUnreadCount(assistant)).toBe(0);
+  },
+);
+
+it.each(['confirmed', 'declined'])(
+  'reports an entry as read after its payment notice is %s',
+  async (status) => {
+    const { id, coach } = await createPendingPaymentNotice();
+
+    await requestAs(coach).patch(`/payment-notices/${id}`).send({ status }).expect(200);
+
+    expect(await readInbox(coach)).toMatchObject([{ isRead: true }]);
+    expect(await getUnreadCount(coach)).toBe(0);
+  },
+);
+
+it('reports only the new entry as unread after a payment notice is replaced', async () => {
+  const { id, coach, guardian, charge } = await createPendingPaymentNotice();
+  await requestAs(guardian).delete(`/payment-notices/${id}`).expect(204);
+  testServer.context.clock.setNow('2027-03-10T12:00:00Z');
+
+  await reportPayment(guardian, charge).expect(201);
+
+  expect(await readInbox(coach)).toMatchObject([{ isRead: false }, { isRead: true }]);
+  expect(await getUnreadCount(coach)).toBe(1);
 });
 
 it("returns 404 for marking another user's entry", async () => {

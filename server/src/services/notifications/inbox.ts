@@ -1,5 +1,6 @@
 import { and, count, desc, eq, lt, not, sql } from 'drizzle-orm';
 
+import { isEntryUnread } from './readState.js';
 import { renderNotification } from './rendering.js';
 import { isNotificationVisible, RESOLVED_NOTIFICATION_COLUMNS } from './resolution.js';
 import type { UserContext } from '../../config/context.js';
@@ -19,7 +20,7 @@ const getPageQuery = definePreparedQuery((database) =>
     .select({
       ...RESOLVED_NOTIFICATION_COLUMNS,
       sequenceNumber: inboxEntries.sequenceNumber,
-      isRead: inboxEntries.isRead,
+      isRead: not(isEntryUnread).mapWith(Boolean),
       createdAt: inboxEntries.createdAt,
     })
     .from(inboxEntries)
@@ -42,7 +43,7 @@ const getUnreadCountQuery = definePreparedQuery((database) => {
     .select({ id: notifications.id })
     .from(inboxEntries)
     .innerJoin(notifications, eq(notifications.id, inboxEntries.notificationId))
-    .where(and(isOwnEntry, not(inboxEntries.isRead), isNotificationVisible))
+    .where(and(isOwnEntry, isEntryUnread, isNotificationVisible))
     .limit(MAX_UNREAD_COUNT)
     .as('unread_entries');
   return database
