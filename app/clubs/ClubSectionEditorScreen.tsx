@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { UpdateClubRequest } from '@/api/generated/api.schemas';
+import type { UpdateClubInput } from '@/api/generated/api.schemas';
 import { useGetClub } from '@/api/generated/clubs';
 import { ClubContactsForm } from '@/components/clubs/ClubContactsForm';
 import { ClubDetailsForm } from '@/components/clubs/ClubDetailsForm';
@@ -39,7 +39,7 @@ export function ClubSectionEditorScreen({
     />
   );
 
-  async function saveSection(request: UpdateClubRequest): Promise<void> {
+  async function saveSection(request: UpdateClubInput): Promise<void> {
     await clubUpdate.mutateAsync(request);
     showSuccessToast(t('common.saved'));
     navigation.goBack();

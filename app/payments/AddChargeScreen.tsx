@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CreateGroupChargeRequest } from '@/api/generated/api.schemas';
+import type { CreateGroupChargeInput } from '@/api/generated/api.schemas';
 import { useCreateCharge } from '@/api/generated/charges';
 import type { ScreenProps } from '@/app/navigation/types';
 import { ChargeForm } from '@/components/finance/ChargeForm';
@@ -13,7 +13,7 @@ export function AddChargeScreen({ route, navigation }: ScreenProps<'AddCharge'>)
   const { membershipId } = route.params;
   const createCharge = useCreateCharge();
 
-  async function saveCharge(charge: CreateGroupChargeRequest, currency: string): Promise<void> {
+  async function saveCharge(charge: CreateGroupChargeInput, currency: string): Promise<void> {
     const savedCharge = await createCharge.mutateAsync({ data: { ...charge, membershipId } });
     showSavedAmountToast(t('finance.charge.added'), {
       savedMinor: savedCharge.amountMinor,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CreateGroupChargeRequest } from '@/api/generated/api.schemas';
+import type { CreateGroupChargeInput } from '@/api/generated/api.schemas';
 import { useCreateGroupCharge } from '@/api/generated/charges';
 import { useListClubGroups } from '@/api/generated/groups';
 import type { ScreenProps } from '@/app/navigation/types';
@@ -28,7 +28,7 @@ export function GroupChargeScreen({ route, navigation }: ScreenProps<'GroupCharg
   });
   const header = <FinanceHeader title={t('finance.groupCharge.title')} />;
 
-  async function saveCharges(data: CreateGroupChargeRequest, groupId: string): Promise<boolean> {
+  async function saveCharges(data: CreateGroupChargeInput, groupId: string): Promise<boolean> {
     const group = query.data?.find(({ id }) => id === groupId);
     if (!group) throw new Error(`groupId=${groupId} has no active members`);
     const isConfirmed = await confirm({

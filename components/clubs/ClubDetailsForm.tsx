@@ -3,12 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import {
-  Category,
-  type Club,
-  ClubFormat,
-  type CreateClubRequest,
-} from '@/api/generated/api.schemas';
+import { Category, type Club, ClubFormat, type CreateClubInput } from '@/api/generated/api.schemas';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { MultiChoiceField } from '@/components/form/MultiChoiceField';
@@ -49,7 +44,7 @@ interface ClubDetailsFormProps {
   header: ReactNode;
   /** Undefined for a new club. */
   club?: Club;
-  onSave: (request: CreateClubRequest) => Promise<void>;
+  onSave: (request: CreateClubInput) => Promise<void>;
 }
 
 export function ClubDetailsForm({ header, club, onSave }: ClubDetailsFormProps): ReactElement {

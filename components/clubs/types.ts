@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import type { Club, UpdateClubRequest } from '@/api/generated/api.schemas';
+import type { Club, UpdateClubInput } from '@/api/generated/api.schemas';
 
 /** A form that edits some of a club's fields and sends only those. */
 export interface ClubSectionFormProps {
   header: ReactNode;
   club: Club;
-  onSave: (request: UpdateClubRequest) => Promise<void>;
+  onSave: (request: UpdateClubInput) => Promise<void>;
 }

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import type { CreateGroupChargeRequest } from '@/api/generated/api.schemas';
+import type { CreateGroupChargeInput } from '@/api/generated/api.schemas';
 import { DateField } from '@/components/form/DateField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { MoneyField } from '@/components/form/MoneyField';
@@ -34,7 +34,7 @@ interface ChargeFormProps {
   /** Adds a required choice of the group to charge. */
   groupOptions?: SelectOption<string>[];
   /** Resolves to false when nothing was saved. */
-  onSubmit: (charge: CreateGroupChargeRequest, groupId: string) => Promise<unknown>;
+  onSubmit: (charge: CreateGroupChargeInput, groupId: string) => Promise<unknown>;
 }
 
 export function ChargeForm({

@@ -2,15 +2,15 @@ import type { HttpHandler } from 'msw';
 
 import type {
   Club,
-  CreateClubRequest,
-  CreatePassTypeRequest,
+  CreateClubInput,
+  CreatePassTypeInput,
   Group,
   ManagedGroupList,
   MyClub,
   MyClubList,
   PassType,
   Photo,
-  UpdateClubRequest,
+  UpdateClubInput,
 } from '@/api/generated/api.schemas';
 
 import { createHandler, MOCK_API_URL } from './handlers';
@@ -117,11 +117,11 @@ const SAMPLE_MY_CLUB: MyClub = {
 export const clubHandlers: HttpHandler[] = [
   createHandler<MyClubList>('get', '/me/clubs', () => ({ items: [SAMPLE_MY_CLUB] })),
   createHandler<Club>('get', '/clubs/:id', () => SAMPLE_CLUB),
-  createHandler<Club, CreateClubRequest>('post', '/clubs', ({ body }) => ({
+  createHandler<Club, CreateClubInput>('post', '/clubs', ({ body }) => ({
     ...SAMPLE_OWNED_CLUB,
     ...body,
   })),
-  createHandler<Club, UpdateClubRequest>('patch', '/clubs/:id', ({ body }) => ({
+  createHandler<Club, UpdateClubInput>('patch', '/clubs/:id', ({ body }) => ({
     ...SAMPLE_OWNED_CLUB,
     ...body,
   })),
@@ -132,7 +132,7 @@ export const clubHandlers: HttpHandler[] = [
     ],
   })),
   createHandler<Group>('post', '/groups', () => SAMPLE_GROUP),
-  createHandler<PassType, CreatePassTypeRequest>('post', '/pass-types', ({ body }) => ({
+  createHandler<PassType, CreatePassTypeInput>('post', '/pass-types', ({ body }) => ({
     ...body,
     id: 'pass-type-2',
   })),

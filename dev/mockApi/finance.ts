@@ -6,9 +6,9 @@ import type {
   ChargeDetails,
   ChargePage,
   ClubFinance,
-  CreateChargeRequest,
-  CreatePassRequest,
-  CreatePaymentRequest,
+  CreateChargeInput,
+  CreatePassInput,
+  CreatePaymentInput,
   DebtList,
   FamilyFinance,
   MembershipFinance,
@@ -205,15 +205,15 @@ export const financeHandlers: HttpHandler[] = [
     monthlyChargeMinor: 0,
   })),
   createHandler<PassDetails>('get', '/passes/:id', () => SAMPLE_PASS),
-  createHandler<Charge, CreateChargeRequest>('post', '/charges', ({ body }) => ({
+  createHandler<Charge, CreateChargeInput>('post', '/charges', ({ body }) => ({
     ...SAMPLE_DEBT,
     ...body,
   })),
-  createHandler<Payment, CreatePaymentRequest>('post', '/payments', ({ body }) => ({
+  createHandler<Payment, CreatePaymentInput>('post', '/payments', ({ body }) => ({
     ...SAMPLE_PAYMENT,
     ...body,
   })),
-  createHandler<PassDetails, CreatePassRequest>('post', '/passes', ({ body }) => ({
+  createHandler<PassDetails, CreatePassInput>('post', '/passes', ({ body }) => ({
     ...SAMPLE_PASS,
     ...body,
   })),

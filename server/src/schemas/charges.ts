@@ -23,13 +23,13 @@ const newChargeShape = {
 
 export const createChargeSchema = z
   .object({ ...newChargeShape, membershipId: idSchema })
-  .meta({ id: 'CreateChargeRequest' });
-export type CreateChargeRequest = z.infer<typeof createChargeSchema>;
+  .meta({ id: 'CreateChargeInput' });
+export type CreateChargeInput = z.infer<typeof createChargeSchema>;
 
 export const createGroupChargeSchema = z
   .object(newChargeShape)
-  .meta({ id: 'CreateGroupChargeRequest' });
-export type CreateGroupChargeRequest = z.infer<typeof createGroupChargeSchema>;
+  .meta({ id: 'CreateGroupChargeInput' });
+export type CreateGroupChargeInput = z.infer<typeof createGroupChargeSchema>;
 
 export const groupChargeSchema = z.object({ chargeCount: z.int() }).meta({ id: 'GroupCharge' });
 export type GroupCharge = z.infer<typeof groupChargeSchema>;

@@ -39,16 +39,16 @@ const clubFieldsSchema = z
 
 export const createClubSchema = clubFieldsSchema
   .extend({ name: nameSchema })
-  .meta({ id: 'CreateClubRequest' });
-export type CreateClubRequest = z.infer<typeof createClubSchema>;
+  .meta({ id: 'CreateClubInput' });
+export type CreateClubInput = z.infer<typeof createClubSchema>;
 
 export const updateClubSchema = clubFieldsSchema
   .extend({ published: z.boolean().optional() })
   .meta({
-    id: 'UpdateClubRequest',
+    id: 'UpdateClubInput',
     description: 'Only the owner may send `published`, `paymentDetails` or `currency`',
   });
-export type UpdateClubRequest = z.infer<typeof updateClubSchema>;
+export type UpdateClubInput = z.infer<typeof updateClubSchema>;
 
 const setupStepSchema = z
   .enum(['location', 'group', 'photos', 'description', 'contactPhone', 'rules', 'paymentDetails'])
@@ -96,7 +96,7 @@ export const clubSchema = z
     lng: z.number().nullable(),
     contactPhone: z.string().nullable(),
     rulesText: z.string(),
-    rulesVersion: z.int(),
+    rulesVersion: z.int().describe('0 until the club writes its first rules'),
     updatedAt: instantSchema,
     photos: z.array(photoSchema),
     photoUrls: z.array(z.string()),

@@ -19,8 +19,8 @@ export const updateBillingSchema = z
       .describe('Null is the group’s price'),
     billingMode: billingModeSchema.optional(),
   })
-  .meta({ id: 'UpdateBillingRequest' });
-export type UpdateBillingRequest = z.infer<typeof updateBillingSchema>;
+  .meta({ id: 'UpdateBillingInput' });
+export type UpdateBillingInput = z.infer<typeof updateBillingSchema>;
 
 export const membershipFinanceSchema = z
   .object({

@@ -33,13 +33,13 @@ const groupFieldsSchema = z.object({
 export const createGroupSchema = groupFieldsSchema
   .extend({ clubId: idSchema, groupType: groupTypeSchema.optional() })
   .meta({
-    id: 'CreateGroupRequest',
+    id: 'CreateGroupInput',
     description: '`groupType=individual` ignores `capacity`, `priceUnit` and `slots`',
   });
-export type CreateGroupRequest = z.infer<typeof createGroupSchema>;
+export type CreateGroupInput = z.infer<typeof createGroupSchema>;
 
-export const updateGroupSchema = groupFieldsSchema.partial().meta({ id: 'UpdateGroupRequest' });
-export type UpdateGroupRequest = z.infer<typeof updateGroupSchema>;
+export const updateGroupSchema = groupFieldsSchema.partial().meta({ id: 'UpdateGroupInput' });
+export type UpdateGroupInput = z.infer<typeof updateGroupSchema>;
 
 const slotSchema = z
   .object({ id: z.string(), weekday: z.int(), startTime: z.string(), durationMin: z.int() })

@@ -14,13 +14,13 @@ const passTypeFieldsSchema = z.object({
 
 export const createPassTypeSchema = passTypeFieldsSchema
   .extend({ groupId: idSchema })
-  .meta({ id: 'CreatePassTypeRequest' });
-export type CreatePassTypeRequest = z.infer<typeof createPassTypeSchema>;
+  .meta({ id: 'CreatePassTypeInput' });
+export type CreatePassTypeInput = z.infer<typeof createPassTypeSchema>;
 
 export const updatePassTypeSchema = passTypeFieldsSchema
   .partial()
-  .meta({ id: 'UpdatePassTypeRequest' });
-export type UpdatePassTypeRequest = z.infer<typeof updatePassTypeSchema>;
+  .meta({ id: 'UpdatePassTypeInput' });
+export type UpdatePassTypeInput = z.infer<typeof updatePassTypeSchema>;
 
 export const passTypeSchema = z
   .object({

@@ -20,8 +20,8 @@ export const createPassSchema = z
     priceMinor: priceMinorSchema.optional().describe('Defaults to the pass type’s price'),
     dueDate: dateSchema.optional().describe('Defaults to the later of today and `validFrom`'),
   })
-  .meta({ id: 'CreatePassRequest' });
-export type CreatePassRequest = z.infer<typeof createPassSchema>;
+  .meta({ id: 'CreatePassInput' });
+export type CreatePassInput = z.infer<typeof createPassSchema>;
 
 export const passPreviewSchema = z
   .object({

@@ -18,8 +18,8 @@ export const createPaymentSchema = z
     paymentDate: dateSchema,
     method: paymentMethodSchema,
   })
-  .meta({ id: 'CreatePaymentRequest' });
-export type CreatePaymentRequest = z.infer<typeof createPaymentSchema>;
+  .meta({ id: 'CreatePaymentInput' });
+export type CreatePaymentInput = z.infer<typeof createPaymentSchema>;
 
 export const paymentSchema = z
   .object({

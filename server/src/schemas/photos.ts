@@ -19,4 +19,4 @@ export const photoOrderSchema = z
       .max(MAX_CLUB_PHOTO_COUNT)
       .describe('Every photo of the club, the cover first'),
   })
-  .meta({ id: 'PhotoOrderRequest' });
+  .meta({ id: 'PhotoOrderInput' });

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { getClub } from './clubDetails.js';
 import { type AppContext, runInTransaction, type UserContext } from '../../config/context.js';
 import { clubCoaches, clubRules, clubs } from '../../models/clubs.js';
-import type { Club, CreateClubRequest, UpdateClubRequest } from '../../schemas/clubs.js';
+import type { Club, CreateClubInput, UpdateClubInput } from '../../schemas/clubs.js';
 import { RuleError } from '../../utils/errors.js';
 import { getSingleRow } from '../../utils/queries.js';
 import { refreshClubListings } from '../discover/clubListings.js';
@@ -14,7 +14,7 @@ import { applyTimeZoneChange } from '../schedule/timeZoneChange.js';
 /** Returns the time zone of the request's coordinates, or `undefined` when it sets none. */
 async function resolveTimeZone(
   context: AppContext,
-  { lat, lng }: UpdateClubRequest,
+  { lat, lng }: UpdateClubInput,
 ): Promise<string | undefined> {
   if (typeof lat === 'number' && typeof lng === 'number')
     return findTimeZone(context, { lat, lng });
@@ -26,7 +26,7 @@ async function resolveTimeZone(
   );
 }
 
-function assertClubUpdateAllowed(club: Club, request: UpdateClubRequest): void {
+function assertClubUpdateAllowed(club: Club, request: UpdateClubInput): void {
   const { published, lat, currency } = { ...club, ...request };
   if (published && lat === null) {
     throw new RuleError('club_location_required', `clubId=${club.id} has no lat and lng`);
@@ -43,16 +43,25 @@ function assertClubUpdateAllowed(club: Club, request: UpdateClubRequest): void {
   }
 }
 
-export function createClub(userContext: UserContext, request: CreateClubRequest): Promise<Club> {
+export function createClub(userContext: UserContext, request: CreateClubInput): Promise<Club> {
   return runInTransaction(userContext, async (context) => {
     const { database, userId } = context;
     const { rulesText = '', ...values } = request;
     const createdAt = context.clock.getNow();
     const timeZone = await resolveTimeZone(context, request);
-    const { id: clubId, rulesVersion } = getSingleRow(
+    // Version 0 has no text, so that the first written rules are version 1.
+    const rulesVersion = rulesText ? 1 : 0;
+    const { id: clubId } = getSingleRow(
       await database
         .insert(clubs)
-        .values({ ...values, timeZone, ownerUserId: userId, createdAt, updatedAt: createdAt })
+        .values({
+          ...values,
+          timeZone,
+          rulesVersion,
+          ownerUserId: userId,
+          createdAt,
+          updatedAt: createdAt,
+        })
         .returning(),
     );
     await database.insert(clubCoaches).values({ clubId, userId, role: 'owner', createdAt });
@@ -66,7 +75,7 @@ export function createClub(userContext: UserContext, request: CreateClubRequest)
 export function updateClub(
   userContext: UserContext,
   clubId: string,
-  request: UpdateClubRequest,
+  request: UpdateClubInput,
 ): Promise<Club> {
   return runInTransaction(userContext, async (context) => {
     await lockClub(context, clubId);

@@ -14,8 +14,8 @@ import { users } from '../../models/users.js';
 import type {
   Charge,
   ChargeDetails,
-  CreateChargeRequest,
-  CreateGroupChargeRequest,
+  CreateChargeInput,
+  CreateGroupChargeInput,
   GroupCharge,
 } from '../../schemas/charges.js';
 import { RuleError } from '../../utils/errors.js';
@@ -50,7 +50,7 @@ export async function getChargeDetails(
 
 export function createCharge(
   userContext: UserContext,
-  { id = randomUUID(), ...request }: CreateChargeRequest,
+  { id = randomUUID(), ...request }: CreateChargeInput,
 ): Promise<Charge> {
   return runInTransaction(userContext, async (context) => {
     const { clubId } = await lockMembership(context, request.membershipId);
@@ -77,7 +77,7 @@ async function lockActiveMembers(context: AppContext, groupId: string): Promise<
 export function createGroupCharge(
   userContext: UserContext,
   groupId: string,
-  { id: batchId = randomUUID(), ...request }: CreateGroupChargeRequest,
+  { id: batchId = randomUUID(), ...request }: CreateGroupChargeInput,
 ): Promise<GroupCharge> {
   return runInTransaction(userContext, async (context) => {
     const { clubId } = await lockGroup(context, groupId);

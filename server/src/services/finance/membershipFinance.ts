@@ -16,7 +16,7 @@ import type { Charge } from '../../schemas/charges.js';
 import type {
   FamilyFinance,
   MembershipFinance,
-  UpdateBillingRequest,
+  UpdateBillingInput,
 } from '../../schemas/finance.js';
 import { RuleError } from '../../utils/errors.js';
 import { PAGE_SIZE } from '../../utils/pagination.js';
@@ -93,7 +93,7 @@ export async function getFamilyFinance(context: UserContext): Promise<FamilyFina
 export async function updateBilling(
   userContext: UserContext,
   membershipId: string,
-  changes: UpdateBillingRequest,
+  changes: UpdateBillingInput,
 ): Promise<MembershipFinance> {
   await runInTransaction(userContext, async (context) => {
     const { groupId, billingMode, personalPriceMinor } = await lockMembership(

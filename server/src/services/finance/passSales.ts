@@ -11,7 +11,7 @@ import { reconcileVisits } from './visitBilling.js';
 import { runInTransaction, type UserContext } from '../../config/context.js';
 import { memberships } from '../../models/memberships.js';
 import { passes } from '../../models/passes.js';
-import type { CreatePassRequest, PassDetails } from '../../schemas/passes.js';
+import type { CreatePassInput, PassDetails } from '../../schemas/passes.js';
 import { getLaterDate } from '../../utils/dates.js';
 import { requireOwnRecord } from '../clientIds.js';
 import { getClubSettings } from '../clubSettings.js';
@@ -20,7 +20,7 @@ import { lockMembership } from '../locks.js';
 async function insertPass(
   context: UserContext,
   passId: string,
-  request: CreatePassRequest,
+  request: CreatePassInput,
 ): Promise<void> {
   const { database, clock, userId: createdBy } = context;
   const { membershipId, passTypeId, validFrom, billingMode } = request;
@@ -77,10 +77,7 @@ async function insertPass(
 }
 
 /** Creates a pass and its charge, and moves unsettled visits within its validity onto it. */
-export function sellPass(
-  userContext: UserContext,
-  request: CreatePassRequest,
-): Promise<PassDetails> {
+export function sellPass(userContext: UserContext, request: CreatePassInput): Promise<PassDetails> {
   const { id: passId = randomUUID(), membershipId } = request;
   return runInTransaction(userContext, async (context) => {
     await lockMembership(context, membershipId);

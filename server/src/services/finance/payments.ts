@@ -5,7 +5,7 @@ import { addPayment } from './ledger.js';
 import { getPayment } from './paymentQueries.js';
 import { type AppContext, runInTransaction, type UserContext } from '../../config/context.js';
 import { charges, paymentAllocations, payments } from '../../models/finance.js';
-import type { CreatePaymentRequest, Payment } from '../../schemas/payments.js';
+import type { CreatePaymentInput, Payment } from '../../schemas/payments.js';
 import { RuleError } from '../../utils/errors.js';
 import { getClubSettings } from '../clubSettings.js';
 import { lockMembership } from '../locks.js';
@@ -30,7 +30,7 @@ async function assertChargeOfMembership(
 
 export function recordPayment(
   userContext: UserContext,
-  request: CreatePaymentRequest,
+  request: CreatePaymentInput,
 ): Promise<Payment> {
   const { membershipId, chargeId, paymentDate } = request;
   return runInTransaction(userContext, async (context) => {

@@ -10,7 +10,7 @@ import {
 import { saveSlots } from './slots.js';
 import { type AppContext, runInTransaction, type UserContext } from '../../config/context.js';
 import { type GroupRow, groups } from '../../models/groups.js';
-import type { CreateGroupRequest, Group, UpdateGroupRequest } from '../../schemas/groups.js';
+import type { CreateGroupInput, Group, UpdateGroupInput } from '../../schemas/groups.js';
 import { getSingleRow } from '../../utils/queries.js';
 import { refreshClubListings } from '../discover/clubListings.js';
 import { lockClub, lockGroupWithClub } from '../locks.js';
@@ -18,11 +18,11 @@ import { publishEvents } from '../notifications/publishEvents.js';
 import { syncGroupSessions } from '../schedule/sessionGeneration.js';
 
 /** Returns the values that `groupType` fixes, whatever a request contains. */
-function getFixedValues(groupType: GroupRow['groupType']): UpdateGroupRequest {
+function getFixedValues(groupType: GroupRow['groupType']): UpdateGroupInput {
   return groupType === 'individual' ? { capacity: null, priceUnit: 'visit', slots: [] } : {};
 }
 
-export function createGroup(appContext: AppContext, request: CreateGroupRequest): Promise<Group> {
+export function createGroup(appContext: AppContext, request: CreateGroupInput): Promise<Group> {
   const { groupType = 'group', capacity = null } = request;
   const { slots = [], ...values } = {
     ...request,
@@ -51,7 +51,7 @@ export function createGroup(appContext: AppContext, request: CreateGroupRequest)
 export function updateGroup(
   userContext: UserContext,
   groupId: string,
-  request: UpdateGroupRequest,
+  request: UpdateGroupInput,
 ): Promise<Group> {
   return runInTransaction(userContext, async (context) => {
     const group = await lockGroupWithClub(context, groupId);

@@ -3,9 +3,9 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { type AppContext, runInTransaction } from '../../config/context.js';
 import { passTypes } from '../../models/groups.js';
 import type {
-  CreatePassTypeRequest,
+  CreatePassTypeInput,
   PassType,
-  UpdatePassTypeRequest,
+  UpdatePassTypeInput,
 } from '../../schemas/passTypes.js';
 import { NotFoundError, RuleError } from '../../utils/errors.js';
 import { getSingleRow } from '../../utils/queries.js';
@@ -15,7 +15,7 @@ const MAX_PASS_TYPE_COUNT = 20;
 
 export function createPassType(
   appContext: AppContext,
-  request: CreatePassTypeRequest,
+  request: CreatePassTypeInput,
 ): Promise<PassType> {
   return runInTransaction(appContext, async (context) => {
     const group = await lockGroup(context, request.groupId);
@@ -49,7 +49,7 @@ export function createPassType(
 export async function updatePassType(
   { database }: AppContext,
   passTypeId: string,
-  request: UpdatePassTypeRequest,
+  request: UpdatePassTypeInput,
 ): Promise<PassType> {
   const isTarget = and(eq(passTypes.id, passTypeId), isNull(passTypes.archivedAt));
   const [passType] =
