@@ -1,4 +1,4 @@
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 
 import { patchGroup } from './support/clubFactories.js';
 import { createInvitation } from './support/enrollmentFactories.js';
@@ -6,6 +6,8 @@ import { createClub, createParticipant, createSession, createUser } from './supp
 import { waitForBlockedQuery } from './support/polling.js';
 import { createScheduledGroup } from './support/scheduleFactories.js';
 import { requestAs, testServer } from './support/testServer.js';
+import { runInTransaction } from '../src/config/context.js';
+import { lockClub } from '../src/services/locks.js';
 
 /**
  * Locks a row of `heldTable` until `request` waits for it, and returns how many rows of
@@ -62,4 +64,26 @@ it('locks sessions in id order when their slot is deleted', async () => {
   const locks = { heldTable: 'sessions', heldId: session.id, laterTable: 'sessions' };
 
   expect(await countEarlyLocks(locks, patchGroup(group, { slots: [] }).expect(200))).toBe(0);
+});
+
+it('repeats a transaction that PostgreSQL rolled back for a deadlock', async () => {
+  const firstClub = await createClub();
+  const secondClub = await createClub();
+  let heldLockCount = 0;
+
+  function lockInOrder(earlierClub, laterClub) {
+    return runInTransaction(testServer.context, async (context) => {
+      await lockClub(context, earlierClub.id);
+      heldLockCount += 1;
+      await vi.waitUntil(() => heldLockCount >= 2, { timeout: 10_000 });
+      return (await lockClub(context, laterClub.id)).id;
+    });
+  }
+
+  const lockedIds = await Promise.all([
+    lockInOrder(firstClub, secondClub),
+    lockInOrder(secondClub, firstClub),
+  ]);
+
+  expect(lockedIds).toEqual([secondClub.id, firstClub.id]);
 });

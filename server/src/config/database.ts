@@ -16,6 +16,7 @@ export interface DatabaseConnection {
   pool: pg.Pool;
 }
 
+const DEADLOCK_ERROR_CODE = '40P01';
 const CONNECTION_TIMEOUT_MS = 10_000;
 const TCP_KEEP_ALIVE_DELAY_MS = 10_000;
 const MIGRATION_CONFIG = {
@@ -54,6 +55,11 @@ export function isTransaction(database: Database): boolean {
   return database instanceof PgTransaction;
 }
 
+function isDeadlock(error: unknown): boolean {
+  const cause = error instanceof Error && error.cause;
+  return cause instanceof pg.DatabaseError && cause.code === DEADLOCK_ERROR_CODE;
+}
+
 /** Replaces Drizzle's `transaction` on a pool, which never releases the client when BEGIN fails. */
 export async function runPoolTransaction<Result>(
   pool: pg.Pool,
@@ -63,7 +69,12 @@ export async function runPoolTransaction<Result>(
   try {
     const database = databasesByClient.get(client) ?? createDatabase(client);
     databasesByClient.set(client, database);
-    return await database.transaction(work);
+    return await database.transaction(work).catch((error: unknown) => {
+      // Cascading deletes lock rows in an order that services cannot choose. PostgreSQL rolls one
+      // side of such a deadlock back, and that side succeeds once the other has finished.
+      if (!isDeadlock(error)) throw error;
+      return database.transaction(work);
+    });
   } finally {
     client.release();
   }
