@@ -1,3 +1,5 @@
+import { URL } from 'node:url';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager, timeoutManager } from '@tanstack/react-query';
 
@@ -9,6 +11,9 @@ import { createHandler, MOCK_API_URL } from '@/dev/mockApi/handlers';
 // Importing this module starts the mock API for the test file and resets it after each test.
 
 export const USER_ID = SAMPLE_USER.id;
+
+// msw parses a URL for each handler on each request, which is slow with Expo's polyfill.
+Object.assign(globalThis, { URL });
 
 // Query garbage collection timers would keep Jest running after the last test.
 timeoutManager.setTimeoutProvider({
