@@ -643,7 +643,7 @@ CREATE INDEX "applications_group_idx" ON "applications" USING btree ("group_id",
 CREATE INDEX "applications_membership_idx" ON "applications" USING btree ("membership_id");--> statement-breakpoint
 CREATE INDEX "applications_signature_idx" ON "applications" USING btree ("signature_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "applications_pending_key" ON "applications" USING btree ("group_id","participant_id") WHERE "applications"."status" = 'pending';--> statement-breakpoint
-CREATE INDEX "attendance_membership_idx" ON "attendance" USING btree ("membership_id");--> statement-breakpoint
+CREATE INDEX "attendance_membership_idx" ON "attendance" USING btree ("membership_id","session_id","mark");--> statement-breakpoint
 CREATE INDEX "attendance_marked_by_idx" ON "attendance" USING btree ("marked_by") WHERE "attendance"."marked_by" is not null;--> statement-breakpoint
 CREATE INDEX "attendance_pass_idx" ON "attendance" USING btree ("pass_id") WHERE "attendance"."pass_id" is not null;--> statement-breakpoint
 CREATE INDEX "logins_user_idx" ON "logins" USING btree ("user_id");--> statement-breakpoint

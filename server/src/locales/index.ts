@@ -81,15 +81,20 @@ declare module 'i18next' {
   }
 }
 
-const i18n = createInstance();
-await i18n.init({
-  resources: { en: { translation: en }, uk: { translation: uk } },
-  fallbackLng: 'en',
-  interpolation: { escapeValue: false },
-});
+function createTranslator(language: Language): Promise<TFunction> {
+  return createInstance().init({
+    resources: { en: { translation: en }, uk: { translation: uk } },
+    lng: language,
+    fallbackLng: 'en',
+    interpolation: { escapeValue: false },
+  });
+}
+
+// One instance for each language, because `getFixedT` copies the options on every call.
+const TRANSLATORS = { en: await createTranslator('en'), uk: await createTranslator('uk') };
 
 export function getTranslator(language: Language): TFunction {
-  return i18n.getFixedT(language);
+  return TRANSLATORS[language];
 }
 
 export function isErrorCode(value: string): value is ErrorCode {

@@ -29,7 +29,8 @@ export const attendance = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.sessionId, table.membershipId] }),
-    index('attendance_membership_idx').on(table.membershipId),
+    // Without `sessionId`, a lookup of one mark through this index reads the member's whole history.
+    index('attendance_membership_idx').on(table.membershipId, table.sessionId, table.mark),
     createPartialIndex('attendance_marked_by_idx', table.markedBy),
     createPartialIndex('attendance_pass_idx', table.passId),
   ],

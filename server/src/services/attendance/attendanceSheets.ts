@@ -80,9 +80,9 @@ export async function getAttendanceSheet(
   ]);
   if (!session) throw new NotFoundError('session', sessionId);
   const items = studentRows.map((row) => ({
-    ...createStudentSummary(row),
     mark: row.mark ?? undefined,
     absenceReason: row.absenceReason ?? undefined,
+    ...createStudentSummary(row),
   }));
   return { session, items };
 }

@@ -1,6 +1,7 @@
-import { createSecretKey, type KeyObject } from 'node:crypto';
+import { createSecretKey } from 'node:crypto';
 
 import { eq, sql } from 'drizzle-orm';
+import { memoize } from 'es-toolkit';
 import jwt from 'jsonwebtoken';
 import { z } from 'zod';
 
@@ -28,9 +29,7 @@ const getLoginQuery = definePreparedQuery((database) =>
 );
 
 // Given a string, jsonwebtoken first tries to parse it as an asymmetric key, which is slow.
-function createSigningKey(context: AppContext): KeyObject {
-  return createSecretKey(context.environment.JWT_SECRET, 'utf8');
-}
+const getSigningKey = memoize((secret: string) => createSecretKey(secret, 'utf8'));
 
 function getEpochSeconds(context: AppContext): number {
   return Math.floor(context.clock.getNow().getTime() / 1000);
@@ -42,12 +41,14 @@ export function signAccessToken(
   loginId: string,
 ): string {
   const claims = { sub: user.id, sid: loginId, roles: user.roles, iat: getEpochSeconds(context) };
-  return jwt.sign(claims, createSigningKey(context), { expiresIn: ACCESS_TOKEN_LIFETIME_SECONDS });
+  return jwt.sign(claims, getSigningKey(context.environment.JWT_SECRET), {
+    expiresIn: ACCESS_TOKEN_LIFETIME_SECONDS,
+  });
 }
 
 function readLoginId(context: AppContext, accessToken: string): string {
   try {
-    const claims = jwt.verify(accessToken, createSigningKey(context), {
+    const claims = jwt.verify(accessToken, getSigningKey(context.environment.JWT_SECRET), {
       algorithms: ['HS256'],
       clockTimestamp: getEpochSeconds(context),
     });

@@ -1,4 +1,4 @@
-import { and, eq, lte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, lte, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { matchesFilters, matchesGroupFilters, mayMatchFilters } from './listingFilters.js';
@@ -93,10 +93,15 @@ function buildPageQuery(database: Database, sort: ClubSort, strategy: SearchStra
 
   // The limits are literals: with parameters, PostgreSQL would not reuse the statement's plan.
   const groupListings = alias(clubListings, 'group_listings');
+  // Adding zero hides the price index, which would be scanned once for each candidate.
+  const isGroupMatch = matchesGroupFilters({
+    ...getTableColumns(groupListings),
+    priceKey: sql`${groupListings.priceKey} + 0`,
+  });
   const cheapestMatch = database
     .select({ priceKey: groupListings.priceKey, priceRank: groupListings.priceRank })
     .from(groupListings)
-    .where(and(eq(groupListings.clubId, candidates.clubId), matchesGroupFilters(groupListings)))
+    .where(and(eq(groupListings.clubId, candidates.clubId), isGroupMatch))
     .orderBy(sql`${groupListings.priceRank} limit 1`)
     .as('cheapest_match');
 

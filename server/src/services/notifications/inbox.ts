@@ -60,10 +60,10 @@ export async function listInboxEntries(
   return {
     nextCursor: page.nextCursor,
     items: page.items.map((row) => ({
-      ...renderNotification(row, language),
       id: row.id,
       isRead: row.isRead,
       createdAt: row.createdAt,
+      ...renderNotification(row, language),
     })),
   };
 }

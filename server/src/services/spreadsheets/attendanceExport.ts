@@ -8,14 +8,14 @@ import { spreadsheets } from '../../locales/spreadsheets.js';
 import { attendance, attendanceMarkEnum, type AttendanceRow } from '../../models/attendance.js';
 import { groups } from '../../models/groups.js';
 import { individualLessons } from '../../models/lessons.js';
-import { membershipPeriods, memberships } from '../../models/memberships.js';
+import { memberships } from '../../models/memberships.js';
 import { participants } from '../../models/participants.js';
 import { sessions } from '../../models/sessions.js';
 import type { FileResponse } from '../../schemas/files.js';
 import { getTimeInZone } from '../../utils/dates.js';
 import { collateUkrainian } from '../../utils/queries.js';
+import { isSheetMemberMark, sheetMembers } from '../attendance/sheetMembers.js';
 import { getClubSettings } from '../clubSettings.js';
-import { isPeriodOnSheet } from '../conditions.js';
 import { getParticipantName } from '../privacy/erasedNames.js';
 import { studentNameOrder } from '../students/studentSummary.js';
 
@@ -40,41 +40,26 @@ function getSheetName(groupName: string, sheetIndex: number): string {
   return `${sheetIndex + 1}. ${name}`.slice(0, MAX_SHEET_NAME_LENGTH).toWellFormed().trim();
 }
 
-/** Lists, for each group, the students who are on a sheet of the sessions or have a mark in one. */
+/** Lists, for each group, the students who are on a sheet of the sessions. */
 function listStudentMarks(
   { database }: RequestContext,
   sessionCondition: SQL | undefined,
 ): Promise<StudentMarks[]> {
-  const sessionColumns = { sessionId: sessions.id, groupId: sessions.groupId };
-  const entries = database
-    .select({ ...sessionColumns, membershipId: membershipPeriods.membershipId })
-    .from(sessions)
-    .innerJoin(membershipPeriods, isPeriodOnSheet)
-    .where(sessionCondition)
-    .union(
-      database
-        .select({ ...sessionColumns, membershipId: attendance.membershipId })
-        .from(sessions)
-        .innerJoin(attendance, eq(attendance.sessionId, sessions.id))
-        .where(sessionCondition),
-    )
-    .as('entries');
   return database
     .select({
-      groupId: entries.groupId,
+      groupId: sessions.groupId,
       name: participants.name,
       marksBySessionId: sql<
         StudentMarks['marksBySessionId']
-      >`json_object_agg(${entries.sessionId}, ${attendance.mark})`,
+      >`json_object_agg(${sessions.id}, ${attendance.mark})`,
     })
-    .from(entries)
-    .innerJoin(memberships, eq(memberships.id, entries.membershipId))
+    .from(sessions)
+    .crossJoinLateral(sheetMembers)
+    .innerJoin(memberships, eq(memberships.id, sheetMembers.membershipId))
     .innerJoin(participants, eq(participants.id, memberships.participantId))
-    .leftJoin(
-      attendance,
-      and(eq(attendance.sessionId, entries.sessionId), eq(attendance.membershipId, memberships.id)),
-    )
-    .groupBy(entries.groupId, memberships.id, participants.id)
+    .leftJoin(attendance, isSheetMemberMark)
+    .where(and(sessionCondition, eq(memberships.clubId, sessions.clubId)))
+    .groupBy(sessions.groupId, memberships.id, participants.id)
     .orderBy(...studentNameOrder);
 }
 
@@ -98,7 +83,7 @@ async function createGroupSheets(
     })
     .from(sessions)
     .innerJoin(groups, eq(groups.id, sessions.groupId))
-    .where(sessionCondition)
+    .where(and(sessionCondition, eq(groups.clubId, clubId)))
     .orderBy(collateUkrainian(groups.name), sessions.startsAt);
   const students = await listStudentMarks(context, sessionCondition);
   const studentsByGroupId = groupBy(students, ({ groupId }) => groupId);

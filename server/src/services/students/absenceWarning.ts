@@ -7,6 +7,7 @@ import { clubToday } from '../conditions.js';
 
 // A literal: with a parameter as the limit, PostgreSQL would plan each execution again.
 const WARNING_ABSENCE_COUNT = sql.raw('2');
+const RECENT_DAY_COUNT = 21;
 
 /** Reads every mark of the member. */
 const areLatestMarksAbsences = sql`(
@@ -18,19 +19,24 @@ const areLatestMarksAbsences = sql`(
   ) as latest_marks where latest_marks.mark = 'absent'
 )`;
 
-/** Reads only the group's latest sessions since the member's last transfer, pause or resume. */
-const hasRecentNonAbsence = sql`(
-  select bool_or(latest_sessions.mark <> 'absent') from (
-    select (
+/**
+ * Reads only the group's recent sessions since the member's last transfer, pause or resume. The
+ * lateral join makes PostgreSQL read them newest first and stop at the first such mark.
+ */
+const hasRecentNonAbsence = sql`exists (
+  select from (
+    select session_mark.mark from ${sessions} cross join lateral (
       select ${attendance.mark} from ${attendance}
       where ${attendance.sessionId} = ${sessions.id} and ${attendance.membershipId} = ${memberships.id}
-    ) from ${sessions}
+      limit 1
+    ) as session_mark
     where ${sessions.groupId} = ${memberships.groupId} and ${sessions.status} <> 'cancelled'
-      and ${sessions.date} <= ${clubToday} and ${sessions.date} > (
+      and ${sessions.date} <= ${clubToday}
+      and ${sessions.date} > greatest(${clubToday} - ${RECENT_DAY_COUNT}::int, (
         select max(${membershipPeriods.startDate}) from ${membershipPeriods}
-        where ${membershipPeriods.membershipId} = ${memberships.id})
+        where ${membershipPeriods.membershipId} = ${memberships.id}))
     order by ${sessions.date} desc, ${sessions.startsAt} desc limit ${WARNING_ABSENCE_COUNT}
-  ) as latest_sessions
+  ) as recent_marks where recent_marks.mark <> 'absent'
 )`;
 
 /**

@@ -57,9 +57,9 @@ function defineRosterReader(scope: RosterScope): RosterReader {
       currency: club.currency,
       groups: groupRows.flatMap(({ group }) => group ?? []),
       items: studentRows.map((row) => ({
-        ...createStudentSummary(row),
         groupId: row.groupId,
         status: row.status,
+        ...createStudentSummary(row),
       })),
     };
   };

@@ -33,12 +33,13 @@ export const studentSummaryColumns = {
     where ${charges.membershipId} = ${memberships.id} and ${charges.status} = 'paid'
       and ${charges.billingMonth} = date_trunc('month', ${clubToday}::timestamp)::date
   )`,
-  usablePasses: sql<{ visitsLeft: number | null; validTo: string | null }>`(
+  usablePasses: sql<{ visitsLeft: number | null; validTo: string } | null>`(
     select json_build_object(
       'visitsLeft', case when every(${passes.visitsLeft} is not null) then sum(${passes.visitsLeft}) end,
       'validTo', max(${passes.validTo})
     ) from ${passes}
     where ${passes.membershipId} = ${memberships.id} and ${isPassUsableOn(clubToday)}
+    having count(*) > 0
   )`,
   hasConsecutiveAbsences,
 };
@@ -48,7 +49,7 @@ export const studentNameOrder = [collateUkrainian(participants.name), membership
 type StudentSummaryRow = SelectResultFields<typeof studentSummaryColumns>;
 
 function listWarnings(row: StudentSummaryRow): MembershipWarning[] {
-  const { visitsLeft, validTo } = row.usablePasses;
+  const { visitsLeft, validTo } = row.usablePasses ?? {};
   const warnings: MembershipWarning[] = [];
   if (row.hasConsecutiveAbsences) warnings.push('consecutive_absences');
   if (visitsLeft === WARNING_VISITS_LEFT) warnings.push('pass_visits_low');
@@ -67,8 +68,8 @@ export function createStudentSummary(row: StudentSummaryRow): StudentSummary {
     hasSignedRules: row.hasSignedRules,
     debtMinor: row.debtMinor,
     paidMonth: row.paidMonth,
-    visitsLeft: row.usablePasses.visitsLeft,
-    passValidTo: row.usablePasses.validTo,
+    visitsLeft: row.usablePasses?.visitsLeft ?? null,
+    passValidTo: row.usablePasses?.validTo ?? null,
     warnings: row.status === 'active' ? listWarnings(row) : [],
   };
 }
