@@ -75,7 +75,9 @@ export function ApplicationSummary({
         <Card>
           <SignatureImage signaturePng={signaturePng} signerName={signerName} />
           <Text variant="caption" tone="secondary" align="center">
-            {t('enrollment.application.signedVersion', { version: application.rulesVersion })}
+            {application.rulesVersion
+              ? t('enrollment.application.signedVersion', { version: application.rulesVersion })
+              : t('enrollment.application.signedWithoutRules')}
           </Text>
         </Card>
       )}

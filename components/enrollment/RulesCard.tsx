@@ -14,9 +14,11 @@ export function RulesCard({ rules }: { rules: ClubRules }): ReactElement {
   return (
     <Card variant="filled">
       <Text selectable>{rules.rulesText || t('enrollment.rules.none')}</Text>
-      <Text variant="caption" tone="secondary">
-        {t('enrollment.rules.version', { version: rules.rulesVersion })}
-      </Text>
+      {rules.rulesVersion > 0 && (
+        <Text variant="caption" tone="secondary">
+          {t('enrollment.rules.version', { version: rules.rulesVersion })}
+        </Text>
+      )}
     </Card>
   );
 }

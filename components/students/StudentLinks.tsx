@@ -18,10 +18,15 @@ export function StudentLinks({ student }: { student: StudentProfile }): ReactEle
   const { membershipId, signature, timeZone } = student;
 
   const rulesSubtitle = signature
-    ? t('students.profile.rulesSigned', {
-        version: signature.rulesVersion,
-        date: formatters.formatDayMonth(getDateInZone(signature.createdAt, timeZone)),
-      })
+    ? t(
+        signature.rulesVersion > 0
+          ? 'students.profile.rulesSigned'
+          : 'students.profile.signedWithoutRules',
+        {
+          version: signature.rulesVersion,
+          date: formatters.formatDayMonth(getDateInZone(signature.createdAt, timeZone)),
+        },
+      )
     : t('students.profile.rulesPending');
 
   return (

@@ -8,7 +8,7 @@ const MAX_SIGNATURE_LENGTH = 400_000;
 
 export const signatureInputSchema = z
   .object({
-    rulesVersion: z.int32().min(1).describe('The version that the signer has read'),
+    rulesVersion: z.int32().min(0).describe('The version that the signer has read'),
     rulesAccepted: z.boolean().refine((isAccepted) => isAccepted, 'rules_not_accepted'),
     signaturePng: z
       .string()

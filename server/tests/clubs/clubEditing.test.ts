@@ -144,6 +144,15 @@ describe('PATCH /clubs/:id', () => {
     expect(rows.map((row) => row.text)).toEqual(['Arrive on time.', 'Bring a cap.']);
   });
 
+  it('assigns version 1 to the first rules of a club created without rules', async () => {
+    const owner = await createUser();
+    const { body: club } = await requestAs(owner).post('/clubs').send({ name: 'Gambit' });
+
+    const response = await patchClub(club, { rulesText: 'Bring a cap.' }, owner);
+
+    expect([club.rulesVersion, response.body.rulesVersion]).toEqual([0, 1]);
+  });
+
   it('assigns distinct versions to parallel rules edits', async () => {
     const club = await createClub();
 
