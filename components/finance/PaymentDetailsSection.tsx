@@ -6,6 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Stack } from '@/components/ui/Stack';
+import { formatIban, removeIban } from '@/utils/iban';
 import { formatAmount, formatMoney } from '@/utils/money';
 
 import { CopyableValue } from './CopyableValue';
@@ -19,22 +20,20 @@ export function PaymentDetailsSection({ source }: PaymentDetailsSectionProps): R
   const { clubName, currency, paymentDetails, bankTransfer } = source;
   if (paymentDetails === null) return null;
 
-  const isOnlyIban = paymentDetails.replace(/\s/g, '') === bankTransfer?.iban;
+  const recipientDetails = bankTransfer
+    ? removeIban(paymentDetails, bankTransfer.iban)
+    : paymentDetails;
 
   return (
     <Stack gap="sm">
       <SectionHeader title={t('finance.details.title')} />
       {paymentDetails ? (
         <Card>
-          <CopyableValue
-            label={clubName}
-            value={paymentDetails}
-            clipboardText={isOnlyIban ? bankTransfer.iban : undefined}
-          />
-          {bankTransfer && !isOnlyIban && (
+          {recipientDetails ? <CopyableValue label={clubName} value={recipientDetails} /> : null}
+          {bankTransfer && (
             <CopyableValue
               label={t('finance.details.iban')}
-              value={bankTransfer.iban.replace(/.{4}(?=.)/g, '$& ')}
+              value={formatIban(bankTransfer.iban)}
               clipboardText={bankTransfer.iban}
             />
           )}

@@ -16,7 +16,7 @@ import type { UserRow } from '../../src/models/users.js';
 import { getSingleRow } from '../../src/utils/queries.js';
 
 /** The example IBAN of the Ukrainian format. */
-const SAMPLE_IBAN = 'UA213223130000026007233566001';
+const SAMPLE_IBAN = 'UA21 3223 1300 0002 6007 2335 6600 1';
 
 const RULES_TEXT = [
   '1. Приходьте за десять хвилин до початку заняття.',
@@ -101,14 +101,12 @@ function insertClubOwner(context: SeedContext, index: number): Promise<UserRow> 
 
 export async function seedClubs(context: SeedContext, accounts: SeedAccounts): Promise<SeedClubs> {
   const danceStudio = await insertClub(context, DANCE_STUDIO, accounts.owner);
-  await context.database
-    .insert(clubCoaches)
-    .values({
-      clubId: danceStudio.id,
-      userId: accounts.coach.id,
-      role: 'coach',
-      createdAt: context.clock.getNow(),
-    });
+  await context.database.insert(clubCoaches).values({
+    clubId: danceStudio.id,
+    userId: accounts.coach.id,
+    role: 'coach',
+    createdAt: context.clock.getNow(),
+  });
   const tutorClub = await insertClub(context, TUTOR_CLUB, accounts.tutor);
   const swimSchool = await insertClub(context, SWIM_SCHOOL, await insertClubOwner(context, 0));
   const chessClub = await insertClub(context, CHESS_CLUB, await insertClubOwner(context, 2));
