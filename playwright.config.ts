@@ -38,7 +38,8 @@ export default defineConfig<object, { isSeeded: boolean }>({
     timezoneId: 'Europe/Kyiv',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    // Hinting rounds glyph widths to whole pixels, which a phone does not do.
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
   },
   webServer: runningAppUrl
     ? undefined

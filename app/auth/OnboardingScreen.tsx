@@ -5,7 +5,7 @@ import { useGetMe } from '@/api/generated/account';
 import { EmailVerificationForm } from '@/components/auth/EmailVerificationForm';
 import { OnboardingHeader } from '@/components/auth/OnboardingHeader';
 import { RolesForm } from '@/components/auth/RolesForm';
-import { FormSkeleton } from '@/components/ui/FormSkeleton';
+import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
 import { ScreenLoader } from '@/components/ui/ScreenLoader';
 
 /** Asks for the verification code if the e-mail is unverified, and then for the roles. */
@@ -31,7 +31,7 @@ export function OnboardingScreen(): ReactElement {
     <ScreenLoader
       header={<OnboardingHeader title={t('auth.onboarding.loadingTitle')} />}
       query={query}
-      skeleton={<FormSkeleton count={3} />}
+      skeleton={<RowsSkeleton count={3} />}
     >
       {(user) =>
         user.isEmailVerified ? (

@@ -7,10 +7,10 @@ import { ClubAboutTab } from '@/components/clubs/ClubAboutTab';
 import { ClubGroupsTab } from '@/components/clubs/ClubGroupsTab';
 import { ClubHero } from '@/components/clubs/ClubHero';
 import { ClubLocationTab } from '@/components/clubs/ClubLocationTab';
+import { ClubPageSkeleton } from '@/components/clubs/ClubPageSkeleton';
 import { ClubTopBar } from '@/components/clubs/ClubTopBar';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { CardsSkeleton } from '@/components/ui/CardsSkeleton';
 import { Header } from '@/components/ui/Header';
 import { QueryBanner } from '@/components/ui/QueryBanner';
 import { Screen } from '@/components/ui/Screen';
@@ -18,6 +18,7 @@ import { ScreenLoader } from '@/components/ui/ScreenLoader';
 import { Stack } from '@/components/ui/Stack';
 import { TabStrip } from '@/components/ui/TabStrip';
 import { SCREEN_PADDING, SPACING } from '@/constants/theme';
+import { useQueryState } from '@/hooks/useQueryState';
 
 import type { ScreenProps } from '../navigation/types';
 
@@ -27,15 +28,17 @@ export function ClubScreen({ navigation, route }: ScreenProps<'Club'>): ReactEle
   const { clubId } = route.params;
   const { t } = useTranslation();
   const query = useGetClub(clubId);
+  const { status } = useQueryState(query);
   const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>('groups');
   const tabs = TAB_NAMES.map((value) => ({ value, label: t(`clubs.page.tabs.${value}`) }));
   const individualOffer = query.data?.groups.find((group) => group.groupType === 'individual');
 
+  if (status === 'loading') return <ClubPageSkeleton />;
   return (
     <ScreenLoader
       header={<Header title={t('clubs.page.title')} watermarkText={t('clubs.watermark')} />}
       query={query}
-      skeleton={<CardsSkeleton />}
+      skeleton={null}
     >
       {(club) => (
         <Screen

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useListMyClubs } from '@/api/generated/clubs';
 import { MyClubCard } from '@/components/clubs/MyClubCard';
+import { ClubListingSkeleton } from '@/components/discover/ClubListingSkeleton';
 import { Button } from '@/components/ui/Button';
-import { CardsSkeleton } from '@/components/ui/CardsSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { ListScreen } from '@/components/ui/ListScreen';
@@ -29,7 +29,7 @@ export function MyClubsScreen({ navigation }: ScreenProps<'MyClubs'>): ReactElem
         />
       }
       query={query}
-      skeleton={<CardsSkeleton />}
+      skeleton={<ClubListingSkeleton rowCount={2} />}
       emptyState={
         <EmptyState
           icon="whistle-outline"

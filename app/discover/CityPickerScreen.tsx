@@ -61,7 +61,7 @@ export function CityPickerScreen({ navigation }: ScreenProps<'CityPicker'>): Rea
         </>
       }
       query={query}
-      skeleton={<RowsSkeleton />}
+      skeleton={<RowsSkeleton showAvatar={false} />}
       emptyState={
         <EmptyState
           icon="city-variant-outline"

@@ -42,7 +42,13 @@ export function RejectApplicationScreen({
 
   return (
     <FormScreen
-      header={<Header title={t('enrollment.reject.title')} subtitle={participantName} />}
+      header={
+        <Header
+          title={t('enrollment.reject.title')}
+          subtitle={participantName}
+          watermarkText={t('enrollment.apply.watermark')}
+        />
+      }
       form={form}
       submitLabel={t('enrollment.reject.title')}
       submitVariant="destructive"

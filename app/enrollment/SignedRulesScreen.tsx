@@ -59,7 +59,9 @@ export function SignedRulesScreen({ route }: ScreenProps<'SignedRules'>): ReactE
             <Card>
               <SignatureImage signaturePng={signaturePng} signerName={signerName} />
               <Stack gap="xxs" align="center">
-                <Text variant="bodyBold">{signerName}</Text>
+                <Text variant="bodyBold" align="center">
+                  {signerName}
+                </Text>
                 <Text variant="caption" tone="secondary">
                   {t('enrollment.rules.signedOn', { date: formatDate(getDateInZone(signedAt)) })}
                 </Text>

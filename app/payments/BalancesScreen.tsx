@@ -6,6 +6,7 @@ import { useListBalances } from '@/api/generated/finance';
 import type { ScreenProps } from '@/app/navigation/types';
 import { FinanceHeader } from '@/components/finance/FinanceHeader';
 import { MemberAmountRow } from '@/components/finance/MemberAmountRow';
+import { StudentSearchEmptyState } from '@/components/students/StudentSearchEmptyState';
 import { Badge } from '@/components/ui/Badge';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListScreen } from '@/components/ui/ListScreen';
@@ -41,23 +42,22 @@ export function BalancesScreen({ route, navigation }: ScreenProps<'Balances'>): 
       query={query}
       skeleton={<RowsSkeleton />}
       listHeader={
-        <SearchInput
-          label={t('finance.club.searchStudents')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        query.data?.items.length !== 0 && (
+          <SearchInput
+            label={t('finance.club.searchStudents')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        )
       }
       emptyState={
         searchText ? (
-          <EmptyState
-            icon="magnify"
-            title={t('finance.club.noMatches')}
-            action={{ label: t('common.clearSearch'), onPress: () => setSearchText('') }}
-          />
+          <StudentSearchEmptyState onClear={() => setSearchText('')} />
         ) : (
           <EmptyState
             icon="account-group-outline"
             title={t('finance.club.noStudents')}
+            message={t('students.roster.emptyMessage')}
             action={{
               label: t('finance.club.addStudent'),
               onPress: () => navigation.navigate('AddStudent', { clubId }),

@@ -26,7 +26,12 @@ export function GroupChargeScreen({ route, navigation }: ScreenProps<'GroupCharg
         items.filter((group) => group.groupType === 'group' && group.activeMemberCount > 0),
     },
   });
-  const header = <FinanceHeader title={t('finance.groupCharge.title')} />;
+  const header = (
+    <FinanceHeader
+      title={t('finance.groupCharge.title')}
+      subtitle={t('finance.club.groupChargeHint')}
+    />
+  );
 
   async function saveCharges(data: CreateGroupChargeInput, groupId: string): Promise<boolean> {
     const group = query.data?.find(({ id }) => id === groupId);

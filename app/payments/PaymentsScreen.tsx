@@ -12,7 +12,7 @@ import { MembershipSwitcherSheet } from '@/components/finance/MembershipSwitcher
 import { InboxButton } from '@/components/notifications/InboxButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, shortenParticipantName } from '@/utils/text';
 
 /** Prefers the largest debt, then the largest unpaid amount, then the server's order. */
 function findDefaultMembership(memberships: MembershipFinance[]): MembershipFinance | undefined {
@@ -35,6 +35,7 @@ export function PaymentsScreen({ navigation }: TabScreenProps<'Payments'>): Reac
   const finance =
     memberships.find(({ membershipId }) => membershipId === selectedId) ??
     findDefaultMembership(memberships);
+  const familyNames = [...new Set(memberships.map(({ participantName }) => participantName))];
   const openSwitcher = memberships.length > 1 ? () => setIsSwitcherVisible(true) : undefined;
 
   return (
@@ -42,7 +43,13 @@ export function PaymentsScreen({ navigation }: TabScreenProps<'Payments'>): Reac
       header={
         <FinanceHeader
           title={t('common.tabs.payments')}
-          subtitle={finance && joinDetails(finance.participantName, finance.clubName)}
+          subtitle={
+            finance &&
+            joinDetails(
+              shortenParticipantName(finance.participantName, familyNames),
+              finance.clubName,
+            )
+          }
           onSubtitlePress={openSwitcher}
           actions={<InboxButton />}
         />

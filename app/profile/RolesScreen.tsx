@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetMe } from '@/api/generated/account';
 import { RolesForm } from '@/components/auth/RolesForm';
-import { FormSkeleton } from '@/components/ui/FormSkeleton';
 import { Header } from '@/components/ui/Header';
+import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
 import { ScreenLoader } from '@/components/ui/ScreenLoader';
 
 import type { ScreenProps } from '../navigation/types';
@@ -22,7 +22,7 @@ export function RolesScreen({ navigation }: ScreenProps<'Roles'>): ReactElement 
   );
 
   return (
-    <ScreenLoader header={header} query={query} skeleton={<FormSkeleton count={3} />}>
+    <ScreenLoader header={header} query={query} skeleton={<RowsSkeleton count={3} />}>
       {(user) => (
         <RolesForm
           header={header}

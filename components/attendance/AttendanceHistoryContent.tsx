@@ -2,10 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AttendanceHistory, AttendanceRecord } from '@/api/generated/api.schemas';
-import { CardsSkeleton } from '@/components/ui/CardsSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListContent } from '@/components/ui/ListContent';
 import { PeriodStepper } from '@/components/ui/PeriodStepper';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
+import { RADIUS } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { type QueryResult, useQueryState } from '@/hooks/useQueryState';
 import { addMonths, getMonthEnd, getToday } from '@/utils/dates';
@@ -46,7 +48,12 @@ export function AttendanceHistoryContent({
   return (
     <ListContent
       query={query}
-      skeleton={<CardsSkeleton />}
+      skeleton={
+        <SkeletonGroup>
+          <Skeleton height={132} radius={RADIUS.card} />
+          <Skeleton height={248} radius={RADIUS.card} />
+        </SkeletonGroup>
+      }
       listHeader={
         <>
           {topContent}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { impactAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,11 +19,21 @@ interface SheetSummaryProps {
 /** The live count with Mark all present, or the reason why nobody can be marked present. */
 export function SheetSummary({ sheet, draftStore }: SheetSummaryProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const draft = useStore(draftStore);
   const { session, items } = sheet;
 
   if (session.status === 'cancelled') {
-    return <Banner tone="warning" message={t('attendance.sheet.cancelledClass')} />;
+    return (
+      <Banner
+        tone="warning"
+        message={t('attendance.sheet.cancelledClass')}
+        action={{
+          label: t('attendance.sheet.openClass'),
+          onPress: () => navigation.navigate('Session', { sessionId: session.id }),
+        }}
+      />
+    );
   }
   if (!isMarkAllowed(session, 'present')) {
     return <Banner icon="calendar-clock" message={t('attendance.sheet.futureClass')} />;

@@ -1,11 +1,13 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { UserRole } from '@/api/generated/api.schemas';
 import { FieldLayout } from '@/components/ui/FieldLayout';
 import { SelectableCard } from '@/components/ui/SelectableCard';
 import { Stack } from '@/components/ui/Stack';
 import type { IconName } from '@/constants/icons';
+import { SPACING } from '@/constants/theme';
 
 const ROLES = Object.values(UserRole);
 const ROLE_ICONS: Record<UserRole, IconName> = {
@@ -43,10 +45,14 @@ export function RoleCards({ value, onChange, error, detailsByRole }: RoleCardsPr
               selected={value.includes(role)}
               onPress={() => toggleRole(role)}
             />
-            {detailsByRole[role]}
+            {detailsByRole[role] ? <View style={styles.details}>{detailsByRole[role]}</View> : null}
           </Fragment>
         ))}
       </Stack>
     </FieldLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+});

@@ -12,7 +12,9 @@ import { Row } from '@/components/ui/Row';
 import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { Stack } from '@/components/ui/Stack';
+import { RADIUS } from '@/constants/theme';
 import { useClubUpdate } from '@/hooks/useClubUpdate';
 import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { useNotificationPermissionPrompt } from '@/hooks/useNotificationPermissionPrompt';
@@ -65,7 +67,11 @@ export function ClubEditorMenu({ clubId }: { clubId: string }): ReactElement {
         />
       }
       query={query}
-      skeleton={<RowsSkeleton />}
+      skeleton={
+        <RowsSkeleton count={5}>
+          <Skeleton height={168} radius={RADIUS.control} />
+        </RowsSkeleton>
+      }
       footer={
         isOwner &&
         !published && (

@@ -18,6 +18,8 @@ import { PhotoScrim } from './PhotoScrim';
 
 const HEIGHT_TO_WIDTH_RATIO = 0.42;
 const MAX_UNCOVERED_HEIGHT = 240;
+/** Gives white text a contrast of 4.5 over a white photo. */
+const CAPTION_SCRIM_OPACITY = 0.6;
 const AVERAGE_TITLE_CHARACTER_WIDTH = 16.5;
 
 /** The photo carousel of the club page, under the club's name. */
@@ -68,8 +70,11 @@ export function ClubHero({ club }: { club: Club }): ReactElement {
       <View style={[styles.overlay, { height: insets.top + uncoveredHeight }]}>
         <PhotoScrim opacities={[0.5, 0, 0]} />
       </View>
+      <View style={[styles.overlay, styles.captionGradient]}>
+        <PhotoScrim opacities={[0, CAPTION_SCRIM_OPACITY]} />
+      </View>
       <View style={[styles.overlay, styles.caption]}>
-        <PhotoScrim opacities={[0, 0.62, 0.8, 0.92]} />
+        <PhotoScrim opacities={[CAPTION_SCRIM_OPACITY, 0.82, 0.92]} />
         <Text role="heading" variant={fitsOneLine ? 'title' : 'headline'} tone="onDark">
           {club.name}
         </Text>
@@ -92,8 +97,8 @@ export function ClubHero({ club }: { club: Club }): ReactElement {
 const styles = StyleSheet.create({
   placeholder: { justifyContent: 'flex-start' },
   overlay: { pointerEvents: 'none' },
+  captionGradient: { height: 2 * SPACING.xl },
   caption: {
-    paddingTop: 2 * SPACING.xl,
     paddingHorizontal: SCREEN_PADDING,
     paddingBottom: SPACING.lg,
   },

@@ -27,6 +27,7 @@ export function ClubRulesForm({ header, club, onSave }: ClubSectionFormProps): R
     <FormScreen header={header} form={form} submitLabel={t('common.save')}>
       <TextField
         multiline
+        expanded
         control={form.control}
         name="rulesText"
         label={t('clubs.fields.rulesText')}

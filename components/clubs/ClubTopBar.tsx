@@ -17,7 +17,7 @@ import { ScreenScrolledContext } from '@/context/screenFrame';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 /** Overlays the carousel, and becomes a solid header once the page is scrolled. */
-export function ClubTopBar({ club }: { club: Club }): ReactElement {
+export function ClubTopBar({ club }: { club?: Club }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { system } = useAdapters();
@@ -26,11 +26,9 @@ export function ClubTopBar({ club }: { club: Club }): ReactElement {
   const isScrolled = use(ScreenScrolledContext);
   const buttonVariant = isScrolled ? 'header' : 'floating';
 
-  function shareClub(): void {
+  function shareClub({ id, name }: Club): void {
     system
-      .shareText(
-        t('clubs.page.shareMessage', { name: club.name, url: `${LINK_PREFIX}clubs/${club.id}` }),
-      )
+      .shareText(t('clubs.page.shareMessage', { name, url: `${LINK_PREFIX}clubs/${id}` }))
       .catch(showFailureToast);
   }
 
@@ -52,15 +50,15 @@ export function ClubTopBar({ club }: { club: Club }): ReactElement {
       />
       {isScrolled && (
         <Text aria-hidden variant="section" tone="onPrimary" numberOfLines={1} style={styles.title}>
-          {club.name}
+          {club?.name}
         </Text>
       )}
-      {club.published && (
+      {club?.published && (
         <IconButton
           icon="share-variant-outline"
           variant={buttonVariant}
           label={t('common.share')}
-          onPress={shareClub}
+          onPress={() => shareClub(club)}
         />
       )}
     </Inline>

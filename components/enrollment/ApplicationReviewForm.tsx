@@ -7,7 +7,6 @@ import type { ApplicationDetails } from '@/api/generated/api.schemas';
 import { useUpdateApplication } from '@/api/generated/applications';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -73,15 +72,11 @@ export function ApplicationReviewForm({
       submitLabel={t('enrollment.application.accept')}
       submitVariant="primary"
       confirmDiscard={false}
-      footer={
-        <Button
-          variant="secondary"
-          label={t('enrollment.application.reject')}
-          onPress={() =>
-            navigation.navigate('RejectApplication', { applicationId: id, participantName })
-          }
-        />
-      }
+      secondaryAction={{
+        label: t('enrollment.application.reject'),
+        onPress: () =>
+          navigation.navigate('RejectApplication', { applicationId: id, participantName }),
+      }}
     >
       <ApplicationSummary application={application}>
         {application.remainingCapacity === 0 && (

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Application } from '@/api/generated/api.schemas';
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Inline } from '@/components/ui/Inline';
-import { LinkButton } from '@/components/ui/LinkButton';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -37,7 +37,9 @@ export function FamilyApplicationCard({ application }: { application: Applicatio
         <Banner title={t('enrollment.application.rejectReason')} message={rejectReason} />
       ) : null}
       <Inline wrap justify="space-between">
-        <LinkButton
+        <Button
+          compact
+          variant="secondary"
           label={t('enrollment.mine.details')}
           onPress={() => navigation.navigate('Application', { applicationId: id })}
         />

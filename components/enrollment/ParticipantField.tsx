@@ -52,7 +52,7 @@ export function ParticipantField<TValues extends FieldValues, TOutput>({
           <SelectableCard
             compact
             role="radio"
-            icon="account-outline"
+            leading={<Avatar name={newParticipantLabel} icon="account-outline" />}
             label={newParticipantLabel}
             selected={field.value === NEW_PARTICIPANT}
             onPress={() => field.onChange(NEW_PARTICIPANT)}

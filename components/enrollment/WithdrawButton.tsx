@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUpdateApplication } from '@/api/generated/applications';
-import { Button } from '@/components/ui/Button';
+import { LinkButton } from '@/components/ui/LinkButton';
 import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 
 export function WithdrawButton({ applicationId }: { applicationId: string }): ReactElement {
@@ -22,11 +22,10 @@ export function WithdrawButton({ applicationId }: { applicationId: string }): Re
   }
 
   return (
-    <Button
-      compact
-      variant="secondary"
+    <LinkButton
+      tone="secondary"
       label={t('enrollment.withdraw.action')}
-      busy={updateApplication.isPending}
+      disabled={updateApplication.isPending}
       onPress={withdrawApplication}
     />
   );

@@ -1,15 +1,18 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { Button, type ButtonVariant } from '@/components/ui/Button';
-import { QueryBanner } from '@/components/ui/QueryBanner';
+import { Inline } from '@/components/ui/Inline';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { Stack } from '@/components/ui/Stack';
+import type { LabeledAction } from '@/components/ui/types';
 import { CONTROL_HEIGHT } from '@/constants/theme';
 import type { AppForm } from '@/hooks/useAppForm';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import type { QueryResult } from '@/hooks/useQueryState';
 
+import { FormBanner } from './FormBanner';
 import { FormContent } from './FormContent';
 import { FormError } from './FormError';
 
@@ -21,6 +24,8 @@ interface FormScreenProps<TValues extends FieldValues, TOutput> {
   submitDisabled?: boolean;
   /** Replaces `form.submit` as the button's action, e.g. to advance a wizard. */
   onSubmitPress?: () => void;
+  /** A button beside the submit button. Both labels must be short. */
+  secondaryAction?: LabeledAction;
   /** Content under the submit button. */
   footer?: ReactNode;
   /** Set to false where leaving loses nothing of value, such as on sign-in. */
@@ -29,7 +34,7 @@ interface FormScreenProps<TValues extends FieldValues, TOutput> {
   scrollEnabled?: boolean;
   /** A change remounts the content at the top, e.g. on each step of a wizard. */
   contentKey?: string | number;
-  /** The query that supplied the default values, for the offline banner. */
+  /** The query that supplied the default values, where no `ScreenLoader` did. */
   query?: QueryResult<unknown>;
   children: ReactNode;
 }
@@ -41,6 +46,7 @@ export function FormScreen<TValues extends FieldValues, TOutput>({
   submitVariant = 'form',
   submitDisabled,
   onSubmitPress,
+  secondaryAction,
   footer,
   confirmDiscard = true,
   scrollEnabled,
@@ -59,21 +65,31 @@ export function FormScreen<TValues extends FieldValues, TOutput>({
       footer={
         <Stack gap="sm" onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
           <FormError form={form} />
-          <Button
-            label={submitLabel}
-            variant={submitVariant}
-            busy={form.isSubmitting}
-            disabled={submitDisabled}
-            onPress={onSubmitPress ?? form.submit}
-          />
+          <Inline align="stretch">
+            {secondaryAction && (
+              <Button {...secondaryAction} variant="secondary" style={styles.button} />
+            )}
+            <Button
+              label={submitLabel}
+              variant={submitVariant}
+              busy={form.isSubmitting}
+              disabled={submitDisabled}
+              onPress={onSubmitPress ?? form.submit}
+              style={styles.button}
+            />
+          </Inline>
           {footer}
         </Stack>
       }
     >
-      {query && <QueryBanner query={query} />}
+      <FormBanner query={query} />
       <FormContent key={contentKey} footerHeight={footerHeight} scrollEnabled={scrollEnabled}>
         {children}
       </FormContent>
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+});

@@ -22,14 +22,20 @@ export function GroupSummary({ group }: { group: Group }): ReactElement {
   const durations = [...new Set(group.slots.map((slot) => formatDuration(slot.durationMin)))];
   const hasMixedDurations = durations.length > 1;
   const isFree = group.priceMinor === 0;
+  // Beside the price, a long name would break inside words.
+  const hasLongName = group.name.length > LONG_NAME_LENGTH;
+  const heading = (
+    <Text role="heading" variant="section">
+      {group.name}
+    </Text>
+  );
 
   return (
     <>
+      {hasLongName && heading}
       <Inline gap="md" align="flex-start">
         <Stack fill gap="none">
-          <Text role="heading" variant={group.name.length > LONG_NAME_LENGTH ? 'label' : 'section'}>
-            {group.name}
-          </Text>
+          {!hasLongName && heading}
           <Text variant="caption" tone="secondary">
             {joinDetails(
               formatAgeRange(group.ageMin, group.ageMax),

@@ -7,6 +7,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
 import { SearchInput } from '@/components/ui/SearchInput';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { CONTROL_HEIGHT, RADIUS } from '@/constants/theme';
 import { type QueryResult, useQueryState } from '@/hooks/useQueryState';
 
 import { filterByGroup, filterByName, type GroupFilter } from './rosterFilter';
@@ -60,7 +62,11 @@ export function RosterList({ query, clubId, groupId }: RosterListProps): ReactEl
     <ListScreen
       header={<RosterHeader clubId={clubId} groupId={groupFilter} roster={roster} />}
       query={query}
-      skeleton={<RowsSkeleton />}
+      skeleton={
+        <RowsSkeleton count={8}>
+          <Skeleton height={CONTROL_HEIGHT} radius={RADIUS.control} />
+        </RowsSkeleton>
+      }
       emptyState={emptyState}
       listHeader={
         roster &&

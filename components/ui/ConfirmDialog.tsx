@@ -5,6 +5,7 @@ import { Dialog, Portal } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '@/constants/theme';
 import type { ConfirmOptions } from '@/context/confirm';
+import { useAppTheme } from '@/hooks/useAppTheme';
 
 import { Button } from './Button';
 import { Stack } from './Stack';
@@ -23,10 +24,15 @@ export function ConfirmDialog({
   onClose,
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useAppTheme();
 
   return (
     <Portal>
-      <Dialog visible onDismiss={() => onClose(false)} style={styles.dialog}>
+      <Dialog
+        visible
+        onDismiss={() => onClose(false)}
+        style={[styles.dialog, { borderColor: colors.divider }]}
+      >
         <View role="alertdialog" aria-label={title} style={styles.content}>
           <ScrollView alwaysBounceVertical={false}>
             <Stack gap="sm">
@@ -55,6 +61,6 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '90%', borderRadius: RADIUS.sheet },
+  dialog: { maxHeight: '90%', borderWidth: 1, borderRadius: RADIUS.sheet },
   content: { flexShrink: 1, gap: SPACING.xl, marginTop: 0, padding: SPACING.xl },
 });

@@ -22,6 +22,7 @@ export function ErrorState({
 
   return (
     <EmptyState
+      prioritizeAction
       icon={isOffline ? 'cloud-off-outline' : 'alert-outline'}
       title={title ?? t('common.errors.loadTitle')}
       message={message}

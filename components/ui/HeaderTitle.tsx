@@ -26,7 +26,7 @@ export function HeaderTitle({ title, subtitle, onSubtitlePress }: HeaderTitlePro
   const fitsOneLine = titleWidth <= width - 2 * SCREEN_PADDING;
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, !subtitle && styles.withoutSubtitle]}>
       <Text
         role="heading"
         variant={fitsOneLine ? 'title' : 'headline'}
@@ -66,6 +66,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_PADDING,
     paddingBottom: 15,
   },
+  // Keeps the title in position when the subtitle arrives with the screen's data.
+  withoutSubtitle: { justifyContent: 'flex-start' },
   subtitle: { flexShrink: 1 },
   subtitleButton: {
     position: 'absolute',

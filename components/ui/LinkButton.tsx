@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xs,
+    gap: SPACING.sm,
   },
   pressed: { opacity: OPACITY.pressed },
   label: { flexShrink: 1, fontSize: 14 },

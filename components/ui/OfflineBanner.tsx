@@ -11,8 +11,8 @@ import { Inline } from './Inline';
 import { Text } from './Text';
 
 interface OfflineBannerProps {
-  /** When the displayed data was fetched, in milliseconds since the epoch. */
-  updatedAt: number;
+  /** When the displayed data was fetched, in milliseconds since the epoch. A blank form has none. */
+  updatedAt?: number;
 }
 
 export function OfflineBanner({ updatedAt }: OfflineBannerProps): ReactElement {
@@ -27,7 +27,9 @@ export function OfflineBanner({ updatedAt }: OfflineBannerProps): ReactElement {
     >
       <Icon name="cloud-off-outline" size={18} tone="onDark" />
       <Text variant="caption" tone="onDark" style={styles.message}>
-        {t('common.offlineBanner', { time: getTimeInZone(updatedAt) })}
+        {updatedAt === undefined
+          ? t('common.offlineFormBanner')
+          : t('common.offlineBanner', { time: getTimeInZone(updatedAt) })}
       </Text>
     </Inline>
   );

@@ -54,22 +54,24 @@ export function Row({
       <Touchable style={styles.content} {...touchableProps}>
         {icon && <Icon name={icon} tone={titleTone ?? 'primary'} />}
         {leading}
-        <Stack fill gap="xxs">
-          <Text variant="bodyBold" tone={titleTone} numberOfLines={3}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="caption" tone="secondary">
-              {subtitle}
+        <View style={styles.columns}>
+          <Stack gap="xxs" style={styles.text}>
+            <Text variant="bodyBold" tone={titleTone} numberOfLines={3}>
+              {title}
             </Text>
-          ) : null}
-          {Children.toArray(children).length > 0 && (
-            <Inline wrap gap="xs">
-              {children}
-            </Inline>
-          )}
-        </Stack>
-        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+            {subtitle ? (
+              <Text variant="caption" tone="secondary">
+                {subtitle}
+              </Text>
+            ) : null}
+            {Children.toArray(children).length > 0 && (
+              <Inline wrap gap="xs">
+                {children}
+              </Inline>
+            )}
+          </Stack>
+          {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+        </View>
         {hasChevron && <Icon name="chevron-right" size={22} tone="secondary" />}
       </Touchable>
       {actions ? (
@@ -93,6 +95,16 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: RADIUS.control,
   },
-  trailing: { maxWidth: '55%', alignItems: 'flex-end', gap: SPACING.xxs },
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 10,
+    rowGap: SPACING.xs,
+  },
+  // `trailing` wraps under the text where it would leave it less than `flexBasis`.
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  trailing: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end', gap: SPACING.xxs },
   actions: { paddingRight: SPACING.sm },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RADIUS } from '@/constants/theme';
@@ -11,11 +11,18 @@ import { Stack } from './Stack';
 interface RowsSkeletonProps {
   count?: number;
   showAvatar?: boolean;
+  /** `Skeleton` blocks above the rows. */
+  children?: ReactNode;
 }
 
-export function RowsSkeleton({ count = 6, showAvatar = true }: RowsSkeletonProps): ReactElement {
+export function RowsSkeleton({
+  count = 6,
+  showAvatar = true,
+  children,
+}: RowsSkeletonProps): ReactElement {
   return (
     <SkeletonGroup>
+      {children}
       <Stack gap="sm">
         {Array.from({ length: count }, (_, index) => (
           <Card key={index} variant="filled" style={styles.row}>

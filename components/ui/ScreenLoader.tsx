@@ -4,6 +4,7 @@ import { useQueryState } from '@/hooks/useQueryState';
 
 import type { QueryContentProps } from './QueryContent';
 import { Screen } from './Screen';
+import { ScreenQueryContext } from './screenQueryContext';
 
 interface ScreenLoaderProps<TData> extends QueryContentProps<TData> {
   /** Displayed with the skeleton and with the error. */
@@ -18,7 +19,9 @@ export function ScreenLoader<TData>({
   children,
 }: ScreenLoaderProps<TData>): ReactNode {
   const state = useQueryState(query);
-  if (state.status === 'success') return children(state.data);
+  if (state.status === 'success') {
+    return <ScreenQueryContext value={query}>{children(state.data)}</ScreenQueryContext>;
+  }
 
   return (
     <Screen header={header} query={query} skeleton={skeleton}>

@@ -30,6 +30,8 @@ export interface TextInputProps extends Omit<NativeTextInputProps, 'style' | 'ed
   trailing?: ReactNode;
   /** Raises the input over a map or a photo. */
   floating?: boolean;
+  /** Makes a `multiline` input twice as high, for a document. */
+  expanded?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<NativeTextInput>;
@@ -44,6 +46,7 @@ export function TextInput({
   suffix,
   trailing,
   floating,
+  expanded,
   disabled = false,
   style,
   onFocus,
@@ -79,6 +82,7 @@ export function TextInput({
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,
+            expanded && styles.expanded,
             { color: disabled ? colors.secondaryText : colors.text },
           ]}
           {...inputProps}
@@ -108,6 +112,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: { minHeight: 112, maxHeight: 200, paddingTop: SPACING.md, textAlignVertical: 'top' },
+  expanded: { minHeight: 224, maxHeight: 224 },
   floating: { boxShadow: SHADOW.floating },
   icon: { marginLeft: SPACING.md },
   suffix: { marginRight: SPACING.md },

@@ -16,5 +16,12 @@ export function ToastMessage({ tone, message, isVisible }: ToastMessageProps): R
 }
 
 const styles = StyleSheet.create({
-  toast: { alignSelf: 'stretch', marginHorizontal: SPACING.md, boxShadow: SHADOW.floating },
+  // `minHeight` covers the header's title and subtitle, so that neither is cut in half.
+  toast: {
+    minHeight: 68,
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    marginHorizontal: SPACING.md,
+    boxShadow: SHADOW.floating,
+  },
 });

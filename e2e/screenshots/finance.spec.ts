@@ -39,6 +39,12 @@ async function getDebtorParams(account) {
   };
 }
 
+async function getUnpaidChargeParams(account) {
+  const { membershipId } = await getDebtorParams(account);
+  const { charges } = await account.api.get(`/memberships/${membershipId}/finance`);
+  return { membershipId, chargeId: charges.find((charge) => charge.status === 'due').id };
+}
+
 async function createEmptyClub(account) {
   const { club, group } = await createUnpublishedClub(account);
   return { clubId: club.id, groupId: group.id };
@@ -143,7 +149,13 @@ defineScenes('finance', [
     createEmptyClub,
     'finance.groupCharge.emptyTitle',
   ),
-  createScene('record-payment', OWNER, 'RecordPayment', getDebtorParams, 'finance.payment.method'),
+  createScene(
+    'record-payment',
+    OWNER,
+    'RecordPayment',
+    getUnpaidChargeParams,
+    'finance.payment.method',
+  ),
   createScene('sell-pass', OWNER, 'SellPass', getPassBuyerParams, 'finance.sale.visitsAfterSale'),
   createScene('sell-pass-empty', OWNER, 'SellPass', getDebtorParams, 'finance.sale.emptyTitle'),
   createScene('billing', OWNER, 'Billing', getDebtorParams, 'finance.billing.mode'),

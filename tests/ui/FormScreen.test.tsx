@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { onlineManager } from '@tanstack/react-query';
 import { screen, userEvent } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
@@ -7,6 +8,7 @@ import { ApiError } from '@/api/errors';
 import { FormScreen } from '@/components/form/FormScreen';
 import { MoneyField } from '@/components/form/MoneyField';
 import { Header } from '@/components/ui/Header';
+import { ScreenLoader } from '@/components/ui/ScreenLoader';
 import { useAppForm } from '@/hooks/useAppForm';
 import { createMoneySchema } from '@/utils/validation';
 
@@ -50,6 +52,7 @@ async function pressButton(name: string): Promise<void> {
 
 beforeEach(() => {
   saveCharge.mockReset();
+  onlineManager.setOnline(true);
 });
 
 it('submits the schema output', async () => {
@@ -137,4 +140,31 @@ it('leaves the screen when discarding is confirmed', async () => {
 
   expect(await screen.findByText('Previous screen')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Amount')).toBeNull();
+});
+
+it('displays the offline banner on a form without a query', async () => {
+  onlineManager.setOnline(false);
+
+  await renderInStack(ChargeScreen);
+
+  expect(screen.getByText('Offline. Connect to continue')).toBeOnTheScreen();
+});
+
+it('displays the update time of the ScreenLoader query while offline', async () => {
+  const query = {
+    data: {},
+    error: null,
+    fetchStatus: 'idle',
+    dataUpdatedAt: Date.now(),
+    refetch: jest.fn(),
+  } as const;
+  onlineManager.setOnline(false);
+
+  await renderInStack(() => (
+    <ScreenLoader header={null} query={query} skeleton={null}>
+      {() => <ChargeScreen />}
+    </ScreenLoader>
+  ));
+
+  expect(screen.getByText(/^Offline, last updated \d\d:\d\d$/)).toBeOnTheScreen();
 });
