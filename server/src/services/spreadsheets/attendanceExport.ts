@@ -1,4 +1,4 @@
-import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 
 import { isInMonth } from './monthCondition.js';
@@ -43,7 +43,8 @@ function getSheetName(groupName: string, sheetIndex: number): string {
 /** Lists, for each group, the students who are on a sheet of the sessions. */
 function listStudentMarks(
   { database }: RequestContext,
-  sessionCondition: SQL | undefined,
+  clubId: string,
+  sessionIds: string[],
 ): Promise<StudentMarks[]> {
   return database
     .select({
@@ -58,7 +59,7 @@ function listStudentMarks(
     .innerJoin(memberships, eq(memberships.id, sheetMembers.membershipId))
     .innerJoin(participants, eq(participants.id, memberships.participantId))
     .leftJoin(attendance, isSheetMemberMark)
-    .where(and(sessionCondition, eq(memberships.clubId, sessions.clubId)))
+    .where(and(inArray(sessions.id, sessionIds), eq(memberships.clubId, clubId)))
     .groupBy(sessions.groupId, memberships.id, participants.id)
     .orderBy(...studentNameOrder);
 }
@@ -68,11 +69,6 @@ async function createGroupSheets(
   { clubId, month, timeZone }: ExportScope,
 ): Promise<ExportSheet[]> {
   const { headers, marks, markSymbols } = spreadsheets[context.language];
-  const sessionCondition = and(
-    eq(sessions.clubId, clubId),
-    isInMonth(sessions.date, month),
-    ne(sessions.status, 'cancelled'),
-  );
   const sessionRows = await context.database
     .select({
       id: sessions.id,
@@ -83,9 +79,16 @@ async function createGroupSheets(
     })
     .from(sessions)
     .innerJoin(groups, eq(groups.id, sessions.groupId))
-    .where(and(sessionCondition, eq(groups.clubId, clubId)))
+    .where(
+      and(
+        eq(groups.clubId, clubId),
+        isInMonth(sessions.date, month),
+        ne(sessions.status, 'cancelled'),
+      ),
+    )
     .orderBy(collateUkrainian(groups.name), sessions.startsAt);
-  const students = await listStudentMarks(context, sessionCondition);
+  const sessionIds = sessionRows.map(({ id }) => id);
+  const students = await listStudentMarks(context, clubId, sessionIds);
   const studentsByGroupId = groupBy(students, ({ groupId }) => groupId);
 
   return Object.entries(groupBy(sessionRows, ({ groupId }) => groupId)).map(
