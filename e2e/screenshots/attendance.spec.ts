@@ -1,6 +1,6 @@
 import {
   createExtraSession,
-  createUnpublishedClub,
+  createPublishedClub,
   enrollChild,
   getKyivDate,
 } from '../support/factories';
@@ -43,7 +43,7 @@ function openFamilySection(page, section) {
 }
 
 async function createEmptySession(coach) {
-  const { group } = await createUnpublishedClub(coach);
+  const { group } = await createPublishedClub(coach);
   const session = await createExtraSession(coach, group, { time: '09:00' });
   return { group, session };
 }
@@ -184,7 +184,7 @@ defineScenes('attendance', [
     name: 'roster-empty',
     ...NEW_COACH,
     async openScene({ page, account, t }) {
-      await openScreen(page, 'Roster', { clubId: (await createUnpublishedClub(account)).club.id });
+      await openScreen(page, 'Roster', { clubId: (await createPublishedClub(account)).club.id });
       await page.getByText(t('students.roster.emptyTitle')).waitFor();
     },
   },

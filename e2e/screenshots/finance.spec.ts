@@ -42,7 +42,8 @@ async function getDebtorParams(account) {
 async function getUnpaidChargeParams(account) {
   const { membershipId } = await getDebtorParams(account);
   const { charges } = await account.api.get(`/memberships/${membershipId}/finance`);
-  return { membershipId, chargeId: charges.find((charge) => charge.status === 'due').id };
+  const { id, remainingMinor } = charges.find((charge) => charge.status === 'due');
+  return { membershipId, chargeId: id, amountMinor: remainingMinor };
 }
 
 async function createEmptyClub(account) {
