@@ -70,7 +70,7 @@ export function CreatePackageScreen({
   }
 
   return (
-    <ScreenLoader header={header} query={query} skeleton={<FormSkeleton />}>
+    <ScreenLoader header={header} query={query} skeleton={<FormSkeleton count={3} />}>
       {({ currency, lessonPriceMinor }) => (
         <FormScreen
           header={header}

@@ -42,11 +42,13 @@ export function IndividualLessonsScreen({
         />
       }
       footer={
-        <Button
-          variant="primary"
-          label={t('lessons.package.new')}
-          onPress={() => navigation.navigate('SelectLessonStudent', { clubId })}
-        />
+        query.data && (
+          <Button
+            variant="primary"
+            label={t('lessons.package.new')}
+            onPress={() => navigation.navigate('SelectLessonStudent', { clubId })}
+          />
+        )
       }
       query={query}
       skeleton={<RowsSkeleton showAvatar />}

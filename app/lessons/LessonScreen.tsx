@@ -6,8 +6,8 @@ import { ChargeRow } from '@/components/finance/ChargeRow';
 import { LessonCoachActions } from '@/components/lessons/LessonCoachActions';
 import { useLessonTitle } from '@/components/lessons/useLessonTitle';
 import { EntryClubRow } from '@/components/schedule/EntryClubRow';
+import { EntrySkeleton } from '@/components/schedule/EntrySkeleton';
 import { EntrySummary } from '@/components/schedule/EntrySummary';
-import { DetailSkeleton } from '@/components/ui/DetailSkeleton';
 import { Header } from '@/components/ui/Header';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
@@ -33,7 +33,7 @@ export function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>): Reac
         />
       }
       query={query}
-      skeleton={<DetailSkeleton />}
+      skeleton={<EntrySkeleton />}
     >
       {(lesson) => (
         <>

@@ -35,7 +35,7 @@ export function MoveLessonScreen({ route, navigation }: ScreenProps<'MoveLesson'
   }
 
   return (
-    <ScreenLoader header={header} query={query} skeleton={<FormSkeleton />}>
+    <ScreenLoader header={header} query={query} skeleton={<FormSkeleton count={3} />}>
       {(lesson) => (
         <EntryTimingForm
           header={header}

@@ -51,7 +51,7 @@ export function ScheduleLessonsScreen({
   }
 
   return (
-    <ScreenLoader header={header} query={query} skeleton={<FormSkeleton />}>
+    <ScreenLoader header={header} query={query} skeleton={<FormSkeleton count={3} />}>
       {({ items, timeZone, currency }) => {
         const unscheduledCount =
           items.find(({ id }) => id === packageId)?.counts.unscheduledCount ?? 0;

@@ -2,6 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useListLessonStudents } from '@/api/generated/lessons';
+import { filterByName } from '@/components/students/rosterFilter';
+import { StudentSearchEmptyState } from '@/components/students/StudentSearchEmptyState';
 import { Avatar } from '@/components/ui/Avatar';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
@@ -20,7 +22,6 @@ export function SelectLessonStudentScreen({
   const { clubId } = route.params;
   const [searchText, setSearchText] = useState('');
   const query = useListLessonStudents(clubId, { scope: 'all' });
-  const searchTerm = searchText.trim().toLowerCase();
 
   return (
     <ListScreen
@@ -48,11 +49,13 @@ export function SelectLessonStudentScreen({
         </>
       }
       emptyState={
-        <EmptyState icon="account-search-outline" title={t('lessons.students.noMatches')} />
+        searchText ? (
+          <StudentSearchEmptyState onClear={() => setSearchText('')} />
+        ) : (
+          <EmptyState icon="account-group-outline" title={t('students.roster.emptyTitle')} />
+        )
       }
-      getItems={({ items }) =>
-        items.filter(({ participantName }) => participantName.toLowerCase().includes(searchTerm))
-      }
+      getItems={({ items }) => filterByName(items, searchText)}
       keyExtractor={(student) => student.membershipId}
       renderItem={({ membershipId, participantName, groupName }) => (
         <Row

@@ -5,8 +5,8 @@ import type { Lesson, PackageWithLessons } from '@/api/generated/api.schemas';
 import { useListPackages } from '@/api/generated/packages';
 import { LessonRow } from '@/components/lessons/LessonRow';
 import { PackageCard } from '@/components/lessons/PackageCard';
+import { EntrySkeleton } from '@/components/schedule/EntrySkeleton';
 import { Button } from '@/components/ui/Button';
-import { DetailSkeleton } from '@/components/ui/DetailSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
@@ -54,14 +54,14 @@ export function StudentLessonsScreen({
       footer={
         canSellPackage && (
           <Button
-            variant="form"
+            variant={student.items.length > 0 ? 'form' : 'primary'}
             label={t('lessons.package.new')}
             onPress={() => navigation.navigate('CreatePackage', { membershipId })}
           />
         )
       }
       query={query}
-      skeleton={<DetailSkeleton />}
+      skeleton={<EntrySkeleton />}
       emptyState={
         <EmptyState
           icon="package-variant"

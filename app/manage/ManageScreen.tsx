@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { PendingMarksBanner } from '@/components/attendance/PendingMarksBanner';
 import { ClubOverview } from '@/components/manage/ClubOverview';
+import { ClubOverviewSkeleton } from '@/components/manage/ClubOverviewSkeleton';
 import { ClubSwitcherSheet } from '@/components/manage/ClubSwitcherSheet';
 import { InboxButton } from '@/components/notifications/InboxButton';
-import { CardsSkeleton } from '@/components/ui/CardsSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -35,7 +35,7 @@ export function ManageScreen({ navigation }: TabScreenProps<'Manage'>): ReactEle
           />
         }
         query={query}
-        skeleton={<CardsSkeleton />}
+        skeleton={<ClubOverviewSkeleton />}
         topContent={<PendingMarksBanner showSheetsLink={isOffline} />}
       >
         {({ overview }) =>

@@ -23,7 +23,7 @@ export function ReportAbsenceScreen({ route }: ScreenProps<'ReportAbsence'>): Re
   );
 
   return (
-    <ScreenLoader header={header} query={query} skeleton={<FormSkeleton />}>
+    <ScreenLoader header={header} query={query} skeleton={<FormSkeleton count={3} />}>
       {/* The key replaces default dates that came from an earlier day's cached response. */}
       {(overview) => (
         <AbsenceForm

@@ -38,6 +38,10 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement 
   const markRead = useMarkNotificationRead();
   const markAllRead = useMarkAllNotificationsRead(FAILURE_TOAST_OPTIONS);
   const unreadCount = countQuery.data?.unreadCount ?? 0;
+  const unreadCountText =
+    unreadCount > 0
+      ? t('notifications.inbox.unreadCount', { count: unreadCount })
+      : t('notifications.inbox.allRead');
 
   function groupEntriesByDay({ items }: InboxPage): ListSection<InboxEntry>[] {
     const entriesByDate = new Map<string, InboxEntry[]>();
@@ -67,11 +71,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement 
       header={
         <Header
           title={t('notifications.title')}
-          subtitle={
-            unreadCount > 0
-              ? t('notifications.inbox.unreadCount', { count: unreadCount })
-              : t('notifications.inbox.allRead')
-          }
+          subtitle={countQuery.data && unreadCountText}
           watermarkText={t('notifications.inbox.watermark')}
           actions={
             <>

@@ -16,12 +16,13 @@ export function NewAnnouncementScreen({ route }: ScreenProps<'NewAnnouncement'>)
   const header = (
     <Header
       title={t('notifications.announcements.create')}
+      subtitle={t('notifications.announcements.subtitle')}
       watermarkText={t('notifications.announcements.watermark')}
     />
   );
 
   return (
-    <ScreenLoader header={header} query={query} skeleton={<FormSkeleton />}>
+    <ScreenLoader header={header} query={query} skeleton={<FormSkeleton count={2} />}>
       {({ items }) => <AnnouncementForm header={header} clubId={clubId} audiences={items} />}
     </ScreenLoader>
   );

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeleteMe, usePreviewAccountDeletion } from '@/api/generated/privacy';
 import { AccountDeletionSummary } from '@/components/privacy/AccountDeletionSummary';
+import { FactListSkeleton } from '@/components/privacy/FactListSkeleton';
 import { OwnedClubsSection } from '@/components/privacy/OwnedClubsSection';
 import { Button } from '@/components/ui/Button';
-import { CardsSkeleton } from '@/components/ui/CardsSkeleton';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { clearAccountData } from '@/context/accountData';
@@ -44,7 +44,7 @@ export function DeleteAccountScreen(): ReactElement {
         />
       }
       query={query}
-      skeleton={<CardsSkeleton count={2} />}
+      skeleton={<FactListSkeleton />}
       footer={
         query.data?.ownedClubs.length === 0 && (
           <Button

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeleteClub, usePreviewClubDeletion } from '@/api/generated/privacy';
 import { ClubDeletionSummary } from '@/components/privacy/ClubDeletionSummary';
+import { FactListSkeleton } from '@/components/privacy/FactListSkeleton';
 import { Button } from '@/components/ui/Button';
-import { CardsSkeleton } from '@/components/ui/CardsSkeleton';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useConfirmedAction } from '@/hooks/useConfirmedAction';
@@ -46,7 +46,7 @@ export function DeleteClubScreen({ navigation, route }: ScreenProps<'DeleteClub'
         />
       }
       query={query}
-      skeleton={<CardsSkeleton count={2} />}
+      skeleton={<FactListSkeleton />}
       footer={
         query.data && (
           <Button

@@ -12,7 +12,9 @@ import { TextField } from '@/components/form/TextField';
 import { cancelReasonSchema } from '@/components/schedule/EntryCancellationForm';
 import { ALL_GROUPS, useGroupFilterOptions } from '@/components/schedule/useGroupFilterOptions';
 import { Banner } from '@/components/ui/Banner';
+import { FormSkeleton } from '@/components/ui/FormSkeleton';
 import { Header } from '@/components/ui/Header';
+import { ScreenLoader } from '@/components/ui/ScreenLoader';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useNow } from '@/hooks/useNow';
 import { getDateInZone } from '@/utils/dates';
@@ -58,48 +60,53 @@ export function AddHolidayScreen({ route, navigation }: ScreenProps<'AddHoliday'
   });
   const { control } = form;
   const [startDate, selectedGroupId] = useWatch({ control, name: ['startDate', 'groupId'] });
+  const header = (
+    <Header
+      title={t('schedule.holidays.add')}
+      subtitle={scheduleQuery.data?.clubName}
+      watermarkText={t('schedule.holidays.watermark')}
+    />
+  );
 
   return (
-    <FormScreen
-      header={
-        <Header
-          title={t('schedule.holidays.add')}
-          subtitle={scheduleQuery.data?.clubName}
-          watermarkText={t('schedule.holidays.watermark')}
-        />
-      }
-      form={form}
-      query={scheduleQuery}
-      submitLabel={t('schedule.holidays.submit')}
-    >
-      <DateField control={control} name="startDate" label={t('schedule.holidays.startDate')} />
-      <DateField
-        control={control}
-        name="endDate"
-        label={t('schedule.holidays.endDate')}
-        minimumDate={startDate || undefined}
-      />
-      <SelectField
-        control={control}
-        name="groupId"
-        label={t('schedule.group')}
-        options={groupOptions}
-      />
-      <TextField
-        control={control}
-        name="reason"
-        label={t('schedule.reason')}
-        hint={t('schedule.reasonHint')}
-      />
-      {selectedGroupId === ALL_GROUPS && (
-        <SwitchField
-          control={control}
-          name="includesLessons"
-          label={t('schedule.holidays.includesLessons')}
-          hint={t('schedule.holidays.includesLessonsHint')}
-        />
+    <ScreenLoader header={header} query={scheduleQuery} skeleton={<FormSkeleton />}>
+      {() => (
+        <FormScreen
+          header={header}
+          form={form}
+          submitLabel={t('schedule.holidays.submit')}
+          submitVariant="destructive"
+        >
+          <DateField control={control} name="startDate" label={t('schedule.holidays.startDate')} />
+          <DateField
+            control={control}
+            name="endDate"
+            label={t('schedule.holidays.endDate')}
+            minimumDate={startDate || undefined}
+          />
+          <SelectField
+            control={control}
+            name="groupId"
+            label={t('schedule.group')}
+            options={groupOptions}
+          />
+          <TextField
+            control={control}
+            name="reason"
+            label={t('schedule.reason')}
+            hint={t('schedule.reasonHint')}
+          />
+          {selectedGroupId === ALL_GROUPS && (
+            <SwitchField
+              control={control}
+              name="includesLessons"
+              label={t('schedule.holidays.includesLessons')}
+              hint={t('schedule.holidays.includesLessonsHint')}
+            />
+          )}
+          <Banner tone="warning" message={t('schedule.holidays.consequence')} />
+        </FormScreen>
       )}
-      <Banner tone="warning" message={t('schedule.holidays.consequence')} />
-    </FormScreen>
+    </ScreenLoader>
   );
 }

@@ -41,7 +41,7 @@ export function AddSessionScreen({ route, navigation }: ScreenProps<'AddSession'
   }
 
   return (
-    <ScreenLoader header={header} query={query} skeleton={<FormSkeleton />}>
+    <ScreenLoader header={header} query={query} skeleton={<FormSkeleton count={3} />}>
       {({ groups, timeZone }) => {
         const groupId = chosenGroupId ?? groups[0]?.id;
         return groupId ? (

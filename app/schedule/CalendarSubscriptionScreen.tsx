@@ -9,7 +9,7 @@ import {
 import { createToastOptions } from '@/api/mutationToasts';
 import { CalendarLink } from '@/components/schedule/CalendarLink';
 import { Button } from '@/components/ui/Button';
-import { DetailSkeleton } from '@/components/ui/DetailSkeleton';
+import { CardsSkeleton } from '@/components/ui/CardsSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Row } from '@/components/ui/Row';
@@ -53,7 +53,7 @@ export function CalendarSubscriptionScreen(): ReactElement {
         )
       }
       query={query}
-      skeleton={<DetailSkeleton />}
+      skeleton={<CardsSkeleton count={2} />}
     >
       {({ url }) =>
         url ? (

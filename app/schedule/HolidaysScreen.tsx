@@ -26,11 +26,13 @@ export function HolidaysScreen({ route, navigation }: ScreenProps<'Holidays'>): 
         />
       }
       footer={
-        <Button
-          variant="primary"
-          label={t('schedule.holidays.add')}
-          onPress={() => navigation.navigate('AddHoliday', { clubId })}
-        />
+        query.data && (
+          <Button
+            variant="primary"
+            label={t('schedule.holidays.add')}
+            onPress={() => navigation.navigate('AddHoliday', { clubId })}
+          />
+        )
       }
       query={query}
       skeleton={<RowsSkeleton count={2} />}

@@ -34,7 +34,7 @@ export function MoveSessionScreen({ route, navigation }: ScreenProps<'MoveSessio
   }
 
   return (
-    <ScreenLoader header={header} query={query} skeleton={<FormSkeleton />}>
+    <ScreenLoader header={header} query={query} skeleton={<FormSkeleton count={3} />}>
       {(session) => (
         <EntryTimingForm
           header={header}

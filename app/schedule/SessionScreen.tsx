@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useGetSession } from '@/api/generated/sessions';
 import { MarkAttendanceButton } from '@/components/attendance/MarkAttendanceButton';
 import { EntryClubRow } from '@/components/schedule/EntryClubRow';
+import { EntrySkeleton } from '@/components/schedule/EntrySkeleton';
 import { EntrySummary } from '@/components/schedule/EntrySummary';
 import { SessionCoachButton } from '@/components/schedule/SessionCoachButton';
 import { SessionCoachSection } from '@/components/schedule/SessionCoachSection';
 import { SessionFamilySection } from '@/components/schedule/SessionFamilySection';
-import { DetailSkeleton } from '@/components/ui/DetailSkeleton';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { usePrefetchedSheet } from '@/hooks/usePrefetchedSheet';
@@ -39,7 +39,7 @@ export function SessionScreen({ route }: ScreenProps<'Session'>): ReactElement {
         )
       }
       query={query}
-      skeleton={<DetailSkeleton />}
+      skeleton={<EntrySkeleton />}
     >
       {(session) => (
         <>

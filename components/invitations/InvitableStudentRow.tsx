@@ -41,7 +41,9 @@ export function InvitableStudentRow({ student, clubName }: InvitableStudentRowPr
   return (
     <Row
       title={participantName}
-      subtitle={joinDetails(guardianName, guardianPhone && formatPhone(guardianPhone))}
+      subtitle={[guardianName, guardianPhone && formatPhone(guardianPhone)]
+        .filter(Boolean)
+        .join('\n')}
       onPress={() => navigation.navigate('Student', { membershipId })}
       actions={
         <IconButton

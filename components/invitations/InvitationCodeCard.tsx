@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -17,7 +18,7 @@ export function InvitationCodeCard({ code, onShare }: InvitationCodeCardProps): 
   const { t } = useTranslation();
 
   return (
-    <Card variant="dark">
+    <Card variant="dark" style={styles.card}>
       <Text variant="caption" tone="onDarkSecondary">
         {t('invitations.code')}
       </Text>
@@ -36,3 +37,8 @@ export function InvitationCodeCard({ code, onShare }: InvitationCodeCardProps): 
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // In the dark scheme the parent card has the same fill.
+  card: { borderWidth: 1 },
+});

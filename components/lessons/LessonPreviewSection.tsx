@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { PreviewLessonsParams, ScheduleConflict } from '@/api/generated/api.schemas';
 import { usePreviewLessons } from '@/api/generated/lessons';
 import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
@@ -49,7 +50,7 @@ export function LessonPreviewSection({
   return (
     <QueryContent query={query} skeleton={<RowsSkeleton count={1} />}>
       {({ conflicts, lastDate, chargeTotalMinor }) => (
-        <Stack gap="sm">
+        <Stack>
           {conflicts.length > 0 && (
             <Banner
               tone="warning"
@@ -57,18 +58,22 @@ export function LessonPreviewSection({
               message={formatConflicts(conflicts)}
             />
           )}
-          {isSeries && (
-            <DetailRow
-              label={t('lessons.scheduling.lastLesson')}
-              value={formatWeekdayDate(lastDate)}
-            />
-          )}
-          {chargeTotalMinor > 0 && (
-            <DetailRow
-              label={t('lessons.scheduling.chargeTotal')}
-              value={formatMoney(chargeTotalMinor, currency)}
-              tone="primary"
-            />
+          {(isSeries || chargeTotalMinor > 0) && (
+            <Card>
+              {isSeries && (
+                <DetailRow
+                  label={t('lessons.scheduling.lastLesson')}
+                  value={formatWeekdayDate(lastDate)}
+                />
+              )}
+              {chargeTotalMinor > 0 && (
+                <DetailRow
+                  label={t('lessons.scheduling.chargeTotal')}
+                  value={formatMoney(chargeTotalMinor, currency)}
+                  tone="primary"
+                />
+              )}
+            </Card>
           )}
         </Stack>
       )}

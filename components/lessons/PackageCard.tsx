@@ -74,6 +74,7 @@ export function PackageCard({ lessonPackage, student }: PackageCardProps): React
           variant="primary"
           label={t('lessons.scheduling.title')}
           onPress={() => navigation.navigate('ScheduleLessons', { membershipId, packageId: id })}
+          style={styles.scheduleButton}
         />
       )}
       {isEditable && remainingCount > 0 && (
@@ -90,5 +91,6 @@ export function PackageCard({ lessonPackage, student }: PackageCardProps): React
 }
 
 const styles = StyleSheet.create({
+  scheduleButton: { marginTop: SPACING.sm },
   cancelLink: { alignSelf: 'center', marginBottom: -SPACING.sm },
 });

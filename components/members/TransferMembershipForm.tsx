@@ -13,7 +13,7 @@ import {
 import { FormScreen } from '@/components/form/FormScreen';
 import { SelectField } from '@/components/form/SelectField';
 import { Banner } from '@/components/ui/Banner';
-import { DetailRow } from '@/components/ui/DetailRow';
+import { Row } from '@/components/ui/Row';
 import { useAppForm } from '@/hooks/useAppForm';
 import { showSuccessToast } from '@/utils/toast';
 
@@ -51,9 +51,10 @@ export function TransferMembershipForm({
 
   return (
     <FormScreen header={header} form={form} submitLabel={t('members.transfer.confirm')}>
-      <DetailRow
-        label={t('members.transfer.currentGroup')}
-        value={membership.groupName ?? t('common.individualLessons')}
+      <Row
+        icon="account-multiple-outline"
+        subtitle={t('members.transfer.currentGroup')}
+        title={membership.groupName ?? t('common.individualLessons')}
       />
       <SelectField
         control={form.control}

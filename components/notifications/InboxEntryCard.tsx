@@ -52,9 +52,9 @@ export function InboxEntryCard({ entry, onPress }: InboxEntryCardProps): ReactEl
           <Text variant="caption" tone="secondary" numberOfLines={2}>
             {subtitle}
           </Text>
-          <Text numberOfLines={5}>{body}</Text>
         </Stack>
       </Inline>
+      <Text numberOfLines={5}>{body}</Text>
     </Card>
   );
 }

@@ -22,7 +22,7 @@ export const cancelReasonSchema = createTextSchema(200);
 const schema = z.object({ cancelReason: cancelReasonSchema });
 
 interface EntryCancellationFormProps {
-  /** The translations that hold `cancel`, `cancelConsequence` and `cancelledToast`. */
+  /** The translations that hold `cancel`, `cancelConsequence`, `cancelledToast` and `watermark`. */
   keyPrefix: 'schedule.session' | 'lessons';
   query: QueryResult<SessionDetails | LessonDetails>;
   updateEntry: (data: { status: 'cancelled'; cancelReason: string }) => Promise<unknown>;
@@ -56,11 +56,11 @@ export function EntryCancellationForm({
       formatDateTime(entry.startsAt, entry.timeZone),
     );
   const header = (
-    <Header title={title} subtitle={subtitle} watermarkText={t('schedule.session.watermark')} />
+    <Header title={title} subtitle={subtitle} watermarkText={t(`${keyPrefix}.watermark`)} />
   );
 
   return (
-    <ScreenLoader header={header} query={query} skeleton={<FormSkeleton count={1} />}>
+    <ScreenLoader header={header} query={query} skeleton={<FormSkeleton count={2} />}>
       {() => (
         <FormScreen header={header} form={form} submitLabel={title} submitVariant="destructive">
           <TextField

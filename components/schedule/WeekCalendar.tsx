@@ -58,7 +58,7 @@ export function WeekCalendar({
           onPress={() => selectWeek(1)}
         />
       </Inline>
-      <Inline gap="none">
+      <Inline role="radiogroup" gap="none">
         {getWeekDates(selectedDate).map((date) => (
           <WeekCalendarDay
             key={date}

@@ -33,8 +33,9 @@ export function WeekCalendarDay({
 
   return (
     <Touchable
+      role="radio"
       aria-label={joinDetails(formatWeekdayDate(date), isMarked && t('schedule.hasClasses'))}
-      aria-selected={isSelected}
+      aria-checked={isSelected}
       onPress={onPress}
       style={[styles.day, isSelected && { backgroundColor: colors.primary }]}
     >

@@ -34,6 +34,7 @@ export function WeekScheduleList<TData, TEntry extends DatedEntry>({
   query,
   getItems,
   listHeader,
+  listFooter,
   selectedDate,
   timeZone,
   onSelectDate,
@@ -52,7 +53,8 @@ export function WeekScheduleList<TData, TEntry extends DatedEntry>({
     <SectionListContent
       {...listProps}
       query={weekQuery}
-      skeleton={<RowsSkeleton count={3} />}
+      skeleton={<RowsSkeleton count={3} showAvatar={false} />}
+      listFooter={weekQuery.data ? listFooter : undefined}
       listHeader={
         <>
           {listHeader}

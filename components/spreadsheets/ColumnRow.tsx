@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { type ImportColumn, ImportField } from '@/api/generated/api.schemas';
 import { Badge } from '@/components/ui/Badge';
@@ -27,7 +28,12 @@ export function ColumnRow({ column, field, onChange }: ColumnRowProps): ReactEle
         title={title}
         subtitle={joinDetails(...sampleValues) || t('spreadsheets.columns.noValues')}
         leading={
-          <Text variant="section" tone={isIgnored ? 'secondary' : 'primary'}>
+          <Text
+            variant="section"
+            tone={isIgnored ? 'secondary' : 'primary'}
+            align="center"
+            style={styles.letter}
+          >
             {letter}
           </Text>
         }
@@ -53,3 +59,7 @@ export function ColumnRow({ column, field, onChange }: ColumnRowProps): ReactEle
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  letter: { minWidth: 24 },
+});

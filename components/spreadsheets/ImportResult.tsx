@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import type { ImportSummary } from '@/api/generated/api.schemas';
 import { Button } from '@/components/ui/Button';
 import { Confirmation } from '@/components/ui/Confirmation';
-import { DetailRow } from '@/components/ui/DetailRow';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Stack } from '@/components/ui/Stack';
@@ -40,15 +39,8 @@ export function ImportResult({ wizard, summary }: ImportResultProps): ReactEleme
         title={t('spreadsheets.result.title', { count: studentCount })}
         message={t('spreadsheets.result.message')}
       >
-        <Stack gap="sm" style={styles.totals}>
-          <ImportTotals summary={summary} />
-          {rowCounts.faulty > 0 && (
-            <DetailRow
-              label={t('spreadsheets.result.skippedRows')}
-              value={rowCounts.faulty}
-              tone="error"
-            />
-          )}
+        <Stack style={styles.totals}>
+          <ImportTotals summary={summary} skippedRowCount={rowCounts.faulty} />
           {nextSheetName !== undefined && (
             <Row
               icon="file-import-outline"

@@ -16,10 +16,14 @@ export function PreviewRow({ row, currency }: { row: ImportRow; currency: string
   const { formatDate, formatDayMonth } = useFormatters();
   const { name, birthDate, guardianPhone, openingDebtMinor, pass, note } = row;
   const isNew = row.status === 'new';
+  const contactLines = [
+    row.guardianName,
+    guardianPhone && formatPhone(guardianPhone),
+    row.guardianEmail,
+  ];
   const subtitleLines = [
     joinDetails(row.groupName, birthDate && formatDate(birthDate)),
-    isNew &&
-      joinDetails(row.guardianName, guardianPhone && formatPhone(guardianPhone), row.guardianEmail),
+    ...(isNew ? contactLines : []),
   ];
 
   return (

@@ -54,7 +54,7 @@ export function PreviewStep({ wizard }: { wizard: ImportWizard }): ReactElement 
   return (
     <ListScreen
       header={<ImportHeader fileName={wizard.fileName} />}
-      footer={preview && <ImportButton wizard={wizard} preview={preview} />}
+      footer={preview && status && <ImportButton wizard={wizard} preview={preview} />}
       query={wizard.previewQuery}
       skeleton={<RowsSkeleton />}
       listHeader={listHeader}

@@ -1,8 +1,10 @@
 import { signInToSeedAccount } from '../support/accounts';
+import { getButton, waitForText } from '../support/elements';
 import { createChild, getOwnClubId } from '../support/factories';
 import { expect } from '../support/fixtures';
 import { openScreen } from '../support/navigation';
 import { defineScenes } from '../support/scenes';
+import { waitForShareToastDismissal } from '../support/screenScenes';
 
 /** Returns the sample studio with one student without an account and one paused student. */
 async function getSampleStudio(apiServer) {
@@ -45,12 +47,39 @@ function createInvitationScene(kind, getTargetId) {
   };
 }
 
+async function openGuardians({ page, account }) {
+  const { items } = await account.api.get('/participants');
+  const child = items.find(({ name }) => name === 'Софія Мельник');
+  await openScreen(page, 'Guardians', { participantId: child.id });
+}
+
+async function openGuardianInvitation({ page, createAccount, t }) {
+  const parent = await createAccount({ displayName: 'Ірина Мельник' });
+  const child = await createChild(parent, { name: 'Софія Мельник' });
+  const { code } = await parent.api.post('/invitations', { kind: 'guardian', targetId: child.id });
+  await openScreen(page, 'Invitation', { code });
+  await waitForText(page, t('invitations.guardian.offer'));
+}
+
+async function acceptGuardianInvitation(scene) {
+  await openGuardianInvitation(scene);
+  await getButton(scene.page, scene.t('invitations.accept')).click();
+  await waitForText(scene.page, scene.t('invitations.acceptedTitle'));
+}
+
 const getClubParams = ({ clubId }) => ({ clubId });
 const getUnclaimedParams = ({ unclaimedId }) => ({ membershipId: unclaimedId });
 const getPausedParams = ({ pausedId }) => ({ membershipId: pausedId });
 
 defineScenes('members', [
   createOwnerScene('add-student', 'AddStudent', getClubParams, 'members.student.name'),
+  createOwnerScene(
+    'group-sheet',
+    'AddStudent',
+    getClubParams,
+    'common.individualLessons',
+    (page, t) => getButton(page, t('enrollment.apply.group')).last().click(),
+  ),
   createOwnerScene('edit-student', 'StudentEditor', getUnclaimedParams, 'members.student.name'),
   createOwnerScene('actions', 'Student', getUnclaimedParams, 'members.actions.end'),
   createOwnerScene('invite-family', 'Student', getUnclaimedParams, 'invitations.create'),
@@ -81,12 +110,32 @@ defineScenes('members', [
   },
   {
     name: 'guardians',
-    newAccount: { displayName: 'Ірина Мельник' },
+    seedAccount: 'parent',
     async openScene({ page, account, t }) {
-      const child = await createChild(account, { name: 'Софія Мельник' });
-      await openScreen(page, 'Guardians', { participantId: child.id });
-      await page.getByRole('button', { name: t('invitations.create') }).click();
-      await expect(page.getByRole('button', { name: t('invitations.copyCode') })).toBeVisible();
+      await openGuardians({ page, account });
+      await waitForText(page, t('members.guardians.primary'));
+      await expect(page.getByRole('progressbar', { name: t('common.loading') })).toHaveCount(0);
+    },
+  },
+  {
+    name: 'guardian-actions',
+    seedAccount: 'parent',
+    async openScene({ page, account, t }) {
+      await openGuardians({ page, account });
+      await getButton(page, t('members.actionsFor', { name: 'Олег' })).click();
+      await waitForText(page, t('members.guardians.remove'));
+    },
+  },
+  {
+    name: 'guardian-code',
+    seedAccount: 'parent',
+    async openScene({ page, account, t }) {
+      await openGuardians({ page, account });
+      const responsePromise = page.waitForResponse((response) => response.status() === 201);
+      await getButton(page, t('invitations.create')).click();
+      const invitation = await (await responsePromise).json();
+      await waitForShareToastDismissal(page);
+      await account.api.delete(`/invitations/${invitation.id}`);
     },
   },
   {
@@ -105,18 +154,18 @@ defineScenes('members', [
       await expect(page.getByText(t('invitations.invalidTitle'))).toBeVisible();
     },
   },
+  { name: 'invitation-guardian', newAccount: {}, openScene: openGuardianInvitation },
+  { name: 'invitation-accepted', newAccount: {}, openScene: acceptGuardianInvitation },
   {
-    name: 'invitation-guardian',
+    name: 'notification-prompt',
     newAccount: {},
-    async openScene({ page, createAccount, t }) {
-      const parent = await createAccount({ displayName: 'Ірина Мельник' });
-      const child = await createChild(parent, { name: 'Софія Мельник' });
-      const { code } = await parent.api.post('/invitations', {
-        kind: 'guardian',
-        targetId: child.id,
-      });
-      await openScreen(page, 'Invitation', { code });
-      await expect(page.getByText(t('invitations.guardian.offer'))).toBeVisible();
+    async openScene(scene) {
+      await scene.page.evaluate(() =>
+        localStorage.setItem('notification-permission', 'undetermined'),
+      );
+      await scene.page.reload();
+      await acceptGuardianInvitation(scene);
+      await waitForText(scene.page, scene.t('notifications.permission.notNow'));
     },
   },
   createInvitationScene('student', ({ unclaimedId }) => unclaimedId),

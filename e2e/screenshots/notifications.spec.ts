@@ -1,4 +1,4 @@
-import { waitForText } from '../support/elements';
+import { getButton, waitForText } from '../support/elements';
 import { getOwnClubId } from '../support/factories';
 import { expect } from '../support/fixtures';
 import { openScreen } from '../support/navigation';
@@ -81,6 +81,15 @@ defineScenes('notifications', [
     },
   },
   { name: 'absence-form', seedAccount: 'parent', openScene: openAbsenceForm },
+  {
+    name: 'absence-session-sheet',
+    seedAccount: 'parent',
+    async openScene({ page, account, t }) {
+      await openAbsenceForm({ page, account, t });
+      await getButton(page, `${t('notices.absence.session')}: `).click();
+      await page.getByRole('dialog').getByRole('radio').first().hover();
+    },
+  },
   {
     name: 'absence-form-date-range',
     seedAccount: 'parent',

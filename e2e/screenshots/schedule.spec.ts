@@ -28,6 +28,12 @@ defineScenes('schedule', [
     openScene: ({ page, t }) => waitForText(page, t('manage.fullSchedule')),
   },
   {
+    name: 'manage-sections',
+    seedAccount: 'owner',
+    openScene: ({ page, t }) =>
+      page.getByText(t('manage.sections.ExportData')).evaluate((row) => row.scrollIntoView()),
+  },
+  {
     name: 'manage-tutor',
     seedAccount: 'tutor',
     openScene: ({ page, t }) => waitForText(page, t('manage.fullSchedule')),

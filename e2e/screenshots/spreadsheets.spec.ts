@@ -2,6 +2,7 @@ import { waitForText } from '../support/elements';
 import { createGroup, createUnpublishedClub } from '../support/factories';
 import { openScreen } from '../support/navigation';
 import { defineScenes } from '../support/scenes';
+import { waitForShareToastDismissal } from '../support/screenScenes';
 import { pickCsvFile } from '../support/spreadsheets';
 
 const HEADER = 'ПІБ;Дата народження;Група;Мама;Телефон;Борг;Залишок занять;Примітка';
@@ -91,6 +92,7 @@ defineScenes('spreadsheets', [
     await page.getByRole('button', { name: t('invitations.families.title') }).click();
     const buttonName = t('invitations.families.invite', { name: 'Бойко Данило' });
     await page.getByRole('button', { name: buttonName }).click();
+    await waitForShareToastDismissal(page);
     await waitForText(
       page,
       t('invitations.families.progress', { invitedCount: 1, studentCount: 3 }),

@@ -14,3 +14,10 @@ export function createScreenScene(name, seedAccount, screenName, getParams, text
     },
   };
 }
+
+/** Waits until the toast of the browser's share adapter, which a phone lacks, has closed. */
+export async function waitForShareToastDismissal(page) {
+  const toast = page.getByText('Browser preview').first();
+  await expect(toast).toBeInViewport();
+  await expect(toast).not.toBeInViewport();
+}
