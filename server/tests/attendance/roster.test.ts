@@ -7,6 +7,7 @@ import {
   createGroup,
   createMembership,
   createPass,
+  createSession,
 } from '../support/factories.js';
 import { requestAs, testServer } from '../support/testServer.js';
 
@@ -95,6 +96,18 @@ describe('warnings', () => {
     await createMarkHistory(membership, marksByDate);
 
     expect((await fetchRosterStudent(membership)).warnings).toEqual(expectedWarnings);
+  });
+
+  it('counts two absences around an unmarked session as consecutive', async () => {
+    const membership = await createMembership();
+    await createMarkHistory(membership, {
+      '2027-03-01': 'present',
+      '2027-03-03': 'absent',
+      '2027-03-08': 'absent',
+    });
+    await createSession(membership.group, { date: '2027-03-05' });
+
+    expect((await fetchRosterStudent(membership)).warnings).toEqual(['consecutive_absences']);
   });
 
   it('ignores an absence from a cancelled session', async () => {

@@ -21,7 +21,7 @@ const areLatestMarksAbsences = sql`(
 
 /**
  * Reads only the group's recent sessions since the member's last transfer, pause or resume. The
- * lateral join makes PostgreSQL read them newest first and stop at the first such mark.
+ * lateral join makes PostgreSQL read them newest first and stop at the first non-absence.
  */
 const hasRecentNonAbsence = sql`exists (
   select from (
