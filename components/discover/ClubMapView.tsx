@@ -40,7 +40,8 @@ export function ClubMapView({ search, onShowList }: ClubMapViewProps): ReactElem
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const mapRef = useRef<MapViewHandle>(null);
-  const { initialCamera, viewport, setViewport, centerOnOrigin, zoomOut } = useMapCamera(mapRef);
+  const { initialCamera, viewport, setViewport, centerOnOrigin, panToPin, zoomOut } =
+    useMapCamera(mapRef);
   const { requestLocation, isLocating } = useLocateAction(centerOnOrigin);
   const [selectedId, setSelectedId] = useState<string>();
 
@@ -58,12 +59,15 @@ export function ClubMapView({ search, onShowList }: ClubMapViewProps): ReactElem
   const clusters = query.data ? listClusters(query.data, bounds, viewport.zoom) : [];
   const selectedCluster = clusters.find((cluster) => cluster.id === selectedId);
 
-  const handleClusterPress = useCallback(({ id, lat, lng, expansionZoom }: ClubCluster) => {
-    Keyboard.dismiss();
-    setSelectedId(expansionZoom === undefined ? id : undefined);
-    if (expansionZoom === undefined) mapRef.current?.centerOnPoint({ lat, lng });
-    else mapRef.current?.moveCamera({ lat, lng, zoom: expansionZoom });
-  }, []);
+  const handleClusterPress = useCallback(
+    ({ id, lat, lng, expansionZoom }: ClubCluster) => {
+      Keyboard.dismiss();
+      setSelectedId(expansionZoom === undefined ? id : undefined);
+      if (expansionZoom === undefined) panToPin({ lat, lng });
+      else mapRef.current?.moveCamera({ lat, lng, zoom: expansionZoom });
+    },
+    [panToPin],
+  );
 
   function clearSelection(): void {
     Keyboard.dismiss();

@@ -1,4 +1,4 @@
-import { type RefObject, useEffect, useState } from 'react';
+import { type RefObject, useCallback, useEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import type { MapViewHandle } from '@/adapters/types/map';
@@ -13,12 +13,15 @@ import {
 const DISTRICT_ZOOM = 13;
 const COUNTRY_ZOOM = 5;
 const ZOOM_OUT_STEP = 2;
+/** A selected pin's offset above the center, as a ratio of the map height. It clears `PreviewSheet`. */
+const PIN_OFFSET_RATIO = 0.17;
 
 interface MapCameraControls {
   initialCamera: MapCamera;
   viewport: MapViewport;
   setViewport: (viewport: MapViewport) => void;
   centerOnOrigin: () => void;
+  panToPin: (point: GeoPoint) => void;
   zoomOut: () => void;
 }
 
@@ -38,6 +41,20 @@ export function useMapCamera(mapRef: RefObject<MapViewHandle | null>): MapCamera
     mapRef.current?.moveCamera(createOriginCamera(origin));
   }, [mapRef, origin]);
 
+  // The ref keeps `panToPin` stable, so that a viewport change does not re-render the pins.
+  const boundsRef = useRef(viewport.bounds);
+  useEffect(() => {
+    boundsRef.current = viewport.bounds;
+  }, [viewport.bounds]);
+
+  const panToPin = useCallback(
+    ({ lat, lng }: GeoPoint) => {
+      const { south, north } = boundsRef.current;
+      mapRef.current?.centerOnPoint({ lat: lat - (north - south) * PIN_OFFSET_RATIO, lng });
+    },
+    [mapRef],
+  );
+
   function centerOnOrigin(): void {
     mapRef.current?.moveCamera(createOriginCamera(selectSearchOrigin(useLocationStore.getState())));
   }
@@ -48,5 +65,5 @@ export function useMapCamera(mapRef: RefObject<MapViewHandle | null>): MapCamera
     mapRef.current?.moveCamera({ lat: (south + north) / 2, lng: (west + east) / 2, zoom });
   }
 
-  return { initialCamera, viewport, setViewport, centerOnOrigin, zoomOut };
+  return { initialCamera, viewport, setViewport, centerOnOrigin, panToPin, zoomOut };
 }
