@@ -11,7 +11,7 @@ interface InputContainerProps {
   children: ReactNode;
 }
 
-/** The filled box of an input, outlined on focus and on error. */
+/** The filled box of an input. Its border indicates focus and errors. */
 export function InputContainer({
   isFocused,
   hasError,
@@ -24,7 +24,7 @@ export function InputContainer({
     <View
       style={[
         styles.container,
-        { backgroundColor: colors.surfaceVariant, borderColor: colors.transparent },
+        { backgroundColor: colors.surfaceVariant, borderColor: colors.inputBorder },
         isFocused && { borderColor: colors.text },
         hasError && { borderColor: colors.error },
         style,
