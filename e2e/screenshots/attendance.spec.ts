@@ -1,6 +1,7 @@
 import {
   createExtraSession,
   createPublishedClub,
+  createUnpublishedClub,
   enrollChild,
   getKyivDate,
 } from '../support/factories';
@@ -40,12 +41,6 @@ async function openStudentScreen({ page, account }, screenName) {
 
 function openFamilySection(page, section) {
   return openScreen(page, 'Home', { screen: 'MyClasses', params: { section } });
-}
-
-async function createEmptySession(coach) {
-  const { group } = await createPublishedClub(coach);
-  const session = await createExtraSession(coach, group, { time: '09:00' });
-  return { group, session };
 }
 
 /** Changes a mark on a sheet opened from the Manage tab, and saves it. */
@@ -111,9 +106,9 @@ defineScenes('attendance', [
     name: 'sheet-empty',
     ...NEW_COACH,
     async openScene({ page, account, t }) {
-      await openScreen(page, 'AttendanceSheet', {
-        sessionId: (await createEmptySession(account)).session.id,
-      });
+      const { group } = await createUnpublishedClub(account);
+      const session = await createExtraSession(account, group, { time: '09:00' });
+      await openScreen(page, 'AttendanceSheet', { sessionId: session.id });
       await page.getByText(t('attendance.sheet.emptyTitle')).waitFor();
     },
   },
@@ -121,8 +116,11 @@ defineScenes('attendance', [
     name: 'sheet-cancelled',
     ...NEW_COACH,
     async openScene({ page, account, createAccount }) {
-      const { group, session } = await createEmptySession(account);
+      const { club, group } = await createPublishedClub(account);
+      const session = await createExtraSession(account, group, { time: '09:00' });
       await enrollChild({ coach: account, parent: await createAccount(), group });
+      // Keeps the club out of the Discover scenes, which share this database.
+      await account.api.patch(`/clubs/${club.id}`, { published: false });
       await account.api.patch(`/sessions/${session.id}`, { status: 'cancelled' });
       await openSheet(page, session);
     },
@@ -184,7 +182,7 @@ defineScenes('attendance', [
     name: 'roster-empty',
     ...NEW_COACH,
     async openScene({ page, account, t }) {
-      await openScreen(page, 'Roster', { clubId: (await createPublishedClub(account)).club.id });
+      await openScreen(page, 'Roster', { clubId: (await createUnpublishedClub(account)).club.id });
       await page.getByText(t('students.roster.emptyTitle')).waitFor();
     },
   },
