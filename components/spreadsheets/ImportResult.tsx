@@ -40,7 +40,6 @@ export function ImportResult({ wizard, summary }: ImportResultProps): ReactEleme
         message={t('spreadsheets.result.message')}
       >
         <Stack style={styles.totals}>
-          <ImportTotals summary={summary} skippedRowCount={rowCounts.faulty} />
           {nextSheetName !== undefined && (
             <Row
               icon="file-import-outline"
@@ -54,6 +53,7 @@ export function ImportResult({ wizard, summary }: ImportResultProps): ReactEleme
             title={t('invitations.families.title')}
             onPress={() => navigation.navigate('InviteFamilies', { clubId })}
           />
+          <ImportTotals summary={summary} skippedRowCount={rowCounts.faulty} />
         </Stack>
       </Confirmation>
     </Screen>
