@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { MAX_COLUMN_COUNT } from './importLimits.js';
 import { idSchema, MAX_NAME_LENGTH } from './common.js';
 import { billingModeSchema } from './enums.js';
+import { MAX_COLUMN_COUNT } from './importLimits.js';
 
 const MAX_GROUP_ASSIGNMENT_COUNT = 200;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { familyDateRangeQuerySchema, idSchema, instantSchema } from './common.js';
+import { type familyDateRangeQuerySchema, idSchema, instantSchema } from './common.js';
 import {
   attendanceMarkSchema,
   coachRoleSchema,
