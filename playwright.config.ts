@@ -44,7 +44,7 @@ export default defineConfig<object, { isSeeded: boolean }>({
   webServer: runningAppUrl
     ? undefined
     : {
-        command: `npx expo export dev --platform web && npx expo serve dev --port ${APP_PORT}`,
+        command: `npx expo export dev --platform web && npx sirv dev/dist --single --quiet --port ${APP_PORT}`,
         port: APP_PORT,
         timeout: 600_000,
         env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
