@@ -89,8 +89,8 @@ module.exports = defineConfig([
     },
   },
   {
-    // Jest's mock factories and the dev entry load modules at run time.
-    files: ['tests/**', 'dev/index.tsx'],
+    // Jest's mock factories load modules at run time.
+    files: ['tests/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {

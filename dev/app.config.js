@@ -9,5 +9,5 @@ module.exports = {
   userInterfaceStyle,
   experiments,
   platforms: ['ios', 'android', 'web'],
-  web: { output: 'single', favicon: '../assets/favicon.png' },
+  web: { output: 'single', favicon: require.resolve('../assets/favicon.png') },
 };

@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { type ReactElement, Suspense, use } from 'react';
 import { Platform } from 'react-native';
 
 import type { NativeAdapters } from '@/adapters/types';
@@ -9,13 +10,26 @@ import { apiUrl, isEndToEndTest } from './settings';
 import { TestControls } from './TestControls';
 import { TestLoginPicker } from './TestLoginPicker';
 
-// Only one side may be evaluated: several native libraries crash on import in a browser.
-const adapters: NativeAdapters =
-  Platform.OS === 'web'
-    ? require('./web/webAdapters').webAdapters
-    : require('@/adapters/nativeAdapters').nativeAdapters;
+// Several native libraries cannot be bundled for a browser. Metro's development server follows
+// every `require`, but builds an `import()` only when it runs.
+function loadAdapters(): Promise<NativeAdapters> {
+  return Platform.OS === 'web'
+    ? import('./web/webAdapters').then(({ webAdapters }) => webAdapters)
+    : import('./phoneAdapters').then(({ nativeAdapters }) => nativeAdapters);
+}
 
-initializeApp(adapters, apiUrl);
+const adaptersPromise = loadAdapters().then((adapters) => {
+  initializeApp(adapters, apiUrl);
+  return adapters;
+});
+
+function DevelopmentApp(): ReactElement {
+  const adapters = use(adaptersPromise);
+  return <App adapters={adapters}>{isEndToEndTest ? <TestControls /> : <TestLoginPicker />}</App>;
+}
+
 registerRootComponent(() => (
-  <App adapters={adapters}>{isEndToEndTest ? <TestControls /> : <TestLoginPicker />}</App>
+  <Suspense>
+    <DevelopmentApp />
+  </Suspense>
 ));
