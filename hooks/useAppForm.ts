@@ -82,7 +82,7 @@ export function useAppForm<TValues extends FieldValues, TOutput>({
     if (outcome.isSaved) form.reset(form.getValues(), { keepErrors: true });
   }
 
-  function submit(): void {
+  function submitForm(): void {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
     setIsSubmitting(true);
@@ -100,5 +100,5 @@ export function useAppForm<TValues extends FieldValues, TOutput>({
     return isSubmittingRef.current;
   }
 
-  return { ...form, submit, isSubmitting, getIsSubmitting, submitError };
+  return { ...form, submit: submitForm, isSubmitting, getIsSubmitting, submitError };
 }
