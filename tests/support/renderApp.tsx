@@ -1,4 +1,4 @@
-import { act, configure, renderAsync, waitFor } from '@testing-library/react-native';
+import { act, configure, render, waitFor } from '@testing-library/react-native';
 
 import { nativeAdapters } from '@/adapters/nativeAdapters';
 import { loadTokens } from '@/api/tokens';
@@ -15,7 +15,7 @@ export async function renderApp({ roles = ['parent'], tokens = createTokens({ ro
   await i18n.changeLanguage('en');
   await nativeAdapters.tokenStorage.writeTokens(tokens);
   await loadTokens(nativeAdapters.tokenStorage);
-  await renderAsync(<App adapters={nativeAdapters} />);
+  render(<App adapters={nativeAdapters} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
 }
 
